@@ -1,0 +1,94 @@
+import { Mutex } from 'async-mutex';
+
+import { loadSchema, type Schema } from '@/db/load-schema';
+import { migrateDatabase } from '@/db/migrate-database';
+import type { SqliteConnection, SqlValue, Unsubscribe } from '@/services/services';
+
+export type Reader = {
+  /** Decodes result columns that are named like a JSON_TEXT or BOOLEAN column, or that start with `is_` or `has_`. */
+  selectRows<Row>(sql: string, parameters?: readonly SqlValue[]): Promise<Row[]>;
+  selectRow<Row>(sql: string, parameters?: readonly SqlValue[]): Promise<Row | null>;
+};
+
+export type Transaction = Reader & {
+  schema: Schema;
+  execute(sql: string, parameters?: readonly SqlValue[]): Promise<void>;
+};
+
+export type WriteListener = (tableNames: ReadonlySet<string>) => void;
+
+/** One connection behind a mutex. A callback must use the reader or transaction it is given, or it deadlocks. */
+export type Database = {
+  /** `onTableRead` receives the name of each table that `query` selects from. */
+  read<Result>(query: (reader: Reader) => Promise<Result>, onTableRead?: (name: string) => void): Promise<Result>;
+  write<Result>(action: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  /** Calls `listener` after each commit with the tables that its statements name. Triggers are not followed. */
+  subscribe(listener: WriteListener): Unsubscribe;
+  close(): Promise<void>;
+};
+
+const READ_TABLE_PATTERN = /\b(?:FROM|JOIN)\s+(\w+)/g;
+const WRITTEN_TABLE_PATTERN = /\b(?:INTO|UPDATE|DELETE\s+FROM)\s+(\w+)/g;
+
+function listTableNames(sql: string, pattern: RegExp): string[] {
+  return Array.from(sql.matchAll(pattern), (match) => match[1] as string);
+}
+
+function createReader(connection: SqliteConnection, schema: Schema, onTableRead?: (name: string) => void): Reader {
+  async function selectRows<Row>(sql: string, parameters: readonly SqlValue[] = []): Promise<Row[]> {
+    if (onTableRead) listTableNames(sql, READ_TABLE_PATTERN).forEach((name) => onTableRead(name));
+    return schema.decodeRows<Row>(await connection.selectRows(sql, parameters));
+  }
+  return {
+    selectRows,
+    selectRow: async <Row>(sql: string, parameters?: readonly SqlValue[]) =>
+      (await selectRows<Row>(sql, parameters))[0] ?? null,
+  };
+}
+
+async function runInTransaction<Result>(connection: SqliteConnection, action: () => Promise<Result>): Promise<Result> {
+  await connection.executeScript('BEGIN IMMEDIATE');
+  try {
+    const result = await action();
+    await connection.executeScript('COMMIT');
+    return result;
+  } catch (error) {
+    // SQLite rolls back by itself on a full disk, and ROLLBACK then fails. The first error is the cause.
+    await connection.executeScript('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
+}
+
+export async function openDatabase(connection: SqliteConnection): Promise<Database> {
+  // synchronous = FULL keeps a saved action through a power loss.
+  await connection.executeScript('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA cache_size = -32000');
+  await runInTransaction(connection, () => migrateDatabase(connection));
+  const schema = await loadSchema(connection);
+  const mutex = new Mutex();
+  const listeners = new Set<WriteListener>();
+
+  async function write<Result>(action: (transaction: Transaction) => Promise<Result>): Promise<Result> {
+    const tableNames = new Set<string>();
+    const transaction: Transaction = {
+      ...createReader(connection, schema),
+      schema,
+      execute(sql, parameters = []) {
+        listTableNames(sql, WRITTEN_TABLE_PATTERN).forEach((name) => tableNames.add(name));
+        return connection.execute(sql, parameters);
+      },
+    };
+    const result = await mutex.runExclusive(() => runInTransaction(connection, () => action(transaction)));
+    if (tableNames.size > 0) listeners.forEach((listener) => listener(tableNames));
+    return result;
+  }
+
+  return {
+    read: (query, onTableRead) => mutex.runExclusive(() => query(createReader(connection, schema, onTableRead))),
+    write,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    close: () => mutex.runExclusive(() => connection.close()),
+  };
+}

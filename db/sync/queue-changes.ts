@@ -1,0 +1,56 @@
+import type { Transaction } from '@/db/database';
+import { findRow } from '@/db/rows';
+import { createLocalRowStore } from '@/db/sync/local-effects';
+import { insertPendingChange } from '@/db/sync/pending-changes';
+import { splitChangeType, type Change, type ChangeInput } from '@/domain/changes/change';
+import type { Actor } from '@/domain/changes/change-handler';
+import { getChangeHandler, validatePermission } from '@/domain/changes/change-handlers';
+import { pickEditableValues } from '@/domain/changes/editable-values';
+
+export type QueueContext = {
+  actor: Actor;
+  /** Milliseconds since the epoch, by the server's clock. */
+  currentTime: number;
+  createUuid(): string;
+};
+
+async function getBase(transaction: Transaction, input: ChangeInput): Promise<Pick<Change, 'base_version' | 'base_values'>> {
+  const { table, op } = splitChangeType(input.type);
+  const row = op === 'insert' ? null : (input.base_row ?? (await findRow(transaction, table, input.record_id)));
+  if (row === null || !('version' in row)) return { base_version: null, base_values: null };
+  return { base_version: row.version, base_values: pickEditableValues(table, row) };
+}
+
+/** Queued changes have strictly increasing times, so the history keeps their order when the clock steps back. */
+async function getFirstTime(transaction: Transaction, currentTime: number): Promise<number> {
+  const last = await transaction.selectRow<{ occurred_at: string; state: string }>(
+    'SELECT occurred_at, state FROM pending_changes ORDER BY sequence DESC LIMIT 1',
+  );
+  return last?.state === 'queued' ? Math.max(currentTime, Date.parse(last.occurred_at) + 1) : currentTime;
+}
+
+/** Validates each change, queues it and applies its local effect. Throws a `RuleError` for the first refusal. */
+export async function queueChanges(
+  transaction: Transaction,
+  inputs: readonly ChangeInput[],
+  { actor, currentTime, createUuid }: QueueContext,
+): Promise<void> {
+  const rows = createLocalRowStore(transaction);
+  const firstTime = await getFirstTime(transaction, currentTime);
+  for (const [index, input] of inputs.entries()) {
+    const change = {
+      id: createUuid(),
+      type: input.type,
+      record_id: input.record_id,
+      occurred_at: new Date(firstTime + index).toISOString(),
+      ...(await getBase(transaction, input)),
+      // The effect must see the payload that is stored and sent, which has no undefined properties.
+      payload: JSON.parse(JSON.stringify(input.payload)) as unknown,
+    } as Change;
+    const handler = getChangeHandler(change.type);
+    validatePermission(change, actor);
+    await handler.validate(rows, change, actor);
+    await insertPendingChange(transaction, change, handler.getSubjectId?.(change) ?? change.record_id);
+    await handler.apply(rows, change, actor);
+  }
+}

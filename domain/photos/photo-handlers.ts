@@ -1,0 +1,23 @@
+import type { ChangeHandlers } from '@/domain/changes/change-handler';
+import { RuleError } from '@/domain/changes/rule-error';
+import { hasPermission } from '@/domain/has-permission';
+
+export const PHOTO_HANDLERS = {
+  'photos.delete': {
+    async validate(rows, { record_id }, actor) {
+      const photo = await rows.findRow('photos', record_id);
+      const isTaskPhoto = photo?.parent_type === 'task' || photo?.parent_type === 'task_note';
+      if (isTaskPhoto && photo.by_user_id !== actor.id && !hasPermission(actor.role, 'manageTasks')) {
+        throw new RuleError('forbidden');
+      }
+    },
+    async apply(rows, { record_id }) {
+      const coveredAssets = await rows.findRows('assets', { cover_photo_id: record_id });
+      await rows.putRows(
+        'assets',
+        coveredAssets.map((asset) => ({ ...asset, cover_photo_id: null })),
+      );
+      await rows.deleteRows('photos', [record_id]);
+    },
+  },
+} satisfies ChangeHandlers;

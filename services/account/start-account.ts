@@ -1,0 +1,6 @@
+import type { Account } from '@/services/account/open-account';
+
+/** Starts the background work of a signed-in account. It ends when the account is closed. */
+export function startAccount(account: Account): void {
+  account.sync.start();
+}

@@ -1,0 +1,67 @@
+import { findNextUpload, updatePhotoUpload, type PhotoUpload } from '@/db/photos/photo-uploads';
+import { RuleError } from '@/domain/changes/rule-error';
+import type { ErrorCode } from '@/domain/rows';
+import { ApiError, NetworkError } from '@/services/api/errors';
+import { getBackoffDelay } from '@/services/sync/retry-loop';
+import type { SyncContext } from '@/services/sync/sync-context';
+
+export const MAX_UPLOAD_FAILURES = 5;
+const UPLOAD_TIMEOUT_MS = 120_000;
+/** No backoff is this long, so a longer wait means that the device clock was set back. */
+const MAX_WAIT_MS = 60_000;
+
+async function sendPhoto({ api, photoFiles }: SyncContext, upload: PhotoUpload): Promise<void> {
+  const file = await photoFiles.findFormPart(upload.id);
+  if (file === null) throw new RuleError('invalid_image');
+  const body = new FormData();
+  body.append('id', upload.id);
+  body.append('parent_type', upload.parent_type);
+  body.append('parent_id', upload.parent_id);
+  body.append('taken_at', upload.taken_at);
+  body.append('is_signature', String(upload.is_signature));
+  body.append('file', file);
+  await api.request('/photos', {
+    method: 'POST',
+    body,
+    timeoutMs: UPLOAD_TIMEOUT_MS,
+    readBody: (response) => response.text(),
+  });
+}
+
+/** Rethrows an error that says nothing about this photo: time offline does not count toward its failures. */
+function classifyFailure(error: unknown): { errorCode: ErrorCode; isRetryable: boolean } {
+  if (error instanceof RuleError) return { errorCode: error.errorCode, isRetryable: false };
+  if (error instanceof NetworkError && error.isTimeout) return { errorCode: 'service_unavailable', isRetryable: true };
+  if (!(error instanceof ApiError) || [401, 429].includes(error.problem.status)) throw error;
+  return { errorCode: error.problem.error_code, isRetryable: error.problem.status >= 500 };
+}
+
+async function attemptUpload(context: SyncContext, upload: PhotoUpload): Promise<PhotoUpload> {
+  try {
+    await sendPhoto(context, upload);
+    return { ...upload, state: 'sent', error_code: null };
+  } catch (error) {
+    const { errorCode, isRetryable } = classifyFailure(error);
+    const failure_count = upload.failure_count + 1;
+    return {
+      ...upload,
+      state: isRetryable && failure_count < MAX_UPLOAD_FAILURES ? 'pending' : 'failed',
+      failure_count,
+      error_code: errorCode,
+      next_attempt_at: new Date(context.services.getCurrentTime() + getBackoffDelay(failure_count)).toISOString(),
+    };
+  }
+}
+
+/** Uploads the next photo that is due. Resolves to the delay until the next call, or to null when nothing waits. */
+export async function uploadNextPhoto(context: SyncContext, onStart: (photoId: string) => void): Promise<number | null> {
+  const upload = await context.database.read(findNextUpload);
+  if (upload === null) return null;
+  const waitMs = upload.next_attempt_at ? Date.parse(upload.next_attempt_at) - context.services.getCurrentTime() : 0;
+  if (waitMs > 0 && waitMs <= MAX_WAIT_MS) return waitMs;
+
+  onStart(upload.id);
+  const result = await attemptUpload(context, upload);
+  await context.database.write((transaction) => updatePhotoUpload(transaction, result));
+  return 0;
+}
