@@ -2,7 +2,11 @@ import { createContext, useContext, useEffect, useState, type ReactElement, type
 import { useStore } from 'zustand';
 
 import { useServices } from '@/context/ServicesContext';
-import { createSessionManager, type SessionManager, type SessionState } from '@/services/account/session-manager';
+import {
+  createSessionManager,
+  type SessionManager,
+  type SessionState,
+} from '@/services/account/session-manager';
 import { startAccount } from '@/services/account/start-account';
 
 export const SessionContext = createContext<SessionManager | null>(null);

@@ -20,7 +20,10 @@ export type WriteListener = (tableNames: ReadonlySet<string>) => void;
 /** One connection behind a mutex. A callback must use the reader or transaction it is given, or it deadlocks. */
 export type Database = {
   /** `onTableRead` receives the name of each table that `query` selects from. */
-  read<Result>(query: (reader: Reader) => Promise<Result>, onTableRead?: (name: string) => void): Promise<Result>;
+  read<Result>(
+    query: (reader: Reader) => Promise<Result>,
+    onTableRead?: (name: string) => void,
+  ): Promise<Result>;
   write<Result>(action: (transaction: Transaction) => Promise<Result>): Promise<Result>;
   /** Calls `listener` after each commit with the tables that its statements name. Triggers are not followed. */
   subscribe(listener: WriteListener): Unsubscribe;
@@ -34,7 +37,11 @@ function listTableNames(sql: string, pattern: RegExp): string[] {
   return Array.from(sql.matchAll(pattern), (match) => match[1] as string);
 }
 
-function createReader(connection: SqliteConnection, schema: Schema, onTableRead?: (name: string) => void): Reader {
+function createReader(
+  connection: SqliteConnection,
+  schema: Schema,
+  onTableRead?: (name: string) => void,
+): Reader {
   async function selectRows<Row>(sql: string, parameters: readonly SqlValue[] = []): Promise<Row[]> {
     if (onTableRead) listTableNames(sql, READ_TABLE_PATTERN).forEach((name) => onTableRead(name));
     return schema.decodeRows<Row>(await connection.selectRows(sql, parameters));
@@ -46,7 +53,10 @@ function createReader(connection: SqliteConnection, schema: Schema, onTableRead?
   };
 }
 
-async function runInTransaction<Result>(connection: SqliteConnection, action: () => Promise<Result>): Promise<Result> {
+async function runInTransaction<Result>(
+  connection: SqliteConnection,
+  action: () => Promise<Result>,
+): Promise<Result> {
   await connection.executeScript('BEGIN IMMEDIATE');
   try {
     const result = await action();
@@ -61,7 +71,9 @@ async function runInTransaction<Result>(connection: SqliteConnection, action: ()
 
 export async function openDatabase(connection: SqliteConnection): Promise<Database> {
   // synchronous = FULL keeps a saved action through a power loss.
-  await connection.executeScript('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA cache_size = -32000');
+  await connection.executeScript(
+    'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA cache_size = -32000',
+  );
   await runInTransaction(connection, () => migrateDatabase(connection));
   const schema = await loadSchema(connection);
   const mutex = new Mutex();
@@ -83,7 +95,8 @@ export async function openDatabase(connection: SqliteConnection): Promise<Databa
   }
 
   return {
-    read: (query, onTableRead) => mutex.runExclusive(() => query(createReader(connection, schema, onTableRead))),
+    read: (query, onTableRead) =>
+      mutex.runExclusive(() => query(createReader(connection, schema, onTableRead))),
     write,
     subscribe(listener) {
       listeners.add(listener);

@@ -6,7 +6,11 @@ import type { SqlValue } from '@/services/services';
 /** For `column IN ${JSON_ARRAY}` with one JSON-encoded array as the parameter, which has no length limit. */
 export const JSON_ARRAY = '(SELECT value FROM json_each(?))';
 
-export function findRow<Table extends TableName>(reader: Reader, table: Table, id: string): Promise<Row<Table> | null> {
+export function findRow<Table extends TableName>(
+  reader: Reader,
+  table: Table,
+  id: string,
+): Promise<Row<Table> | null> {
   return reader.selectRow(`SELECT * FROM ${table} WHERE id = ?`, [id]);
 }
 
@@ -39,10 +43,16 @@ export function createRowReader(reader: Reader): RowReader {
 }
 
 /** Writes any number of rows in one statement. Properties without a column are ignored. */
-export async function upsertRows(transaction: Transaction, table: TableName, rows: readonly object[]): Promise<void> {
+export async function upsertRows(
+  transaction: Transaction,
+  table: TableName,
+  rows: readonly object[],
+): Promise<void> {
   if (rows.length === 0) return;
   const columns = transaction.schema.getColumnNames(table);
-  const assignments = columns.filter((column) => column !== 'id').map((column) => `${column} = excluded.${column}`);
+  const assignments = columns
+    .filter((column) => column !== 'id')
+    .map((column) => `${column} = excluded.${column}`);
   await transaction.execute(
     `INSERT INTO ${table} (${columns.join(', ')})
      SELECT ${columns.map((column) => `value ->> '$.${column}'`).join(', ')} FROM json_each(?) WHERE true
@@ -51,7 +61,11 @@ export async function upsertRows(transaction: Transaction, table: TableName, row
   );
 }
 
-export async function deleteRows(transaction: Transaction, table: TableName, ids: readonly string[]): Promise<void> {
+export async function deleteRows(
+  transaction: Transaction,
+  table: TableName,
+  ids: readonly string[],
+): Promise<void> {
   if (ids.length === 0) return;
   await transaction.execute(`DELETE FROM ${table} WHERE id IN ${JSON_ARRAY}`, [JSON.stringify(ids)]);
 }

@@ -50,7 +50,8 @@ export function usePagedDatabaseQuery<Item>(
   const firstPage: PageRequest<Item> = { limit: PAGE_SIZE, offset: 0, lastItem: null };
   return useInfiniteQuery({
     queryKey,
-    queryFn: (context) => readTracked(database, context, (reader) => query(reader, context.pageParam as PageRequest<Item>)),
+    queryFn: (context) =>
+      readTracked(database, context, (reader) => query(reader, context.pageParam as PageRequest<Item>)),
     initialPageParam: firstPage,
     getNextPageParam: (items, _pages, { limit, offset }) =>
       items.length < limit ? null : { limit, offset: offset + items.length, lastItem: items.at(-1) ?? null },

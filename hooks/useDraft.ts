@@ -29,7 +29,9 @@ export function useDraft<Value>(key: string): Draft<Value> {
     (value: Value | null) => {
       database
         .write((transaction) =>
-          value === null ? deleteLocalValue(transaction, 'drafts', key) : saveLocalValue(transaction, 'drafts', key, value),
+          value === null
+            ? deleteLocalValue(transaction, 'drafts', key)
+            : saveLocalValue(transaction, 'drafts', key, value),
         )
         // The input is still in the form, and saving it reports the same failure to the user.
         .catch((error: unknown) => console.warn(`Could not store draft ${key}`, error));

@@ -12,7 +12,9 @@ export function useSyncActivity<Value>(selector: (activity: SyncActivity) => Val
 
 /** False without a network, and also while the last sync could not reach the server. */
 export function useIsOnline(): boolean {
-  return useSyncActivity(({ isConnected, failureCode }) => isConnected && failureCode !== 'network_unreachable');
+  return useSyncActivity(
+    ({ isConnected, failureCode }) => isConnected && failureCode !== 'network_unreachable',
+  );
 }
 
 /** Undefined until it is read. */
@@ -21,5 +23,7 @@ export function useSyncState(): SyncState | undefined {
 }
 
 export function useUnsyncedCounts(): UnsyncedCounts {
-  return useDatabaseQuery(['unsyncedCounts'], countUnsynced).data ?? { unsynced_count: 0, attention_count: 0 };
+  return (
+    useDatabaseQuery(['unsyncedCounts'], countUnsynced).data ?? { unsynced_count: 0, attention_count: 0 }
+  );
 }

@@ -13,4 +13,13 @@ import { STOCK_MIGRATION } from '@/db/migrations/008-stock';
  * Synced tables have no foreign keys and no secondary unique indexes, because pages arrive in any order and a pulled
  * code can equal a pending one. Columns declared JSON_TEXT or BOOLEAN are decoded when they are read.
  */
-export const MIGRATIONS: readonly string[] = [SYNC_MIGRATION, ORGANISATION_MIGRATION, ASSETS_MIGRATION, MOVEMENTS_MIGRATION, PHOTOS_MIGRATION, TASKS_MIGRATION, VERIFICATION_MIGRATION, STOCK_MIGRATION];
+export const MIGRATIONS: readonly string[] = [
+  SYNC_MIGRATION,
+  ORGANISATION_MIGRATION,
+  ASSETS_MIGRATION,
+  MOVEMENTS_MIGRATION,
+  PHOTOS_MIGRATION,
+  TASKS_MIGRATION,
+  VERIFICATION_MIGRATION,
+  STOCK_MIGRATION,
+];

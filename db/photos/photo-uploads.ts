@@ -16,7 +16,10 @@ export type PhotoUpload = NewPhoto & {
   next_attempt_at: string | null;
 };
 
-export async function insertPhotoUploads(transaction: Transaction, photos: readonly NewPhoto[]): Promise<void> {
+export async function insertPhotoUploads(
+  transaction: Transaction,
+  photos: readonly NewPhoto[],
+): Promise<void> {
   for (const { id, parent_type, parent_id, taken_at, is_signature } of photos) {
     await transaction.execute(
       'INSERT INTO photo_uploads (id, parent_type, parent_id, taken_at, is_signature) VALUES (?, ?, ?, ?, ?)',

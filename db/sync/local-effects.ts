@@ -5,7 +5,11 @@ import type { Actor, RowStore } from '@/domain/changes/change-handler';
 import { getChangeHandler } from '@/domain/changes/change-handlers';
 import { TABLE_STREAMS, type TableName } from '@/domain/rows';
 
-async function findRowsById(transaction: Transaction, table: TableName, ids: readonly string[]): Promise<Map<string, object>> {
+async function findRowsById(
+  transaction: Transaction,
+  table: TableName,
+  ids: readonly string[],
+): Promise<Map<string, object>> {
   const rows = await findRows(transaction, table, { id: ids });
   return new Map(rows.map((row) => [row.id, row]));
 }
@@ -30,9 +34,19 @@ export function createLocalRowStore(transaction: Transaction): RowStore {
     ...createRowReader(transaction),
     async putRows(table, rows) {
       if (rows.length === 0) return;
-      const existingRows = await findRowsById(transaction, table, rows.map(({ id }) => id));
-      const writtenRows = TABLE_STREAMS[table] === 'history' ? rows.filter(({ id }) => !existingRows.has(id)) : rows;
-      await saveServerRows(transaction, table, writtenRows.map(({ id }) => id), existingRows);
+      const existingRows = await findRowsById(
+        transaction,
+        table,
+        rows.map(({ id }) => id),
+      );
+      const writtenRows =
+        TABLE_STREAMS[table] === 'history' ? rows.filter(({ id }) => !existingRows.has(id)) : rows;
+      await saveServerRows(
+        transaction,
+        table,
+        writtenRows.map(({ id }) => id),
+        existingRows,
+      );
       await upsertRows(transaction, table, writtenRows);
     },
     async deleteRows(table, ids) {
@@ -43,14 +57,24 @@ export function createLocalRowStore(transaction: Transaction): RowStore {
 }
 
 async function restoreServerRows(transaction: Transaction): Promise<void> {
-  const savedRows = await transaction.selectRows<{ table_name: TableName; row_id: string; server_row: object | null }>(
-    'SELECT * FROM server_rows',
-  );
+  const savedRows = await transaction.selectRows<{
+    table_name: TableName;
+    row_id: string;
+    server_row: object | null;
+  }>('SELECT * FROM server_rows');
   if (savedRows.length === 0) return;
   for (const table of new Set(savedRows.map(({ table_name }) => table_name))) {
     const tableRows = savedRows.filter(({ table_name }) => table_name === table);
-    await deleteRows(transaction, table, tableRows.flatMap(({ row_id, server_row }) => (server_row ? [] : row_id)));
-    await upsertRows(transaction, table, tableRows.flatMap(({ server_row }) => server_row ?? []));
+    await deleteRows(
+      transaction,
+      table,
+      tableRows.flatMap(({ row_id, server_row }) => (server_row ? [] : row_id)),
+    );
+    await upsertRows(
+      transaction,
+      table,
+      tableRows.flatMap(({ server_row }) => server_row ?? []),
+    );
   }
   await transaction.execute('DELETE FROM server_rows');
 }

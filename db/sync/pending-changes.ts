@@ -12,10 +12,10 @@ export function listPendingChanges(
   states: readonly ChangeState[] = UNSYNCED_STATES,
   limit = -1,
 ): Promise<PendingChange[]> {
-  return reader.selectRows(`SELECT * FROM pending_changes WHERE state IN ${JSON_ARRAY} ORDER BY sequence LIMIT ?`, [
-    JSON.stringify(states),
-    limit,
-  ]);
+  return reader.selectRows(
+    `SELECT * FROM pending_changes WHERE state IN ${JSON_ARRAY} ORDER BY sequence LIMIT ?`,
+    [JSON.stringify(states), limit],
+  );
 }
 
 export type UnsyncedCounts = {
@@ -37,7 +37,11 @@ export async function countUnsynced(reader: Reader): Promise<UnsyncedCounts> {
   return counts as UnsyncedCounts;
 }
 
-export function insertPendingChange(transaction: Transaction, change: Change, subjectId: string): Promise<void> {
+export function insertPendingChange(
+  transaction: Transaction,
+  change: Change,
+  subjectId: string,
+): Promise<void> {
   return transaction.execute(
     `INSERT INTO pending_changes (id, type, record_id, subject_id, occurred_at, base_version, base_values, payload)
      VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
@@ -89,5 +93,7 @@ export function markChangeRefused(transaction: Transaction, id: string, problem:
 }
 
 export function incrementChangeFailureCount(transaction: Transaction, id: string): Promise<void> {
-  return transaction.execute('UPDATE pending_changes SET failure_count = failure_count + 1 WHERE id = ?', [id]);
+  return transaction.execute('UPDATE pending_changes SET failure_count = failure_count + 1 WHERE id = ?', [
+    id,
+  ]);
 }

@@ -14,9 +14,13 @@ export type QueueContext = {
   createUuid(): string;
 };
 
-async function getBase(transaction: Transaction, input: ChangeInput): Promise<Pick<Change, 'base_version' | 'base_values'>> {
+async function getBase(
+  transaction: Transaction,
+  input: ChangeInput,
+): Promise<Pick<Change, 'base_version' | 'base_values'>> {
   const { table, op } = splitChangeType(input.type);
-  const row = op === 'insert' ? null : (input.base_row ?? (await findRow(transaction, table, input.record_id)));
+  const row =
+    op === 'insert' ? null : (input.base_row ?? (await findRow(transaction, table, input.record_id)));
   if (row === null || !('version' in row)) return { base_version: null, base_values: null };
   return { base_version: row.version, base_values: pickEditableValues(table, row) };
 }

@@ -39,7 +39,8 @@ async function getRefusal(reader: Reader, changeId: string): Promise<Refusal> {
  * record still exists: its dependants are sent, and conflict in turn if they must.
  */
 function selectDiscardedDependants({ change, dependants }: Refusal): PendingChange[] {
-  const removesRecord = splitChangeType(change.type).op === 'insert' && change.subject_id === change.record_id;
+  const removesRecord =
+    splitChangeType(change.type).op === 'insert' && change.subject_id === change.record_id;
   return removesRecord ? dependants : [];
 }
 
@@ -58,15 +59,25 @@ async function requeueChanges(transaction: Transaction, changes: readonly Pendin
   for (const change of changes) await requeueChange(transaction, change);
 }
 
-async function changeCode(transaction: Transaction, { change, dependants }: Refusal, code: string): Promise<void> {
+async function changeCode(
+  transaction: Transaction,
+  { change, dependants }: Refusal,
+  code: string,
+): Promise<void> {
   const oldCode = 'code' in change.payload ? normaliseCode(change.payload.code ?? '') : undefined;
   const rebasedEdits = dependants
     .filter(({ record_id, base_values }) => record_id === change.record_id && base_values?.code === oldCode)
     .map((edit) => ({ ...edit, base_values: { ...edit.base_values, code } }));
-  await requeueChanges(transaction, [{ ...change, payload: { ...change.payload, code } } as PendingChange, ...rebasedEdits]);
+  await requeueChanges(transaction, [
+    { ...change, payload: { ...change.payload, code } } as PendingChange,
+    ...rebasedEdits,
+  ]);
 }
 
-async function redirectRegistration(transaction: Transaction, { change, dependants }: Refusal): Promise<void> {
+async function redirectRegistration(
+  transaction: Transaction,
+  { change, dependants }: Refusal,
+): Promise<void> {
   const assetId = change.problem?.existing_asset?.id;
   if (change.type !== 'assets.insert' || assetId === undefined) throw new RuleError('not_found');
   const asset = await requireRow(createRowReader(transaction), 'assets', assetId);

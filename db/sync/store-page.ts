@@ -22,8 +22,14 @@ async function writePageRows(transaction: Transaction, page: SyncPage): Promise<
 }
 
 /** Stores the rows of a page together with its cursor. */
-export async function storePage(transaction: Transaction, actor: Actor, stream: SyncStream, page: SyncPage): Promise<void> {
-  if (!isEmptyPage(page)) await withoutLocalEffects(transaction, actor, () => writePageRows(transaction, page));
+export async function storePage(
+  transaction: Transaction,
+  actor: Actor,
+  stream: SyncStream,
+  page: SyncPage,
+): Promise<void> {
+  if (!isEmptyPage(page))
+    await withoutLocalEffects(transaction, actor, () => writePageRows(transaction, page));
   await transaction.execute(
     stream === 'state'
       ? 'UPDATE sync_state SET state_cursor = ?, is_state_complete = is_state_complete OR ?'
@@ -44,9 +50,10 @@ export async function confirmSentWork(
 ): Promise<void> {
   if ((await listPendingChanges(transaction, ['sent'], 1)).length > 0) {
     await withoutLocalEffects(transaction, actor, () =>
-      transaction.execute("UPDATE pending_changes SET state = 'confirmed', confirmed_at = ? WHERE state = 'sent'", [
-        serverTime,
-      ]),
+      transaction.execute(
+        "UPDATE pending_changes SET state = 'confirmed', confirmed_at = ? WHERE state = 'sent'",
+        [serverTime],
+      ),
     );
     await deleteExpiredWork(transaction, serverTime);
   }
@@ -61,8 +68,12 @@ export async function confirmSentWork(
 
 async function deleteExpiredWork(transaction: Transaction, serverTime: string): Promise<void> {
   const expiry = new Date(Date.parse(serverTime) - RETENTION_MS).toISOString();
-  await transaction.execute("DELETE FROM pending_changes WHERE state = 'confirmed' AND confirmed_at < ?", [expiry]);
-  await transaction.execute("DELETE FROM photo_uploads WHERE state = 'confirmed' AND confirmed_at < ?", [expiry]);
+  await transaction.execute("DELETE FROM pending_changes WHERE state = 'confirmed' AND confirmed_at < ?", [
+    expiry,
+  ]);
+  await transaction.execute("DELETE FROM photo_uploads WHERE state = 'confirmed' AND confirmed_at < ?", [
+    expiry,
+  ]);
 }
 
 /**
@@ -72,7 +83,9 @@ async function deleteExpiredWork(transaction: Transaction, serverTime: string): 
 export function resetServerState(transaction: Transaction, actor: Actor): Promise<void> {
   return withoutLocalEffects(transaction, actor, async () => {
     for (const table of TABLE_NAMES) await transaction.execute(`DELETE FROM ${table}`);
-    await transaction.execute("UPDATE pending_changes SET state = 'queued', problem = NULL, confirmed_at = NULL");
+    await transaction.execute(
+      "UPDATE pending_changes SET state = 'queued', problem = NULL, confirmed_at = NULL",
+    );
     await transaction.execute(
       "UPDATE photo_uploads SET state = 'pending', failure_count = 0, next_attempt_at = NULL, confirmed_at = NULL",
     );

@@ -8,7 +8,7 @@ import { LIMITS } from '@/domain/limits';
 export async function listSubtreeLevels(rows: RowReader, locationId: string): Promise<string[][]> {
   const levels: string[][] = [];
   // The depth bound also ends the walk when a pending move and a pulled one form a cycle.
-  for (let ids = [locationId]; ids.length > 0 && levels.length <= LIMITS.locationDepth; ) {
+  for (let ids = [locationId]; ids.length > 0 && levels.length <= LIMITS.locationDepth;) {
     levels.push(ids);
     ids = (await rows.findRows('locations', { parent_id: ids })).map(({ id }) => id);
   }

@@ -59,7 +59,8 @@ export const ORGANISATION_HANDLERS = {
   },
 
   'user_profiles.update': {
-    getPermission: (change, actor) => (isOwnPreferenceChange(change, actor) ? undefined : 'manageOrganisation'),
+    getPermission: (change, actor) =>
+      isOwnPreferenceChange(change, actor) ? undefined : 'manageOrganisation',
     async validate(rows, change) {
       await requireRow(rows, 'user_profiles', change.record_id);
       validateName('display_name', change.payload.display_name);

@@ -20,11 +20,17 @@ export async function validateUniqueCode(rows: RowReader, assetId: string, code:
   const matches = await rows.findRows('assets', { code_key: getCodeKey(code), deleted_at: null });
   const other = matches.find(({ id }) => id !== assetId);
   if (other) {
-    throw new RuleError('duplicate_code', { existing_asset: { id: other.id, description: other.description } });
+    throw new RuleError('duplicate_code', {
+      existing_asset: { id: other.id, description: other.description },
+    });
   }
 }
 
-async function validateFields(rows: RowReader, values: Schemas['AssetUpdate'], categoryId: string): Promise<void> {
+async function validateFields(
+  rows: RowReader,
+  values: Schemas['AssetUpdate'],
+  categoryId: string,
+): Promise<void> {
   validateName('code', values.code && normaliseCode(values.code), LIMITS.codeLength);
   validateName('description', values.description);
   validateLength('serial_number', values.serial_number, LIMITS.codeLength);
@@ -32,7 +38,9 @@ async function validateFields(rows: RowReader, values: Schemas['AssetUpdate'], c
 
   const category = await rows.findRow('categories', categoryId);
   if (category === null) throw new RuleError('unknown_reference');
-  const template = category.form_template_id ? await rows.findRow('form_templates', category.form_template_id) : null;
+  const template = category.form_template_id
+    ? await rows.findRow('form_templates', category.form_template_id)
+    : null;
   validateCustomValues(template?.fields ?? [], values.custom ?? {});
 }
 
@@ -63,7 +71,12 @@ function buildAsset({ id, record_id, payload, occurred_at }: Change<'assets.inse
   });
 }
 
-async function applyEdit(rows: RowStore, change: Change, values: Schemas['AssetUpdate'], actor: Actor): Promise<void> {
+async function applyEdit(
+  rows: RowStore,
+  change: Change,
+  values: Schemas['AssetUpdate'],
+  actor: Actor,
+): Promise<void> {
   const asset = await rows.findRow('assets', change.record_id);
   if (asset === null) return;
   const isDeletionOrRestoration = values.deleted_at !== undefined;
@@ -91,7 +104,15 @@ export const ASSET_HANDLERS = {
       const { lat, lng, accuracy_m, condition } = change.payload;
       const movement = buildMovement(
         { id: asset.custody_movement_id, at: change.occurred_at, by_user_id: actor.id },
-        { asset_id: asset.id, kind: 'register', to_location_id: asset.location_id, condition, lat, lng, accuracy_m },
+        {
+          asset_id: asset.id,
+          kind: 'register',
+          to_location_id: asset.location_id,
+          condition,
+          lat,
+          lng,
+          accuracy_m,
+        },
       );
       await insertRow(rows, 'assets', asset);
       await rows.putRows('movements', [movement]);
@@ -122,7 +143,8 @@ export const ASSET_HANDLERS = {
     },
     async apply(rows, change, actor) {
       const asset = await rows.findRow('assets', change.record_id);
-      if (asset?.deleted_at === null) await applyEdit(rows, change, { deleted_at: change.occurred_at }, actor);
+      if (asset?.deleted_at === null)
+        await applyEdit(rows, change, { deleted_at: change.occurred_at }, actor);
     },
   },
 } satisfies ChangeHandlers;

@@ -8,7 +8,9 @@ import type { Asset, AssetEdit, Schemas } from '@/domain/rows';
 export function normaliseAsset(asset: Omit<Asset, 'code_key' | 'alternate_keys'>): Asset {
   const serial_number = normaliseCode(asset.serial_number ?? '') || null;
   const alternate_codes = asset.alternate_codes.map(normaliseCode);
-  const alternateKeys = (serial_number ? [serial_number, ...alternate_codes] : alternate_codes).map(getCodeKey);
+  const alternateKeys = (serial_number ? [serial_number, ...alternate_codes] : alternate_codes).map(
+    getCodeKey,
+  );
   return {
     ...asset,
     code: normaliseCode(asset.code),
@@ -36,7 +38,10 @@ function pickValues(source: FieldValues, keys: readonly string[]): FieldValues {
 }
 
 /** The values for the asset's history, or null when no editable field differs. */
-export function diffAssets(before: Asset, after: Asset): Pick<AssetEdit, 'previous_values' | 'new_values'> | null {
+export function diffAssets(
+  before: Asset,
+  after: Asset,
+): Pick<AssetEdit, 'previous_values' | 'new_values'> | null {
   const fields = Object.keys(pickChangedValues(before, pickEditableValues('assets', after)));
   if (fields.length === 0) return null;
 

@@ -44,7 +44,10 @@ export function pickEditableValues(table: TableName, row: FieldValues): FieldVal
 }
 
 /** The entries of `values` that differ from `row`: the payload of an update. */
-export function pickChangedValues<Values extends FieldValues>(row: FieldValues, values: Values): Partial<Values> {
+export function pickChangedValues<Values extends FieldValues>(
+  row: FieldValues,
+  values: Values,
+): Partial<Values> {
   return Object.fromEntries(
     Object.entries(values).filter(([field, value]) => !dequal(row[field] ?? null, value ?? null)),
   ) as Partial<Values>;

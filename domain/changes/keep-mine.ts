@@ -7,7 +7,10 @@ import type { Asset } from '@/domain/rows';
  * Rewrites a conflicting change so that it applies on the server row that the user was shown, and its dependants so
  * that they follow it. Returns the change, then the dependants.
  */
-export function rebaseOnServerRow(conflict: PendingChange, dependants: readonly PendingChange[]): PendingChange[] {
+export function rebaseOnServerRow(
+  conflict: PendingChange,
+  dependants: readonly PendingChange[],
+): PendingChange[] {
   const serverRow = conflict.problem?.current_row;
   if (serverRow === undefined) throw new Error(`Change ${conflict.id} has no current_row to rebase on`);
 
@@ -20,7 +23,10 @@ export function rebaseOnServerRow(conflict: PendingChange, dependants: readonly 
 
 function rebaseMovement(change: PendingChange & { type: 'movements.insert' }, asset: Asset): PendingChange {
   const is_transfer = change.payload.kind === 'check_out' && asset.checked_out_at !== null;
-  return { ...change, payload: { ...change.payload, base_movement_id: asset.custody_movement_id, is_transfer } };
+  return {
+    ...change,
+    payload: { ...change.payload, base_movement_id: asset.custody_movement_id, is_transfer },
+  };
 }
 
 /**
@@ -39,7 +45,10 @@ function rebaseEdits(
     const unwrittenValues = Object.entries(serverValues).filter(([field]) => !writtenFields.has(field));
     return { ...change, base_values: { ...change.base_values, ...Object.fromEntries(unwrittenValues) } };
   });
-  return [{ ...conflict, base_version: Number(serverRow.version), base_values: serverValues }, ...rebasedDependants];
+  return [
+    { ...conflict, base_version: Number(serverRow.version), base_values: serverValues },
+    ...rebasedDependants,
+  ];
 }
 
 /** Keeps the history in the order of application: the kept changes come after the one that they override. */

@@ -28,5 +28,9 @@ export function redirectToAsset(
     change.payload.base_movement_id === registration.payload.movement_id &&
     asset.checked_out_at === null;
   const base = followsRegistration ? { base_movement_id: asset.custody_movement_id } : {};
-  return { ...change, subject_id, payload: { ...change.payload, ...base, asset_id: asset.id } } as PendingChange;
+  return {
+    ...change,
+    subject_id,
+    payload: { ...change.payload, ...base, asset_id: asset.id },
+  } as PendingChange;
 }

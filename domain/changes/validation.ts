@@ -11,7 +11,11 @@ export function validateLength(field: string, text: string | null | undefined, l
 }
 
 /** An absent `text` passes, because an update omits the fields that it does not change. */
-export function validateName(field: string, text: string | undefined, limit: number = LIMITS.nameLength): void {
+export function validateName(
+  field: string,
+  text: string | undefined,
+  limit: number = LIMITS.nameLength,
+): void {
   if (text?.trim() === '') throw new RuleError('invalid_value', { field });
   validateLength(field, text, limit);
 }

@@ -4,7 +4,12 @@ import type { Asset, AssetStatus, ErrorCode, Movement, Schemas } from '@/domain/
 type MovementPayload = Schemas['MovementInsert'];
 export type MovementStamp = Pick<Movement, 'id' | 'at' | 'by_user_id'>;
 
-const CLOSED_CHECK_OUT = { holder_user_id: null, checked_out_at: null, due_at: null, return_location_id: null };
+const CLOSED_CHECK_OUT = {
+  holder_user_id: null,
+  checked_out_at: null,
+  due_at: null,
+  return_location_id: null,
+};
 
 export function hasOpenCheckOut(asset: Pick<Asset, 'checked_out_at'>): boolean {
   return asset.checked_out_at !== null;
@@ -53,7 +58,10 @@ function getCustodyValues(asset: Asset, payload: MovementPayload, at: string): P
     case 'dispose':
       return { ...CLOSED_CHECK_OUT, status: 'disposed' };
     case 'verify':
-      return { status: getFoundStatus(asset), last_verified_at: getLaterTimestamp(asset.last_verified_at, at) };
+      return {
+        status: getFoundStatus(asset),
+        last_verified_at: getLaterTimestamp(asset.last_verified_at, at),
+      };
   }
 }
 

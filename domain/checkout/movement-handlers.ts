@@ -1,6 +1,11 @@
 import type { ChangeHandlers } from '@/domain/changes/change-handler';
 import { RuleError } from '@/domain/changes/rule-error';
-import { validateLength, validateName, validateNewRecord, validateReference } from '@/domain/changes/validation';
+import {
+  validateLength,
+  validateName,
+  validateNewRecord,
+  validateReference,
+} from '@/domain/changes/validation';
 import { applyMovement, findMovementRefusal } from '@/domain/checkout/apply-movement';
 import { LIMITS } from '@/domain/limits';
 import type { Asset, Schemas } from '@/domain/rows';

@@ -2,7 +2,12 @@ import { v5 as createUuidV5 } from 'uuid';
 
 import { openDatabase, type Database, type Transaction } from '@/db/database';
 import { deleteLocalValue } from '@/db/local-values';
-import { deletePhotoUpload, insertPhotoUploads, retryPhotoUploads, type NewPhoto } from '@/db/photos/photo-uploads';
+import {
+  deletePhotoUpload,
+  insertPhotoUploads,
+  retryPhotoUploads,
+  type NewPhoto,
+} from '@/db/photos/photo-uploads';
 import { findRow } from '@/db/rows';
 import { queueChanges } from '@/db/sync/queue-changes';
 import { resolveChange, type Resolution } from '@/db/sync/resolve-changes';
@@ -81,10 +86,17 @@ export async function openAccount(services: CoreServices, options: AccountOption
     sync.requestSync();
   }
 
-  async function storeAction(transaction: Transaction, { changes = [], photos = [], draftKey }: UserAction): Promise<void> {
+  async function storeAction(
+    transaction: Transaction,
+    { changes = [], photos = [], draftKey }: UserAction,
+  ): Promise<void> {
     // The pulled profile has a changed role before the session does.
     const actor = (await findRow(transaction, 'user_profiles', userId)) ?? getActor();
-    await queueChanges(transaction, changes, { actor, currentTime: getCurrentTime(), createUuid: services.createUuid });
+    await queueChanges(transaction, changes, {
+      actor,
+      currentTime: getCurrentTime(),
+      createUuid: services.createUuid,
+    });
     for (const { type, record_id } of changes) {
       if (type === 'photos.delete') await deletePhotoUpload(transaction, record_id);
     }

@@ -13,7 +13,7 @@ export type JsonClient = Client<paths>;
 
 export type ApiClient = JsonClient & {
   /** For multipart and binary routes, and for a longer timeout. `path` starts with a slash. */
-  request<Body>(path: string, options: RequestOptions<Body>): Promise<Body>;
+  sendRequest<Body>(path: string, options: RequestOptions<Body>): Promise<Body>;
   getSession(): Session;
   /** Adopts a session that another route returned, as changing the password does. */
   replaceSession(session: Session): Promise<void>;
@@ -37,7 +37,8 @@ function createJsonClient(serverUrl: string, send: Transport): JsonClient {
           ? {}
           : { headers: { 'Content-Type': 'application/json' }, body: await request.text() }),
         // The body is read here so that the timeout covers it.
-        readBody: async (response) => new Response((await response.text()) || null, { status: response.status }),
+        readBody: async (response) =>
+          new Response((await response.text()) || null, { status: response.status }),
       }),
   });
 }
@@ -60,7 +61,9 @@ export type ApiClientOptions = {
 
 export function createApiClient(options: ApiClientOptions): ApiClient {
   const { network, serverUrl, signal } = options;
-  const publicClient = createJsonClient(serverUrl, (url, init) => sendRequest(network, url, { ...init, signal }));
+  const publicClient = createJsonClient(serverUrl, (url, init) =>
+    sendRequest(network, url, { ...init, signal }),
+  );
   let { session } = options;
   let pendingRefresh: Promise<void> | null = null;
 
@@ -102,7 +105,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
 
   return {
     ...createJsonClient(serverUrl, sendWithRefresh),
-    request: (path, init) => sendWithRefresh(serverUrl + path, init),
+    sendRequest: (path, init) => sendWithRefresh(serverUrl + path, init),
     getSession: () => session,
     replaceSession,
   };

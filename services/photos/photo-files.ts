@@ -29,10 +29,13 @@ export function createPhotoFiles(
 
   async function getPhotoUri(photoId: string, size: PhotoSize): Promise<string> {
     const cachePath = `${photoDirectory}/${photoId}-${size}${FILE_EXTENSION}`;
-    const localUri = (await documentFiles.findFileUri(getOwnPath(photoId))) ?? (await cacheFiles.findFileUri(cachePath));
+    const localUri =
+      (await documentFiles.findFileUri(getOwnPath(photoId))) ?? (await cacheFiles.findFileUri(cachePath));
     if (localUri !== null) return localUri;
 
-    const content = await api.request(`/photos/${photoId}?size=${size}`, { readBody: (response) => response.arrayBuffer() });
+    const content = await api.sendRequest(`/photos/${photoId}?size=${size}`, {
+      readBody: (response) => response.arrayBuffer(),
+    });
     await cacheFiles.writeFile(cachePath, new Uint8Array(content));
     const uri = await cacheFiles.findFileUri(cachePath);
     if (uri === null) throw new Error(`The cached file ${cachePath} is missing after it was written`);
@@ -45,7 +48,9 @@ export function createPhotoFiles(
     findFormPart: (photoId) => documentFiles.findFormPart(getOwnPath(photoId)),
     getPhotoUri,
     async deleteUnusedFiles(database) {
-      const photoIds = (await documentFiles.listFileNames(photoDirectory)).map((name) => name.replace(FILE_EXTENSION, ''));
+      const photoIds = (await documentFiles.listFileNames(photoDirectory)).map((name) =>
+        name.replace(FILE_EXTENSION, ''),
+      );
       for (const photoId of await database.read((reader) => listUnusedPhotoIds(reader, photoIds))) {
         await documentFiles.deletePath(getOwnPath(photoId));
       }

@@ -5,7 +5,10 @@ import type { SyncContext } from '@/services/sync/sync-context';
 const TOKEN_REFUSED_CLOSE_CODE = 4401;
 
 /** Keeps a socket open to the server, and calls `requestSync` whenever the server says that there is news. */
-export function openLiveConnection({ services, serverUrl, api }: SyncContext, requestSync: () => void): Unsubscribe {
+export function openLiveConnection(
+  { services, serverUrl, api }: SyncContext,
+  requestSync: () => void,
+): Unsubscribe {
   let socket: Socket;
   let isClosed = false;
   let failureCount = 0;

@@ -9,13 +9,17 @@ const PAGE_TIMEOUT_MS = 120_000;
 
 function fetchPage({ api }: SyncContext, stream: SyncStream, cursor: string | null): Promise<SyncPage> {
   const since = cursor === null ? '' : `&since=${encodeURIComponent(cursor)}`;
-  return api.request(`/sync?stream=${stream}${since}`, {
+  return api.sendRequest(`/sync?stream=${stream}${since}`, {
     timeoutMs: PAGE_TIMEOUT_MS,
     readBody: (response) => response.json() as Promise<SyncPage>,
   });
 }
 
-async function pullState(context: SyncContext, cursor: string | null, onProgress: (ratio: number) => void): Promise<void> {
+async function pullState(
+  context: SyncContext,
+  cursor: string | null,
+  onProgress: (ratio: number) => void,
+): Promise<void> {
   let page: SyncPage | null = await fetchPage(context, 'state', cursor);
   while (page !== null) {
     const currentPage: SyncPage = page;
@@ -37,10 +41,15 @@ async function pullState(context: SyncContext, cursor: string | null, onProgress
  * Pulls the whole state stream and one page of history, so that a long history download never delays new work.
  * Resolves to whether more history is waiting.
  */
-export async function pullChanges(context: SyncContext, onProgress: (ratio: number) => void): Promise<boolean> {
+export async function pullChanges(
+  context: SyncContext,
+  onProgress: (ratio: number) => void,
+): Promise<boolean> {
   const { database } = context;
   const { state_cursor, history_cursor } = await database.read(getSyncState);
-  const sentPhotoIds = (await database.read((reader) => listPhotoUploads(reader, ['sent']))).map(({ id }) => id);
+  const sentPhotoIds = (await database.read((reader) => listPhotoUploads(reader, ['sent']))).map(
+    ({ id }) => id,
+  );
 
   await pullState(context, state_cursor, onProgress);
   const historyPage = await fetchPage(context, 'history', history_cursor);

@@ -4,7 +4,12 @@ import {
   markChangeRefused,
   markChangesSent,
 } from '@/db/sync/pending-changes';
-import { isFailingChange, isRefusedChange, splitChangeType, type PendingChange } from '@/domain/changes/change';
+import {
+  isFailingChange,
+  isRefusedChange,
+  splitChangeType,
+  type PendingChange,
+} from '@/domain/changes/change';
 import { findBlockedChanges } from '@/domain/changes/find-dependants';
 import { LIMITS } from '@/domain/limits';
 import type { Schemas } from '@/domain/rows';
@@ -34,7 +39,10 @@ function selectBatch(
     const blockedChanges = findBlockedChanges(changes, isBlocker);
     return changes.filter((change) => !blockedChanges.has(change));
   };
-  const batch = selectUnblocked((change) => isRefusedChange(change) || isFailingChange(change)).slice(0, batchSize);
+  const batch = selectUnblocked((change) => isRefusedChange(change) || isFailingChange(change)).slice(
+    0,
+    batchSize,
+  );
   if (batch.length > 0) return batch;
   return selectUnblocked((change) => isRefusedChange(change) || skippedIds.has(change.id)).slice(0, 1);
 }
@@ -42,7 +50,9 @@ function selectBatch(
 /** Stores what the server said of each change. Throws when it said nothing, which leaves the batch queued. */
 async function sendBatch({ api, database }: SyncContext, batch: readonly PendingChange[]): Promise<void> {
   try {
-    const { applied_ids } = await getData(api.POST('/changes', { body: { changes: batch.map(encodeChange) } }));
+    const { applied_ids } = await getData(
+      api.POST('/changes', { body: { changes: batch.map(encodeChange) } }),
+    );
     await database.write((transaction) => markChangesSent(transaction, applied_ids));
   } catch (error) {
     if (!(error instanceof ApiError) || error.problem.status >= 500) throw error;

@@ -83,7 +83,9 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
 
   const uploadLoop = createRetryLoop(async () => {
     try {
-      const delayMs = await uploadNextPhoto(context, (uploadingPhotoId) => activity.setState({ uploadingPhotoId }));
+      const delayMs = await uploadNextPhoto(context, (uploadingPhotoId) =>
+        activity.setState({ uploadingPhotoId }),
+      );
       return delayMs === 0 || canSyncAlone() ? delayMs : null;
     } catch (error) {
       if (canSyncAlone()) throw error;

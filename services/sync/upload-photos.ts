@@ -20,7 +20,7 @@ async function sendPhoto({ api, photoFiles }: SyncContext, upload: PhotoUpload):
   body.append('taken_at', upload.taken_at);
   body.append('is_signature', String(upload.is_signature));
   body.append('file', file);
-  await api.request('/photos', {
+  await api.sendRequest('/photos', {
     method: 'POST',
     body,
     timeoutMs: UPLOAD_TIMEOUT_MS,
@@ -31,7 +31,8 @@ async function sendPhoto({ api, photoFiles }: SyncContext, upload: PhotoUpload):
 /** Rethrows an error that says nothing about this photo: time offline does not count toward its failures. */
 function classifyFailure(error: unknown): { errorCode: ErrorCode; isRetryable: boolean } {
   if (error instanceof RuleError) return { errorCode: error.errorCode, isRetryable: false };
-  if (error instanceof NetworkError && error.isTimeout) return { errorCode: 'service_unavailable', isRetryable: true };
+  if (error instanceof NetworkError && error.isTimeout)
+    return { errorCode: 'service_unavailable', isRetryable: true };
   if (!(error instanceof ApiError) || [401, 429].includes(error.problem.status)) throw error;
   return { errorCode: error.problem.error_code, isRetryable: error.problem.status >= 500 };
 }
@@ -48,16 +49,23 @@ async function attemptUpload(context: SyncContext, upload: PhotoUpload): Promise
       state: isRetryable && failure_count < MAX_UPLOAD_FAILURES ? 'pending' : 'failed',
       failure_count,
       error_code: errorCode,
-      next_attempt_at: new Date(context.services.getCurrentTime() + getBackoffDelay(failure_count)).toISOString(),
+      next_attempt_at: new Date(
+        context.services.getCurrentTime() + getBackoffDelay(failure_count),
+      ).toISOString(),
     };
   }
 }
 
 /** Uploads the next photo that is due. Resolves to the delay until the next call, or to null when nothing waits. */
-export async function uploadNextPhoto(context: SyncContext, onStart: (photoId: string) => void): Promise<number | null> {
+export async function uploadNextPhoto(
+  context: SyncContext,
+  onStart: (photoId: string) => void,
+): Promise<number | null> {
   const upload = await context.database.read(findNextUpload);
   if (upload === null) return null;
-  const waitMs = upload.next_attempt_at ? Date.parse(upload.next_attempt_at) - context.services.getCurrentTime() : 0;
+  const waitMs = upload.next_attempt_at
+    ? Date.parse(upload.next_attempt_at) - context.services.getCurrentTime()
+    : 0;
   if (waitMs > 0 && waitMs <= MAX_WAIT_MS) return waitMs;
 
   onStart(upload.id);
