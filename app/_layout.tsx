@@ -1,6 +1,12 @@
-import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { AppProviders } from '@/components/app/AppProviders';
+import { RootStack } from '@/components/navigation/RootStack';
+
 export default function RootLayout(): ReactElement {
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return (
+    <AppProviders>
+      <RootStack />
+    </AppProviders>
+  );
 }

@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 
 import { ServicesContext } from '@/context/ServicesContext';
@@ -17,5 +18,7 @@ export function registerApp(services: Services): void {
     );
   }
 
+  // RootStack hides the splash screen when the first screen is ready.
+  void SplashScreen.preventAutoHideAsync();
   registerRootComponent(App);
 }

@@ -1,0 +1,57 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ScanButton } from '@/components/navigation/ScanButton';
+import { TabItem } from '@/components/navigation/TabItem';
+import { LEADING_TABS, TRAILING_TABS, type Tab } from '@/components/navigation/tabs';
+import { GlassSurface } from '@/components/ui/GlassSurface';
+import { SIZES, SPACING } from '@/constants/layout';
+import { useTabBarLayout } from '@/hooks/useTabBarLayout';
+
+export function FloatingTabBar(bar: BottomTabBarProps): ReactElement {
+  const { bottomOffset } = useTabBarLayout();
+
+  // A tablist may contain only tabs, so the Scan button sits between two of them.
+  function renderTabs(tabs: readonly Tab[]): ReactElement {
+    return (
+      <View role="tablist" style={styles.tabs}>
+        {tabs.map((tab) => (
+          <View key={tab.routeName} style={styles.cell}>
+            <TabItem tab={tab} bar={bar} />
+          </View>
+        ))}
+      </View>
+    );
+  }
+
+  return (
+    <View style={[styles.container, { bottom: bottomOffset }]}>
+      <GlassSurface borderRadius={SIZES.tabBar / 2} style={styles.bar}>
+        {renderTabs(LEADING_TABS)}
+        <ScanButton />
+        {renderTabs(TRAILING_TABS)}
+      </GlassSurface>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    width: '100%',
+    maxWidth: 460,
+    paddingHorizontal: SPACING.sm,
+  },
+  tabs: { flex: 1, flexDirection: 'row' },
+  cell: { flex: 1 },
+});

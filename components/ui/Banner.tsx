@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { RADII, SIZES, SPACING } from '@/constants/layout';
+import type { Tone } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+
+type BannerProps = {
+  readonly message: string;
+  readonly title?: string;
+  readonly tone?: Tone;
+  readonly icon?: IconName;
+  readonly action?: { readonly label: string; readonly onPress: () => void };
+};
+
+export const TONE_ICONS: Record<Tone, IconName> = {
+  neutral: 'information-circle',
+  brand: 'information-circle',
+  info: 'information-circle',
+  success: 'checkmark-circle',
+  warning: 'warning',
+  danger: 'alert-circle',
+};
+
+export function Banner({
+  message,
+  title,
+  tone = 'info',
+  icon = TONE_ICONS[tone],
+  action,
+}: BannerProps): ReactElement {
+  const backgroundColor = useTheme().tones[tone].tint;
+  return (
+    <View style={[styles.banner, { backgroundColor }]}>
+      <Icon name={icon} size={18} tone={tone} />
+      <View accessible role={tone === 'danger' ? 'alert' : undefined} aria-live="polite" style={styles.text}>
+        {title !== undefined && (
+          <Text variant="bodyStrong" tone={tone}>
+            {title}
+          </Text>
+        )}
+        <Text variant="control" tone={tone}>
+          {message}
+        </Text>
+      </View>
+      {action && (
+        <Touchable aria-label={action.label} onPress={() => action.onPress()} style={styles.action}>
+          <Text variant="labelStrong" tone={tone} style={styles.actionLabel}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.input,
+  },
+  text: { flex: 1, paddingVertical: 11 },
+  action: {
+    justifyContent: 'center',
+    minHeight: SIZES.touchTarget,
+    minWidth: SIZES.touchTarget,
+    maxWidth: '40%',
+  },
+  actionLabel: { textAlign: 'right', textDecorationLine: 'underline' },
+});

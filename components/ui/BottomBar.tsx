@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SIZES, SPACING } from '@/constants/layout';
+import { useTheme } from '@/hooks/useTheme';
+
+type BottomBarProps = {
+  readonly children: ReactNode;
+  /** Reports the height that stays visible above the keyboard. */
+  readonly onHeightChange?: (height: number) => void;
+};
+
+/** Holds a screen's main action above the safe area and the keyboard. */
+export function BottomBar({ children, onHeightChange }: BottomBarProps): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <KeyboardStickyView offset={{ opened: insets.bottom }}>
+      <View
+        style={[
+          styles.bar,
+          { paddingBottom: insets.bottom, backgroundColor: colors.bar, borderColor: colors.border },
+        ]}
+      >
+        <View style={styles.content} onLayout={(event) => onHeightChange?.(event.nativeEvent.layout.height)}>
+          {children}
+        </View>
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { alignItems: 'center', borderTopWidth: 1 },
+  content: {
+    gap: SPACING.sm,
+    width: '100%',
+    maxWidth: SIZES.formMaxWidth,
+    paddingHorizontal: SPACING.page,
+    paddingVertical: SPACING.md,
+  },
+});

@@ -1,0 +1,28 @@
+import { useEffect, useId, type ReactElement } from 'react';
+
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { Toast } from '@/components/ui/Toast';
+import { addFeedbackHost, removeFeedbackHost, useFeedbackStore } from '@/store/feedback-store';
+
+/**
+ * Renders the current toast and dialog. A native modal covers everything outside it, so the root, each sheet
+ * and each modal route mount a host, and the most recent one renders.
+ */
+export function FeedbackHost(): ReactElement | null {
+  const hostId = useId();
+  const isActive = useFeedbackStore((state) => state.hostIds.at(-1) === hostId);
+  const toast = useFeedbackStore((state) => state.toast);
+
+  useEffect(() => {
+    addFeedbackHost(hostId);
+    return () => removeFeedbackHost(hostId);
+  }, [hostId]);
+
+  if (!isActive) return null;
+  return (
+    <>
+      {toast && <Toast toast={toast} />}
+      <ConfirmDialog />
+    </>
+  );
+}

@@ -1,0 +1,129 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text, type TextTone } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { SPACING } from '@/constants/layout';
+import { useTheme } from '@/hooks/useTheme';
+
+export type ListRowProps = {
+  readonly title: string;
+  readonly titleTone?: TextTone;
+  /** Monospaced, before `subtitle`. */
+  readonly code?: string;
+  readonly subtitle?: string | null;
+  readonly subtitleTone?: TextTone;
+  /** A `Pill` at the end of the subtitle line. */
+  readonly badge?: ReactNode;
+  readonly leading?: ReactNode;
+  /** Static content at the end of the row. */
+  readonly trailing?: ReactNode;
+  /** A control at the end of the row, outside the row's own touch target. */
+  readonly action?: ReactNode;
+  /** Content below the subtitle. */
+  readonly children?: ReactNode;
+  readonly hasChevron?: boolean;
+  readonly isSelected?: boolean;
+  readonly isDisabled?: boolean;
+  /** `radio` and `checkbox` announce `isSelected`. */
+  readonly role?: 'button' | 'radio' | 'checkbox';
+  readonly accessibilityLabel?: string;
+  readonly onPress?: () => void;
+  readonly onLongPress?: () => void;
+};
+
+export function ListRow({
+  title,
+  titleTone,
+  code,
+  subtitle,
+  subtitleTone = 'secondary',
+  badge,
+  leading,
+  trailing,
+  action,
+  children,
+  hasChevron = false,
+  isSelected = false,
+  isDisabled,
+  role = 'button',
+  accessibilityLabel,
+  onPress,
+  onLongPress,
+}: ListRowProps): ReactElement {
+  const { tones } = useTheme();
+  const hasSubtitle = Boolean(code || subtitle);
+
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <Text variant="headline" tone={titleTone} numberOfLines={2}>
+          {title}
+        </Text>
+        {(hasSubtitle || Boolean(badge)) && (
+          <View style={styles.subtitleLine}>
+            <Text variant="caption" tone={subtitleTone} style={styles.subtitle}>
+              {Boolean(code) && (
+                <Text variant="code" tone={subtitleTone}>
+                  {code}
+                </Text>
+              )}
+              {Boolean(code && subtitle) && ' · '}
+              {subtitle}
+            </Text>
+            {badge}
+          </View>
+        )}
+        {children}
+      </View>
+      {trailing}
+      {hasChevron && <Icon name="chevron-forward" size={17} tone="secondary" />}
+    </>
+  );
+
+  return (
+    <View style={[styles.row, isSelected && { backgroundColor: tones.brand.tint }]}>
+      {onPress ? (
+        <Touchable
+          role={role}
+          aria-label={accessibilityLabel}
+          aria-checked={role === 'button' ? undefined : isSelected}
+          disabled={isDisabled}
+          onPress={() => onPress()}
+          onLongPress={onLongPress}
+          style={styles.content}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {Boolean(action) && <View style={styles.action}>{action}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: 56,
+    paddingHorizontal: 14,
+    paddingVertical: SPACING.md,
+  },
+  text: { flex: 1, gap: 1 },
+  subtitleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: 2,
+  },
+  subtitle: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  action: { flexDirection: 'row', alignItems: 'center', maxWidth: '45%', paddingRight: SPACING.md },
+});

@@ -1,0 +1,71 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { SIZES, SPACING } from '@/constants/layout';
+import { navigateBack } from '@/utils/navigate-back';
+
+export type ScreenHeaderProps = {
+  readonly title?: string;
+  /** `none` is for the detail pane of a `SplitView`. */
+  readonly navigation?: 'back' | 'close' | 'none';
+  /** Replaces the default of going back. */
+  readonly onBack?: () => void;
+  readonly actions?: ReactNode;
+};
+
+export function ScreenHeader({
+  title,
+  navigation = 'back',
+  onBack = navigateBack,
+  actions,
+}: ScreenHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View style={[styles.header, { paddingTop: insets.top + SPACING.sm }]}>
+      <View style={styles.side}>
+        {navigation === 'back' && (
+          <IconButton icon="chevron-back" label={t('actions.back')} onPress={onBack} />
+        )}
+        {navigation === 'close' && <IconButton icon="close" label={t('actions.close')} onPress={onBack} />}
+      </View>
+      {Boolean(title) && (
+        <Text
+          role="heading"
+          variant="headline"
+          isCentered
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+      )}
+      <View style={[styles.side, styles.actions]}>{actions}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.page,
+    paddingBottom: SPACING.sm,
+  },
+  side: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minWidth: SIZES.touchTarget,
+    minHeight: SIZES.touchTarget,
+  },
+  actions: { justifyContent: 'flex-end', gap: SPACING.sm },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,33 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState, type EmptyStateProps } from '@/components/ui/EmptyState';
+import { SIZES } from '@/constants/layout';
+import { useIsTablet } from '@/hooks/useIsTablet';
+import { useTheme } from '@/hooks/useTheme';
+
+type SplitViewProps = {
+  readonly list: ReactNode;
+  /** Null while nothing is selected. Phones never render it: they push the detail route instead. */
+  readonly detail: ReactNode;
+  readonly placeholder: EmptyStateProps;
+};
+
+export function SplitView({ list, detail, placeholder }: SplitViewProps): ReactElement {
+  const { colors } = useTheme();
+  const isTablet = useIsTablet();
+
+  // `list` keeps its position in the tree, so that rotation preserves its state.
+  return (
+    <View style={styles.container}>
+      <View style={isTablet ? [styles.listPane, { borderColor: colors.border }] : styles.pane}>{list}</View>
+      {isTablet && <View style={styles.pane}>{detail || <EmptyState {...placeholder} />}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, flexDirection: 'row' },
+  listPane: { width: '46%', maxWidth: SIZES.listPane, borderRightWidth: 1 },
+  pane: { flex: 1 },
+});
