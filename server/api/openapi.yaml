@@ -258,6 +258,12 @@ components:
       description: The request was refused or failed
       content: { application/problem+json: { schema: { $ref: '#/components/schemas/Problem' } } }
   schemas:
+    # Text. The server enforces the constraints of this file on request bodies and change payloads.
+
+    Name: { type: string, maxLength: 500, pattern: '\S' }
+    Code: { type: string, maxLength: 128, pattern: '\S' }
+    Note: { type: string, maxLength: 10000 }
+
     # Errors
 
     ErrorCode:
@@ -375,8 +381,8 @@ components:
       type: object
       required: [display_name, email, role]
       properties:
-        display_name: { type: string }
-        email: { type: string }
+        display_name: { $ref: '#/components/schemas/Name' }
+        email: { type: string, maxLength: 254 }
         role: { $ref: '#/components/schemas/Role' }
         person_id: { type: string, format: uuid }
     Invitation:
@@ -426,7 +432,10 @@ components:
       type: object
       required: [changes]
       properties:
-        changes: { type: array, items: { $ref: '#/components/schemas/Change' } }
+        changes:
+          type: array
+          items: { $ref: '#/components/schemas/Change' }
+          x-go-type: '[]json.RawMessage'
     PushResult:
       type: object
       required: [applied_ids]
@@ -484,7 +493,7 @@ components:
     OrganisationUpdate:
       type: object
       properties:
-        name: { type: string }
+        name: { $ref: '#/components/schemas/Name' }
         time_zone: { type: string }
     UserProfile:
       description: A profile without an email is a person who can hold assets and cannot sign in.
@@ -519,13 +528,13 @@ components:
       type: object
       required: [display_name]
       properties:
-        display_name: { type: string }
-        staff_number: { type: [string, 'null'] }
+        display_name: { $ref: '#/components/schemas/Name' }
+        staff_number: { type: [string, 'null'], maxLength: 128 }
     UserProfileUpdate:
       type: object
       properties:
-        display_name: { type: string }
-        staff_number: { type: [string, 'null'] }
+        display_name: { $ref: '#/components/schemas/Name' }
+        staff_number: { type: [string, 'null'], maxLength: 128 }
         role: { $ref: '#/components/schemas/Role' }
         active: { type: boolean }
         language: { $ref: '#/components/schemas/Language' }
@@ -550,19 +559,19 @@ components:
       type: object
       required: [name, kind]
       properties:
-        name: { type: string }
+        name: { $ref: '#/components/schemas/Name' }
         parent_id: { type: [string, 'null'], format: uuid }
         kind: { $ref: '#/components/schemas/LocationKind' }
-        lat: { type: [number, 'null'], format: double }
-        lng: { type: [number, 'null'], format: double }
+        lat: { type: [number, 'null'], format: double, minimum: -90, maximum: 90 }
+        lng: { type: [number, 'null'], format: double, minimum: -180, maximum: 180 }
     LocationUpdate:
       type: object
       properties:
-        name: { type: string }
+        name: { $ref: '#/components/schemas/Name' }
         parent_id: { type: [string, 'null'], format: uuid }
         kind: { $ref: '#/components/schemas/LocationKind' }
-        lat: { type: [number, 'null'], format: double }
-        lng: { type: [number, 'null'], format: double }
+        lat: { type: [number, 'null'], format: double, minimum: -90, maximum: 90 }
+        lng: { type: [number, 'null'], format: double, minimum: -180, maximum: 180 }
         archived_at: { type: [string, 'null'], format: date-time }
     Category:
       type: object
@@ -579,14 +588,14 @@ components:
       type: object
       required: [name]
       properties:
-        name: { type: string }
-        icon: { type: [string, 'null'] }
+        name: { $ref: '#/components/schemas/Name' }
+        icon: { type: [string, 'null'], maxLength: 128 }
         form_template_id: { type: [string, 'null'], format: uuid }
     CategoryUpdate:
       type: object
       properties:
-        name: { type: string }
-        icon: { type: [string, 'null'] }
+        name: { $ref: '#/components/schemas/Name' }
+        icon: { type: [string, 'null'], maxLength: 128 }
         form_template_id: { type: [string, 'null'], format: uuid }
         archived_at: { type: [string, 'null'], format: date-time }
     FormFieldType:
@@ -596,11 +605,11 @@ components:
       type: object
       required: [key, label, type, required, options]
       properties:
-        key: { type: string }
-        label: { type: string }
+        key: { $ref: '#/components/schemas/Code' }
+        label: { $ref: '#/components/schemas/Name' }
         type: { $ref: '#/components/schemas/FormFieldType' }
         required: { type: boolean }
-        options: { type: array, items: { type: string } }
+        options: { type: array, items: { type: string, maxLength: 500 } }
     FormTemplate:
       type: object
       required: [id, name, fields, version]
@@ -613,13 +622,13 @@ components:
       type: object
       required: [name, fields]
       properties:
-        name: { type: string }
-        fields: { type: array, items: { $ref: '#/components/schemas/FormField' } }
+        name: { $ref: '#/components/schemas/Name' }
+        fields: { type: array, maxItems: 50, items: { $ref: '#/components/schemas/FormField' } }
     FormTemplateUpdate:
       type: object
       properties:
-        name: { type: string }
-        fields: { type: array, items: { $ref: '#/components/schemas/FormField' } }
+        name: { $ref: '#/components/schemas/Name' }
+        fields: { type: array, maxItems: 50, items: { $ref: '#/components/schemas/FormField' } }
     CostCentre:
       type: object
       required: [id, name, archived_at, version]
@@ -632,11 +641,11 @@ components:
       type: object
       required: [name]
       properties:
-        name: { type: string }
+        name: { $ref: '#/components/schemas/Name' }
     CostCentreUpdate:
       type: object
       properties:
-        name: { type: string }
+        name: { $ref: '#/components/schemas/Name' }
         archived_at: { type: [string, 'null'], format: date-time }
     MergeableTable:
       type: string
@@ -721,29 +730,29 @@ components:
       type: object
       required: [code, description, category_id, location_id, condition]
       properties:
-        code: { type: string }
-        description: { type: string }
+        code: { $ref: '#/components/schemas/Code' }
+        description: { $ref: '#/components/schemas/Name' }
         category_id: { type: string, format: uuid }
         location_id: { type: string, format: uuid }
         condition: { $ref: '#/components/schemas/Condition' }
-        serial_number: { type: [string, 'null'] }
-        alternate_codes: { type: array, items: { type: string } }
+        serial_number: { type: [string, 'null'], maxLength: 128 }
+        alternate_codes: { type: array, maxItems: 50, items: { type: string, maxLength: 128 } }
         custom: { $ref: '#/components/schemas/CustomValues' }
         cover_photo_id: { type: [string, 'null'], format: uuid }
         movement_id: { type: string, format: uuid }
-        lat: { type: [number, 'null'], format: double }
-        lng: { type: [number, 'null'], format: double }
-        accuracy_m: { type: [number, 'null'], format: double }
+        lat: { type: [number, 'null'], format: double, minimum: -90, maximum: 90 }
+        lng: { type: [number, 'null'], format: double, minimum: -180, maximum: 180 }
+        accuracy_m: { type: [number, 'null'], format: double, minimum: 0 }
     AssetUpdate:
       description: 'deleted_at accepts only null, which restores the asset.'
       type: object
       properties:
-        code: { type: string }
-        description: { type: string }
+        code: { $ref: '#/components/schemas/Code' }
+        description: { $ref: '#/components/schemas/Name' }
         category_id: { type: string, format: uuid }
         condition: { $ref: '#/components/schemas/Condition' }
-        serial_number: { type: [string, 'null'] }
-        alternate_codes: { type: array, items: { type: string } }
+        serial_number: { type: [string, 'null'], maxLength: 128 }
+        alternate_codes: { type: array, maxItems: 50, items: { type: string, maxLength: 128 } }
         custom: { $ref: '#/components/schemas/CustomValues' }
         cover_photo_id: { type: [string, 'null'], format: uuid }
         deleted_at: { type: [string, 'null'], format: date-time }
@@ -815,13 +824,13 @@ components:
         to_user_id: { type: [string, 'null'], format: uuid }
         to_location_id: { type: [string, 'null'], format: uuid }
         due_at: { type: [string, 'null'], format: date-time }
-        note: { type: string }
+        note: { $ref: '#/components/schemas/Note' }
         condition: { oneOf: [{ $ref: '#/components/schemas/Condition' }, { type: 'null' }] }
         is_transfer: { type: boolean }
         batch_id: { type: string, format: uuid }
-        lat: { type: [number, 'null'], format: double }
-        lng: { type: [number, 'null'], format: double }
-        accuracy_m: { type: [number, 'null'], format: double }
+        lat: { type: [number, 'null'], format: double, minimum: -90, maximum: 90 }
+        lng: { type: [number, 'null'], format: double, minimum: -180, maximum: 180 }
+        accuracy_m: { type: [number, 'null'], format: double, minimum: 0 }
 
     # Photos
 
@@ -899,8 +908,8 @@ components:
       type: object
       required: [title, type, assignee_id]
       properties:
-        title: { type: string }
-        description: { type: string }
+        title: { $ref: '#/components/schemas/Name' }
+        description: { $ref: '#/components/schemas/Note' }
         type: { $ref: '#/components/schemas/TaskType' }
         asset_id: { type: [string, 'null'], format: uuid }
         assignee_id: { type: string, format: uuid }
@@ -908,15 +917,15 @@ components:
     TaskUpdate:
       type: object
       properties:
-        title: { type: string }
-        description: { type: string }
+        title: { $ref: '#/components/schemas/Name' }
+        description: { $ref: '#/components/schemas/Note' }
         type: { $ref: '#/components/schemas/TaskType' }
         asset_id: { type: [string, 'null'], format: uuid }
         assignee_id: { type: string, format: uuid }
         due_at: { type: [string, 'null'], format: date-time }
         status: { $ref: '#/components/schemas/TaskStatus' }
-        work_description: { type: string }
-        signoff_name: { type: [string, 'null'] }
+        work_description: { $ref: '#/components/schemas/Note' }
+        signoff_name: { type: [string, 'null'], maxLength: 500 }
     TaskNote:
       description: One entry of the activity log of a task. photo_count includes photos that have not been uploaded yet.
       type: object
@@ -936,7 +945,7 @@ components:
       required: [task_id]
       properties:
         task_id: { type: string, format: uuid }
-        text: { type: string }
+        text: { $ref: '#/components/schemas/Note' }
         photo_count: { type: integer }
 
     # Verification
@@ -981,7 +990,7 @@ components:
       type: object
       required: [name, location_id]
       properties:
-        name: { type: string }
+        name: { $ref: '#/components/schemas/Name' }
         location_id: { type: string, format: uuid }
         assignee_ids: { type: array, items: { type: string, format: uuid } }
         includes_checked_out: { type: boolean }
@@ -989,7 +998,7 @@ components:
     VerificationRunUpdate:
       type: object
       properties:
-        name: { type: string }
+        name: { $ref: '#/components/schemas/Name' }
         assignee_ids: { type: array, items: { type: string, format: uuid } }
         due_at: { type: [string, 'null'], format: date-time }
         status: { $ref: '#/components/schemas/RunStatus' }
@@ -1041,10 +1050,10 @@ components:
         found_location_id: { type: [string, 'null'], format: uuid }
         condition: { oneOf: [{ $ref: '#/components/schemas/Condition' }, { type: 'null' }] }
         is_scanned: { type: boolean }
-        note: { type: string }
-        lat: { type: [number, 'null'], format: double }
-        lng: { type: [number, 'null'], format: double }
-        accuracy_m: { type: [number, 'null'], format: double }
+        note: { $ref: '#/components/schemas/Note' }
+        lat: { type: [number, 'null'], format: double, minimum: -90, maximum: 90 }
+        lng: { type: [number, 'null'], format: double, minimum: -180, maximum: 180 }
+        accuracy_m: { type: [number, 'null'], format: double, minimum: 0 }
 
     # Stock
 
@@ -1067,15 +1076,15 @@ components:
       type: object
       required: [code, name, unit]
       properties:
-        code: { type: string }
-        name: { type: string }
+        code: { $ref: '#/components/schemas/Code' }
+        name: { $ref: '#/components/schemas/Name' }
         unit: { type: string }
         reorder_level: { $ref: '#/components/schemas/Quantity' }
     StockItemUpdate:
       type: object
       properties:
-        code: { type: string }
-        name: { type: string }
+        code: { $ref: '#/components/schemas/Code' }
+        name: { $ref: '#/components/schemas/Name' }
         unit: { type: string }
         reorder_level: { $ref: '#/components/schemas/Quantity' }
     StockBalance:

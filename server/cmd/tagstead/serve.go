@@ -1,0 +1,82 @@
+package main
+
+import (
+	"context"
+	"flag"
+	"fmt"
+	"log/slog"
+	"net"
+	"net/http"
+	"os"
+	"time"
+
+	"tagstead/server/internal/accounts"
+	"tagstead/server/internal/config"
+	"tagstead/server/internal/httpapi"
+	"tagstead/server/internal/live"
+)
+
+const (
+	shutdownTimeout         = 20 * time.Second
+	recommendedSecretLength = 32
+)
+
+func runServe(ctx context.Context, args []string) error {
+	if err := parseFlags(flag.NewFlagSet("serve", flag.ContinueOnError), args); err != nil {
+		return err
+	}
+	settings, err := config.Load[config.Server]()
+	if err != nil {
+		return err
+	}
+	logger := slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel}))
+	if len(settings.JWTSecret) < recommendedSecretLength {
+		logger.WarnContext(ctx, "JWT_SECRET is short enough to be guessed", "recommended_length", recommendedSecretLength)
+	}
+	pool, err := openDatabase(ctx)
+	if err != nil {
+		return err
+	}
+	defer pool.Close()
+
+	hub := live.NewHub()
+	go hub.Run(ctx, pool.Config().ConnConfig, logger)
+
+	handler := httpapi.NewHandler(httpapi.Dependencies{
+		Config:   settings,
+		Logger:   logger,
+		Pool:     pool,
+		Accounts: accounts.NewService(pool, settings.JWTSecret),
+		Hub:      hub,
+	})
+	return serveHTTP(ctx, settings.ListenAddress, handler, logger)
+}
+
+// serveHTTP serves until ctx ends, and then waits for the requests in progress.
+func serveHTTP(ctx context.Context, address string, handler http.Handler, logger *slog.Logger) error {
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", address)
+	if err != nil {
+		return fmt.Errorf("listen on LISTEN_ADDRESS: %w", err)
+	}
+	server := &http.Server{
+		Handler:           handler,
+		ReadHeaderTimeout: 10 * time.Second,
+		ReadTimeout:       httpapi.RequestTimeout,
+		WriteTimeout:      2 * httpapi.RequestTimeout,
+		IdleTimeout:       2 * time.Minute,
+		ErrorLog:          slog.NewLogLogger(logger.Handler(), slog.LevelWarn),
+	}
+	serveErrors := make(chan error, 1)
+	go func() { serveErrors <- server.Serve(listener) }()
+	logger.InfoContext(ctx, "listening", "address", listener.Addr().String())
+
+	select {
+	case err := <-serveErrors:
+		return err
+	case <-ctx.Done():
+	}
+	logger.InfoContext(ctx, "shutting down")
+	shutdownCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
+	defer cancel()
+	return server.Shutdown(shutdownCtx)
+}

@@ -1,0 +1,49 @@
+package database
+
+import (
+	"context"
+	"errors"
+	"fmt"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"tagstead/server/internal/problem"
+)
+
+// WriteChannel is the NOTIFY channel that carries the id of an organisation after each of its writes.
+const WriteChannel = "tagstead_writes"
+
+// WriteTx is a transaction that holds the write lock of one organisation.
+type WriteTx struct {
+	pgx.Tx
+	OrgID uuid.UUID
+	// Revision must be stored in every synced row that the transaction inserts or updates.
+	Revision int64
+}
+
+// Beginner is a pool, or a transaction to nest in.
+type Beginner interface {
+	Begin(ctx context.Context) (pgx.Tx, error)
+}
+
+// Write runs write in a transaction and commits unless it returns an error. Every write to a synced table uses it.
+//
+// Writes of one organisation run one at a time. Revision order is therefore commit order, which keeps a pull from
+// skipping rows, and what write reads cannot change before it commits. Do slow work before calling Write.
+func Write(ctx context.Context, db Beginner, orgID uuid.UUID, write func(tx *WriteTx) error) error {
+	return pgx.BeginFunc(ctx, db, func(tx pgx.Tx) error {
+		writeTx := &WriteTx{Tx: tx, OrgID: orgID}
+		err := tx.QueryRow(ctx,
+			`UPDATE sync_counters SET revision = revision + 1 WHERE org_id = $1
+			 RETURNING revision, pg_notify($2, org_id::text)`,
+			orgID, WriteChannel).Scan(&writeTx.Revision, nil)
+		if errors.Is(err, pgx.ErrNoRows) {
+			return problem.NotFound("organisation %s does not exist", orgID)
+		}
+		if err != nil {
+			return fmt.Errorf("lock the sync counter: %w", err)
+		}
+		return write(writeTx)
+	})
+}

@@ -1,0 +1,17 @@
+package httpapi
+
+import (
+	"slices"
+
+	"tagstead/server/internal/assets"
+	"tagstead/server/internal/changes"
+	"tagstead/server/internal/organisation"
+)
+
+// listChangeHandlers returns every change type that POST /changes accepts.
+func listChangeHandlers() []changes.Handler {
+	return slices.Concat(
+		assets.ChangeHandlers(),
+		organisation.ChangeHandlers(),
+	)
+}

@@ -1,0 +1,66 @@
+package httpapi
+
+import (
+	"encoding/json"
+	"errors"
+	"maps"
+	"net/http"
+
+	"github.com/go-chi/chi/v5/middleware"
+
+	"tagstead/server/api"
+	"tagstead/server/internal/problem"
+)
+
+// writeProblem is the only function that turns an error into a response.
+func (s *server) writeProblem(w http.ResponseWriter, r *http.Request, err error) {
+	ctx := r.Context()
+	coded := problem.From(err)
+	requestID := middleware.GetReqID(ctx)
+	if coded.Cause != nil {
+		s.Logger.ErrorContext(ctx, "request failed", "request_id", requestID, "error", err)
+	}
+	body := map[string]any{
+		"status":     coded.Status,
+		"title":      http.StatusText(coded.Status),
+		"error_code": coded.Code,
+		"detail":     coded.Detail,
+		"request_id": requestID,
+	}
+	maps.Copy(body, coded.Members)
+
+	if coded.Status == http.StatusUnauthorized {
+		w.Header().Set("WWW-Authenticate", "Bearer")
+	}
+	w.Header().Set("Content-Type", "application/problem+json")
+	w.WriteHeader(coded.Status)
+	if err := json.NewEncoder(w).Encode(body); err != nil {
+		s.Logger.WarnContext(ctx, "problem response not written", "request_id", requestID, "error", err)
+	}
+}
+
+func (s *server) writeMalformedRequest(w http.ResponseWriter, r *http.Request, err error) {
+	s.writeProblem(w, r, describeMalformedRequest(err))
+}
+
+// describeMalformedRequest classifies an error from reading or decoding a request.
+func describeMalformedRequest(err error) error {
+	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
+		return err
+	}
+	return problem.New(http.StatusBadRequest, api.ErrorCodeInvalidRequest, "the request is malformed: %.200v", err)
+}
+
+// encodedResponse is a JSON body that is already encoded. It carries synced rows, whose timestamps the generated
+// types would not format with milliseconds. An area adds the Visit method of each operation that returns one.
+type encodedResponse struct {
+	status int
+	body   []byte
+}
+
+func (e encodedResponse) writeTo(w http.ResponseWriter) error {
+	w.Header().Set("Content-Type", "application/json")
+	w.WriteHeader(e.status)
+	_, err := w.Write(e.body)
+	return err
+}
