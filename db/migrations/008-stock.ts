@@ -9,6 +9,21 @@ CREATE TABLE stock_items (
   version INTEGER NOT NULL
 );
 CREATE INDEX stock_items_by_code_key ON stock_items (code_key);
+CREATE INDEX stock_items_by_name ON stock_items (name COLLATE NOCASE, id);
+
+CREATE VIRTUAL TABLE stock_item_search USING fts5 (
+  name, content = 'stock_items', tokenize = 'unicode61 remove_diacritics 2'
+);
+CREATE TRIGGER stock_items_after_insert AFTER INSERT ON stock_items BEGIN
+  INSERT INTO stock_item_search (rowid, name) VALUES (new.rowid, new.name);
+END;
+CREATE TRIGGER stock_items_after_delete AFTER DELETE ON stock_items BEGIN
+  INSERT INTO stock_item_search (stock_item_search, rowid, name) VALUES ('delete', old.rowid, old.name);
+END;
+CREATE TRIGGER stock_items_after_rename AFTER UPDATE OF name ON stock_items WHEN old.name <> new.name BEGIN
+  INSERT INTO stock_item_search (stock_item_search, rowid, name) VALUES ('delete', old.rowid, old.name);
+  INSERT INTO stock_item_search (rowid, name) VALUES (new.rowid, new.name);
+END;
 
 CREATE TABLE stock_balances (
   id TEXT PRIMARY KEY,
@@ -16,7 +31,7 @@ CREATE TABLE stock_balances (
   location_id TEXT NOT NULL,
   quantity REAL NOT NULL
 );
-CREATE INDEX stock_balances_by_item ON stock_balances (item_id);
+CREATE INDEX stock_balances_by_item ON stock_balances (item_id, location_id);
 CREATE INDEX stock_balances_by_location ON stock_balances (location_id);
 
 CREATE TABLE stock_transactions (
@@ -34,7 +49,10 @@ CREATE TABLE stock_transactions (
   by_user_id TEXT,
   at TEXT NOT NULL
 );
-CREATE INDEX stock_transactions_by_item ON stock_transactions (item_id, at);
+CREATE INDEX stock_transactions_by_item ON stock_transactions (item_id, at, id);
+CREATE INDEX stock_transactions_by_task ON stock_transactions (task_id) WHERE task_id IS NOT NULL;
+CREATE INDEX stock_transactions_by_original ON stock_transactions (reversed_transaction_id)
+  WHERE reversed_transaction_id IS NOT NULL;
 
 CREATE TABLE stock_takes (
   id TEXT PRIMARY KEY,
@@ -47,6 +65,7 @@ CREATE TABLE stock_takes (
   approved_at TEXT,
   version INTEGER NOT NULL
 );
+CREATE INDEX stock_takes_by_location ON stock_takes (location_id, status);
 
 CREATE TABLE stock_counts (
   id TEXT PRIMARY KEY,
@@ -59,4 +78,5 @@ CREATE TABLE stock_counts (
   at TEXT NOT NULL
 );
 CREATE INDEX stock_counts_by_take ON stock_counts (take_id);
+CREATE INDEX stock_counts_by_item ON stock_counts (item_id, take_id);
 `;
