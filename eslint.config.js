@@ -41,7 +41,7 @@ function createLayerConfig(directories, layerIndex) {
 const HERMES_MESSAGE = 'Hermes does not implement this built-in.';
 
 module.exports = defineConfig([
-  globalIgnores(['build/', 'server/', 'dev/public/', '**/.expo/', 'services/api/schema.ts']),
+  globalIgnores(['build/', 'server/', 'dev/dist/', 'dev/public/', '**/.expo/', 'services/api/schema.ts']),
   expoConfig,
   {
     rules: {
