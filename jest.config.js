@@ -2,7 +2,7 @@ const iosPreset = require('jest-expo/ios/jest-preset');
 
 const sharedConfig = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
-  modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/server/tools/'],
+  modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/dev/dist/'],
 };
 
 const nodeConfig = {
@@ -41,6 +41,8 @@ module.exports = {
     {
       ...nodeConfig,
       displayName: 'integration',
+      globalSetup: '<rootDir>/tests/support/jest/start-shared-server.ts',
+      globalTeardown: '<rootDir>/tests/support/jest/stop-shared-server.ts',
       testMatch: ['<rootDir>/tests/{contract,integration,simulation}/**/*.spec.ts'],
     },
   ],
