@@ -1,6 +1,7 @@
 import type { Database } from '@/db/database';
 import { listUnusedPhotoIds } from '@/db/photos/photo-uploads';
 import type { ApiClient } from '@/services/api/api-client';
+import { createDownloadQueue } from '@/services/photos/download-queue';
 import type { CoreServices } from '@/services/services';
 
 export type PhotoSize = 'thumbnail' | 'full';
@@ -26,13 +27,9 @@ export function createPhotoFiles(
 ): PhotoFiles {
   const photoDirectory = `${accountDirectory}/photos`;
   const getOwnPath = (photoId: string): string => `${photoDirectory}/${photoId}${FILE_EXTENSION}`;
+  const enqueueDownload = createDownloadQueue();
 
-  async function getPhotoUri(photoId: string, size: PhotoSize): Promise<string> {
-    const cachePath = `${photoDirectory}/${photoId}-${size}${FILE_EXTENSION}`;
-    const localUri =
-      (await documentFiles.findFileUri(getOwnPath(photoId))) ?? (await cacheFiles.findFileUri(cachePath));
-    if (localUri !== null) return localUri;
-
+  async function downloadPhoto(photoId: string, size: PhotoSize, cachePath: string): Promise<string> {
     const content = await api.sendRequest(`/photos/${photoId}?size=${size}`, {
       readBody: (response) => response.arrayBuffer(),
     });
@@ -40,6 +37,15 @@ export function createPhotoFiles(
     const uri = await cacheFiles.findFileUri(cachePath);
     if (uri === null) throw new Error(`The cached file ${cachePath} is missing after it was written`);
     return uri;
+  }
+
+  async function getPhotoUri(photoId: string, size: PhotoSize): Promise<string> {
+    const cachePath = `${photoDirectory}/${photoId}-${size}${FILE_EXTENSION}`;
+    return (
+      (await documentFiles.findFileUri(getOwnPath(photoId))) ??
+      (await cacheFiles.findFileUri(cachePath)) ??
+      enqueueDownload(cachePath, () => downloadPhoto(photoId, size, cachePath))
+    );
   }
 
   return {
