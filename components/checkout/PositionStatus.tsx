@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Text, type TextTone } from '@/components/ui/Text';
+import { SPACING } from '@/constants/layout';
+import { useServices } from '@/context/ServicesContext';
+import { isLowAccuracy } from '@/domain/position/position-stamp';
+import type { PositionFix } from '@/hooks/usePositionFix';
+
+/** One line above a form's main button that says which stamp will be saved. */
+export function PositionStatus({ fix }: { readonly fix: PositionFix }): ReactElement {
+  const { t } = useTranslation(['checkout', 'common']);
+  const { appState } = useServices();
+
+  function describeFix(): { message: string; tone: TextTone } {
+    if (fix.status === 'pending') return { message: t('position.pending'), tone: 'secondary' };
+    if (fix.status === 'unavailable') return { message: t('position.unavailable'), tone: 'warning' };
+    if (fix.status !== 'found') return { message: t('position.denied'), tone: 'warning' };
+    const { accuracyMetres } = fix.position;
+    if (accuracyMetres === null) return { message: t('position.found'), tone: 'success' };
+    const metres = Math.round(accuracyMetres);
+    return isLowAccuracy(accuracyMetres)
+      ? { message: t('position.lowAccuracy', { metres }), tone: 'warning' }
+      : { message: t('position.foundWithin', { metres }), tone: 'success' };
+  }
+
+  const { message, tone } = describeFix();
+  const action =
+    fix.status === 'blocked'
+      ? { label: t('common:actions.openSettings'), onPress: () => void appState.openSystemSettings() }
+      : { label: t('common:actions.retry'), accessibilityLabel: t('position.retry'), onPress: fix.retry };
+
+  return (
+    <View style={styles.row}>
+      <Icon name={fix.status === 'found' ? 'location' : 'location-outline'} size={15} tone={tone} />
+      <Text variant="caption" tone="secondary" aria-live="polite" style={styles.message}>
+        {message}
+      </Text>
+      {tone === 'warning' && <Button {...action} variant="text" size="small" style={styles.action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.xs + 2 },
+  message: { flexShrink: 1 },
+  // Keeps the line's height when the button appears, so that the form does not jump.
+  action: { marginVertical: -SPACING.md - 1 },
+});

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAccount } from '@/context/AccountContext';
+import { listLocationAncestry } from '@/db/locations/location-tree';
+import { findExcessDistance } from '@/domain/position/find-excess-distance';
+import type { PositionStamp } from '@/domain/position/position-stamp';
+import { useFormat } from '@/hooks/useFormat';
+import { requestConfirmation } from '@/store/feedback-store';
+
+/** Resolves to false only when `stamp` is over 500 m from the location and the user does not continue. */
+export type ConfirmDistance = (locationId: string, stamp: PositionStamp) => Promise<boolean>;
+
+export function useDistanceConfirmation(): ConfirmDistance {
+  const { t } = useTranslation(['checkout', 'common']);
+  const { database } = useAccount();
+  const { formatNumber } = useFormat();
+
+  function formatDistance(metres: number): string {
+    return metres < 1000
+      ? t('position.metres', { value: formatNumber(Math.round(metres)) })
+      : t('position.kilometres', { value: formatNumber((metres / 1000).toFixed(1)) });
+  }
+
+  return async (locationId, stamp) => {
+    const ancestry = await database.read((reader) => listLocationAncestry(reader, locationId));
+    const distanceMetres = findExcessDistance(stamp, ancestry);
+    if (distanceMetres === null) return true;
+    return requestConfirmation({
+      title: t('position.farTitle', { distance: formatDistance(distanceMetres), name: ancestry[0]?.name }),
+      message: t('position.farMessage'),
+      confirmLabel: t('common:actions.continue'),
+    });
+  };
+}

@@ -1,0 +1,38 @@
+import { foldText } from '@/utils/matches-search';
+
+/** Folded once, so that a keystroke only compares strings. */
+export type SearchKeys = { nameKey: string; searchKey: string };
+
+const SORT_DIGIT_COUNT = 12;
+
+/** `details` can be searched too, and rank below `name`. */
+export function buildSearchKeys(name: string, details: string): SearchKeys {
+  const nameKey = foldText(name);
+  return { nameKey, searchKey: `${nameKey} ${foldText(details)}` };
+}
+
+/** Sorts by folded text, with numbers by value: "room 2" precedes "room 10". */
+export function sortNaturally<Item>(items: readonly Item[], getKey: (item: Item) => string): Item[] {
+  return items
+    .map((item) => ({
+      item,
+      key: getKey(item).replace(/\d+/g, (run) => run.padStart(SORT_DIGIT_COUNT, '0')),
+    }))
+    .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
+    .map(({ item }) => item);
+}
+
+/** The items that contain every word of `searchText`. Those whose name starts with it come first. */
+export function searchItems<Item extends SearchKeys>(
+  items: readonly Item[],
+  searchText: string,
+): readonly Item[] {
+  if (searchText === '') return items;
+  const foldedText = foldText(searchText);
+  const words = foldedText.split(/\s+/);
+  const matches = items.filter(({ searchKey }) => words.every((word) => searchKey.includes(word)));
+  return [
+    ...matches.filter(({ nameKey }) => nameKey.startsWith(foldedText)),
+    ...matches.filter(({ nameKey }) => !nameKey.startsWith(foldedText)),
+  ];
+}
