@@ -6,6 +6,7 @@ import { PHOTOS_MIGRATION } from '@/db/migrations/005-photos';
 import { TASKS_MIGRATION } from '@/db/migrations/006-tasks';
 import { VERIFICATION_MIGRATION } from '@/db/migrations/007-verification';
 import { STOCK_MIGRATION } from '@/db/migrations/008-stock';
+import { CODE_LOOKUP_MIGRATION } from '@/db/migrations/009-code-lookup';
 
 /**
  * A database at `user_version` N has run the first N scripts, so a released script never changes: append a new one.
@@ -22,4 +23,5 @@ export const MIGRATIONS: readonly string[] = [
   TASKS_MIGRATION,
   VERIFICATION_MIGRATION,
   STOCK_MIGRATION,
+  CODE_LOOKUP_MIGRATION,
 ];

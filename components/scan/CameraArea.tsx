@@ -1,0 +1,124 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { TONE_ICONS } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { RADII, SPACING } from '@/constants/layout';
+import { DARK_THEME, FIXED_COLORS, type Tone } from '@/constants/theme';
+import { ColorSchemeContext } from '@/context/ColorSchemeContext';
+import { useServices } from '@/context/ServicesContext';
+import { isCameraRefused, type CameraAccess } from '@/hooks/useCameraAccess';
+import type { ScannerState, ScanOutcome } from '@/hooks/useScanner';
+
+type CameraAreaProps = {
+  readonly scanner: ScannerState;
+  /** Shown below the viewfinder while there is no feedback. */
+  readonly hint: string;
+  readonly style?: StyleProp<ViewStyle>;
+  /** Controls above the viewfinder. */
+  readonly children: ReactNode;
+};
+
+const OUTCOME_TONES: Record<ScanOutcome, Tone> = { found: 'success', repeated: 'warning', unknown: 'danger' };
+
+function PermissionNotice({ access }: { readonly access: CameraAccess }): ReactElement {
+  const { t } = useTranslation(['scan', 'common']);
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.notice}>
+      <ColorSchemeContext value="dark">
+        <Icon name="videocam-off-outline" size={32} tone="secondary" />
+        <Text role="heading" variant="heading" isCentered>
+          {t('permission.title')}
+        </Text>
+        <Text tone="secondary" isCentered>
+          {t('permission.message')}
+        </Text>
+        <View style={styles.noticeActions}>
+          {access.permission === 'denied' && (
+            <Button size="small" label={t('permission.allow')} onPress={access.requestPermission} />
+          )}
+          <Button
+            size="small"
+            variant={access.permission === 'denied' ? 'secondary' : 'primary'}
+            label={t('common:actions.openSettings')}
+            onPress={access.openSettings}
+          />
+        </View>
+      </ColorSchemeContext>
+    </ScrollView>
+  );
+}
+
+/** The camera picture with its viewfinder and the result of the last scan. */
+export function CameraArea({ scanner, hint, style, children }: CameraAreaProps): ReactElement {
+  const { BarcodeCamera } = useServices().scanner;
+  const { access, feedback } = scanner;
+  const isRefused = isCameraRefused(access);
+  const tone = feedback && OUTCOME_TONES[feedback.outcome];
+
+  return (
+    <View style={[styles.area, style]}>
+      {scanner.isActive && access.permission === 'granted' && (
+        <BarcodeCamera
+          isTorchOn={scanner.isTorchOn}
+          onCodeRead={scanner.submitCameraCode}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {children}
+      {isRefused && <PermissionNotice access={access} />}
+      <View style={[styles.centre, !isRefused && styles.fill]}>
+        {!isRefused && <View style={styles.viewfinder} />}
+        <View style={styles.caption}>
+          {feedback && tone && <Pill label={feedback.message} tone={tone} icon={TONE_ICONS[tone]} />}
+          {!feedback && !isRefused && (
+            <Text variant="label" tone="white" isCentered style={styles.hint}>
+              {hint}
+            </Text>
+          )}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { overflow: 'hidden', backgroundColor: DARK_THEME.colors.surface },
+  fill: { flex: 1 },
+  centre: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.page,
+    paddingVertical: SPACING.sm,
+  },
+  viewfinder: {
+    flexShrink: 1,
+    width: '82%',
+    maxWidth: 360,
+    height: 180,
+    borderWidth: 3,
+    borderRadius: RADII.sheet,
+    borderColor: FIXED_COLORS.viewfinder,
+  },
+  caption: { minHeight: 28, maxWidth: '100%', alignItems: 'center', justifyContent: 'center' },
+  hint: {
+    overflow: 'hidden',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.tile,
+    backgroundColor: FIXED_COLORS.scrim,
+  },
+  notice: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.page,
+  },
+  noticeActions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm },
+});

@@ -1,0 +1,153 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CameraArea } from '@/components/scan/CameraArea';
+import { CodeEntry } from '@/components/scan/CodeEntry';
+import { TorchButton } from '@/components/scan/TorchButton';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { RADII, SIZES, SPACING } from '@/constants/layout';
+import { DARK_THEME, FIXED_COLORS } from '@/constants/theme';
+import { isCameraRefused } from '@/hooks/useCameraAccess';
+import { useScanner, type ScanHandler } from '@/hooks/useScanner';
+import { useTheme } from '@/hooks/useTheme';
+import { navigateBack } from '@/utils/navigate-back';
+
+type ScannerProps = {
+  readonly title: string;
+  readonly hint?: string;
+  readonly onScan: ScanHandler;
+  /** Stops the camera. Set it while a sheet covers the scanner. */
+  readonly isPaused?: boolean;
+  /** Replaces the default of going back. */
+  readonly onClose?: () => void;
+  /** Over the camera, below the title. */
+  readonly toolbar?: ReactNode;
+  /** The scrolling content of the panel below the camera, or beside it in landscape. */
+  readonly children?: ReactNode;
+  /** Fixed at the bottom of the panel. */
+  readonly footer?: ReactNode;
+};
+
+/** The frame of a scanning screen: camera, torch, typed entry and feedback, with a panel for the results. */
+export function Scanner({
+  title,
+  hint,
+  onScan,
+  isPaused = false,
+  onClose = navigateBack,
+  toolbar,
+  children,
+  footer,
+}: ScannerProps): ReactElement {
+  const { t } = useTranslation(['scan', 'common']);
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const isFocused = useIsFocused();
+  const scanner = useScanner(onScan, isPaused);
+  const [isEntryOpen, setIsEntryOpen] = useState(false);
+  const isRefused = isCameraRefused(scanner.access);
+  const isLandscape = width > height;
+  const hasPanel = Boolean(children) || Boolean(footer);
+  const cameraPadding = {
+    paddingTop: insets.top + SPACING.sm,
+    paddingBottom: hasPanel && !isLandscape ? RADII.sheet : insets.bottom,
+  };
+
+  return (
+    <View style={[styles.screen, isLandscape && styles.row]}>
+      {isFocused && <StatusBar style="light" />}
+      <CameraArea scanner={scanner} hint={hint ?? t('hint')} style={[styles.fill, cameraPadding]}>
+        <View style={styles.controls}>
+          <View style={styles.header}>
+            <View style={styles.side}>
+              <IconButton variant="scrim" icon="close" label={t('common:actions.close')} onPress={onClose} />
+            </View>
+            <Text
+              role="heading"
+              variant="headline"
+              tone="white"
+              isCentered
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.4}
+              style={styles.title}
+            >
+              {title}
+            </Text>
+            <View style={[styles.side, styles.actions]}>
+              {!isRefused && (
+                <IconButton
+                  variant="scrim"
+                  icon={isEntryOpen ? 'chevron-up' : 'keypad'}
+                  label={t(isEntryOpen ? 'entry.hide' : 'entry.show')}
+                  onPress={() => setIsEntryOpen(!isEntryOpen)}
+                />
+              )}
+              {!isRefused && <TorchButton scanner={scanner} />}
+            </View>
+          </View>
+          {toolbar}
+          {(isEntryOpen || isRefused) && (
+            <CodeEntry
+              isFocusRequested={isEntryOpen && scanner.isActive}
+              onSubmit={scanner.submitTypedCode}
+            />
+          )}
+        </View>
+      </CameraArea>
+      {hasPanel && (
+        <View
+          style={[
+            isLandscape ? [styles.sidePanel, { paddingTop: insets.top }] : styles.bottomPanel,
+            { backgroundColor: colors.background, paddingBottom: insets.bottom },
+          ]}
+        >
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.panelContent}>
+            {children}
+          </ScrollView>
+          {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: DARK_THEME.colors.surface },
+  row: { flexDirection: 'row' },
+  fill: { flex: 1 },
+  controls: { gap: SPACING.sm, paddingHorizontal: SPACING.page },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  side: { width: 2 * SIZES.touchTarget + SPACING.sm, flexDirection: 'row', gap: SPACING.sm },
+  actions: { justifyContent: 'flex-end' },
+  title: { flex: 1, textShadowColor: FIXED_COLORS.black, textShadowRadius: 6 },
+  bottomPanel: {
+    maxHeight: '58%',
+    marginTop: -RADII.sheet,
+    overflow: 'hidden',
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+  },
+  sidePanel: { width: '50%', maxWidth: SIZES.listPane },
+  panelContent: {
+    width: '100%',
+    maxWidth: SIZES.formMaxWidth,
+    alignSelf: 'center',
+    gap: SPACING.md,
+    padding: SPACING.page,
+    paddingBottom: SPACING.md,
+  },
+  footer: {
+    width: '100%',
+    maxWidth: SIZES.formMaxWidth,
+    alignSelf: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.page,
+    paddingBottom: SPACING.md,
+  },
+});
