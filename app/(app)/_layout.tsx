@@ -1,4 +1,4 @@
-export { AppStack as default } from '@/components/navigation/AppStack';
+export { SignedInLayout as default } from '@/components/navigation/SignedInLayout';
 
 /** Puts the tabs below a deep-linked route, so that it has a screen to go back to. */
 export const unstable_settings = { anchor: '(tabs)' };

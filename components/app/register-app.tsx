@@ -1,3 +1,4 @@
+/// <reference types="expo/types/metro-require" />
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';

@@ -1,11 +1,31 @@
 import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function RootStack(): ReactElement {
+import { ErrorState } from '@/components/ui/ErrorState';
+import { useSessionManager, useSessionState } from '@/context/SessionContext';
+
+export function RootStack(): ReactElement | null {
+  const { t } = useTranslation('auth');
+  const { restoreSession } = useSessionManager();
+  const { status } = useSessionState();
+
   useEffect(() => {
-    SplashScreen.hide();
-  }, []);
+    if (status !== 'loading') SplashScreen.hide();
+  }, [status]);
 
-  return <Stack screenOptions={{ headerShown: false }} />;
+  if (status === 'loading') return null;
+  if (status === 'failed') return <ErrorState message={t('restoreFailed')} onRetry={restoreSession} />;
+
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Protected guard={status === 'signed_in'}>
+        <Stack.Screen name="(app)" options={{ animation: 'fade' }} />
+      </Stack.Protected>
+      <Stack.Protected guard={status === 'signed_out'}>
+        <Stack.Screen name="sign-in" options={{ animation: 'fade' }} />
+      </Stack.Protected>
+    </Stack>
+  );
 }
