@@ -29,8 +29,6 @@ export type TestOrganisation = {
   api: Record<Role, ApiSession>;
 };
 
-const SHARED_SERVER_VARIABLE = 'TAGSTEAD_TEST_SERVER';
-
 /** Builds the server and starts it on a free port, with a new database and photo directory. */
 export async function startGoServer(environment?: Environment): Promise<GoServer> {
   await buildServer();
@@ -76,13 +74,13 @@ export async function startGoServer(environment?: Environment): Promise<GoServer
 
 /** Makes `server` the one that `getSharedServer` returns, also in the test runner's worker processes. */
 export function shareServer({ url, databaseUrl }: ServerAddress): void {
-  process.env[SHARED_SERVER_VARIABLE] = JSON.stringify({ url, databaseUrl });
+  process.env.TAGSTEAD_TEST_SERVER = JSON.stringify({ url, databaseUrl });
 }
 
 /** Returns the server that the global setup of Jest or Playwright started. */
 export function getSharedServer(): ServerAddress {
-  const address = process.env[SHARED_SERVER_VARIABLE];
-  if (!address) throw new Error(`${SHARED_SERVER_VARIABLE} is not set: pass a server from startGoServer`);
+  const address = process.env.TAGSTEAD_TEST_SERVER;
+  if (!address) throw new Error('TAGSTEAD_TEST_SERVER is not set: pass a server from startGoServer');
   return JSON.parse(address);
 }
 
