@@ -25,7 +25,7 @@ export type Database = {
     onTableRead?: (name: string) => void,
   ): Promise<Result>;
   write<Result>(action: (transaction: Transaction) => Promise<Result>): Promise<Result>;
-  /** Calls `listener` after each commit with the tables that its statements name. Triggers are not followed. */
+  /** Calls `listener` after each commit with the tables that its statements and their triggers name. */
   subscribe(listener: WriteListener): Unsubscribe;
   close(): Promise<void>;
 };
@@ -90,6 +90,9 @@ export async function openDatabase(connection: SqliteConnection): Promise<Databa
       },
     };
     const result = await mutex.runExclusive(() => runInTransaction(connection, () => action(transaction)));
+    for (const table of [...tableNames]) {
+      listTableNames(schema.getTriggerSql(table), WRITTEN_TABLE_PATTERN).forEach((name) => tableNames.add(name));
+    }
     if (tableNames.size > 0) listeners.forEach((listener) => listener(tableNames));
     return result;
   }

@@ -5,6 +5,8 @@ type RawRow = Record<string, unknown>;
 export type Schema = {
   /** The writable columns of a table. */
   getColumnNames(table: string): readonly string[];
+  /** The SQL of the triggers on a table. */
+  getTriggerSql(table: string): string;
   decodeRows<Row>(rows: RawRow[]): Row[];
 };
 
@@ -14,6 +16,11 @@ export async function loadSchema(connection: SqliteConnection): Promise<Schema> 
     `SELECT tables.name AS table_name, columns.name, columns.type
      FROM sqlite_schema AS tables, pragma_table_info(tables.name) AS columns
      WHERE tables.type = 'table'`,
+    [],
+  );
+  const triggers = await connection.selectRows<{ table_name: string; sql: string }>(
+    `SELECT tbl_name AS table_name, group_concat(sql, ' ') AS sql
+     FROM sqlite_schema WHERE type = 'trigger' GROUP BY tbl_name`,
     [],
   );
   const getNames = (type: string): Set<string> =>
@@ -27,6 +34,7 @@ export async function loadSchema(connection: SqliteConnection): Promise<Schema> 
 
   return {
     getColumnNames: (table) => namesByTable.get(table) ?? [],
+    getTriggerSql: (table) => triggers.find(({ table_name }) => table_name === table)?.sql ?? '',
     decodeRows<Row>(rows: RawRow[]) {
       for (const name of Object.keys(rows[0] ?? {})) {
         if (jsonNames.has(name)) {

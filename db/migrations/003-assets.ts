@@ -1,4 +1,4 @@
-export const ASSETS_MIGRATION = `
+const ASSET_TABLES = `
 CREATE TABLE assets (
   id TEXT PRIMARY KEY,
   code TEXT NOT NULL,
@@ -41,3 +41,124 @@ CREATE TABLE asset_edits (
 );
 CREATE INDEX asset_edits_by_asset ON asset_edits (asset_id, at);
 `;
+
+/** The last 16 characters of the code, without separators. */
+const COMPACT_CODE = `substr(
+  replace(replace(replace(replace(replace(code_key, '-', ''), ' ', ''), '/', ''), '.', ''), '_', ''), -16
+)`;
+
+/** A prefix query on these finds any part of a code. U+E000 keeps them apart from words. */
+const CODE_SUFFIXES = Array.from(
+  { length: 15 },
+  (_, index) =>
+    `iif(length(compact_code) > ${index + 1}, char(32, 0xE000) || substr(compact_code, ${index + 1}), '')`,
+).join(' || ');
+
+const FILTER_COLUMNS = 'status, condition, category_rowid, location_rowid, verified_time';
+
+/**
+ * asset_list serves filters, counts and sort orders, and asset_search serves text. Both are derived from the view of
+ * the same name, and keyed by assets.rowid, which VACUUM would renumber. They are filled after the first download.
+ */
+const INDEX_TABLES = `
+CREATE VIEW asset_list_source AS
+SELECT
+  assets.rowid AS asset_rowid,
+  code_key,
+  -- SQLite has no accent-insensitive collation. Folding the initial puts Étagère under E.
+  lower(
+    coalesce(
+      substr('AAAACEEEIINOOOUUaeeiou', nullif(instr('ÀÁÂÄÇÈÉÊÍÎÑÓÔÖÚÜáéèíóú', substr(description, 1, 1)), 0), 1),
+      substr(description, 1, 1)
+    ) || substr(description, 2)
+  ) AS description_key,
+  unixepoch(updated_at, 'subsec') AS updated_time,
+  iif(deleted_at IS NULL, status, 'deleted') AS status,
+  condition,
+  categories.rowid AS category_rowid,
+  locations.rowid AS location_rowid,
+  coalesce(unixepoch(last_verified_at), 0) AS verified_time
+FROM assets
+LEFT JOIN categories ON categories.id = assets.category_id
+LEFT JOIN locations ON locations.id = assets.location_id;
+
+CREATE TABLE asset_list (
+  asset_rowid INTEGER PRIMARY KEY,
+  code_key TEXT NOT NULL,
+  description_key TEXT NOT NULL,
+  updated_time REAL NOT NULL,
+  status TEXT NOT NULL,
+  condition TEXT NOT NULL,
+  category_rowid INTEGER,
+  location_rowid INTEGER,
+  verified_time INTEGER NOT NULL
+);
+CREATE INDEX asset_list_by_code ON asset_list (code_key, ${FILTER_COLUMNS});
+CREATE INDEX asset_list_by_description ON asset_list (description_key, code_key, ${FILTER_COLUMNS});
+CREATE INDEX asset_list_by_updated ON asset_list (updated_time, ${FILTER_COLUMNS});
+CREATE INDEX asset_list_by_verified ON asset_list (verified_time, status, condition, category_rowid, location_rowid);
+
+CREATE VIEW asset_search_source AS
+SELECT asset_rowid, words || ${CODE_SUFFIXES} AS tokens
+FROM (
+  SELECT
+    assets.rowid AS asset_rowid,
+    concat_ws(' ', code_key, alternate_keys, description, categories.name, locations.name, display_name) AS words,
+    ${COMPACT_CODE} AS compact_code
+  FROM assets
+  LEFT JOIN categories ON categories.id = assets.category_id
+  LEFT JOIN locations ON locations.id = assets.location_id
+  LEFT JOIN user_profiles ON user_profiles.id = assets.holder_user_id
+);
+
+CREATE VIRTUAL TABLE asset_search USING fts5 (
+  tokens, content = '', contentless_delete = 1, detail = none, prefix = '1 2 3',
+  tokenize = "unicode61 remove_diacritics 2 categories 'L* N* M* Co'"
+);
+CREATE VIRTUAL TABLE asset_search_terms USING fts5vocab (asset_search, row);
+
+-- Assets up to last_rowid are indexed, and triggers keep them current. It is the largest integer once all are.
+CREATE TABLE asset_index_progress (last_rowid INTEGER NOT NULL);
+INSERT INTO asset_index_progress VALUES (0);
+
+-- Separate from the progress, so that screens reload once and not after every batch.
+CREATE TABLE asset_index_state (is_ready BOOLEAN NOT NULL);
+INSERT INTO asset_index_state VALUES (0);
+`;
+
+const LAST_ROWID = '(SELECT last_rowid FROM asset_index_progress)';
+
+/** `rowidTest` completes a condition on the asset's rowid, such as `= new.rowid`. */
+const buildRemoval = (rowidTest: string): string => `
+  DELETE FROM asset_list WHERE asset_rowid ${rowidTest};
+  DELETE FROM asset_search WHERE rowid ${rowidTest};`;
+
+const buildInsertion = (rowidTest: string): string => `
+  INSERT INTO asset_list SELECT * FROM asset_list_source WHERE asset_rowid ${rowidTest};
+  INSERT INTO asset_search (rowid, tokens) SELECT * FROM asset_search_source WHERE asset_rowid ${rowidTest};`;
+
+/** Indexes an asset again when a row whose name it shows arrives or is renamed. */
+function buildNameTriggers(table: string, nameColumn: string, referenceColumn: string): string {
+  const rowidTest = `IN (SELECT rowid FROM assets WHERE ${referenceColumn} = new.id AND rowid <= ${LAST_ROWID})`;
+  const body = `BEGIN ${buildRemoval(rowidTest)} ${buildInsertion(rowidTest)} END;`;
+  return `
+CREATE TRIGGER asset_index_after_${table}_insert AFTER INSERT ON ${table} WHEN ${LAST_ROWID} > 0 ${body}
+CREATE TRIGGER asset_index_after_${table}_rename AFTER UPDATE ON ${table}
+WHEN new.${nameColumn} != old.${nameColumn} ${body}`;
+}
+
+const INDEX_TRIGGERS = `
+CREATE TRIGGER asset_index_after_insert AFTER INSERT ON assets WHEN new.rowid <= ${LAST_ROWID}
+BEGIN ${buildInsertion('= new.rowid')} END;
+
+CREATE TRIGGER asset_index_after_update AFTER UPDATE ON assets WHEN new.rowid <= ${LAST_ROWID}
+BEGIN ${buildRemoval('= new.rowid')} ${buildInsertion('= new.rowid')} END;
+
+CREATE TRIGGER asset_index_after_delete AFTER DELETE ON assets WHEN old.rowid <= ${LAST_ROWID}
+BEGIN ${buildRemoval('= old.rowid')} END;
+${buildNameTriggers('locations', 'name', 'location_id')}
+${buildNameTriggers('categories', 'name', 'category_id')}
+${buildNameTriggers('user_profiles', 'display_name', 'holder_user_id')}
+`;
+
+export const ASSETS_MIGRATION = ASSET_TABLES + INDEX_TABLES + INDEX_TRIGGERS;

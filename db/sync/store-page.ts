@@ -1,3 +1,4 @@
+import { resetAssetIndex } from '@/db/assets/asset-index';
 import type { Transaction } from '@/db/database';
 import { deleteRows, JSON_ARRAY, upsertRows } from '@/db/rows';
 import { withoutLocalEffects } from '@/db/sync/local-effects';
@@ -82,6 +83,7 @@ async function deleteExpiredWork(transaction: Transaction, serverTime: string): 
  */
 export function resetServerState(transaction: Transaction, actor: Actor): Promise<void> {
   return withoutLocalEffects(transaction, actor, async () => {
+    await resetAssetIndex(transaction);
     for (const table of TABLE_NAMES) await transaction.execute(`DELETE FROM ${table}`);
     await transaction.execute(
       "UPDATE pending_changes SET state = 'queued', problem = NULL, confirmed_at = NULL",

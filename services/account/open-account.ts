@@ -43,6 +43,8 @@ export type Account = {
   resolveChange(changeId: string, resolution: Resolution): Promise<void>;
   /** Retries one failed photo, or all of them. */
   retryPhotos(photoId?: string): Promise<void>;
+  /** `close` awaits `stopWork` before it closes the database. */
+  addCloseListener(stopWork: () => Promise<void>): void;
   close(): Promise<void>;
 };
 
@@ -81,6 +83,8 @@ export async function openAccount(services: CoreServices, options: AccountOption
     onClockOffset: (offsetMs) => (clockOffsetMs = offsetMs),
   });
 
+  const closeListeners = [sync.stop];
+
   async function writeAndSync(action: (transaction: Transaction) => Promise<void>): Promise<void> {
     await database.write(action);
     sync.requestSync();
@@ -117,9 +121,10 @@ export async function openAccount(services: CoreServices, options: AccountOption
     resolveChange: (changeId, resolution) =>
       writeAndSync((transaction) => resolveChange(transaction, getActor(), changeId, resolution)),
     retryPhotos: (photoId) => writeAndSync((transaction) => retryPhotoUploads(transaction, photoId)),
+    addCloseListener: (stopWork) => void closeListeners.push(stopWork),
     async close() {
       abortController.abort();
-      await sync.stop();
+      await Promise.all(closeListeners.map((stopWork) => stopWork()));
       await database.close();
     },
   };
