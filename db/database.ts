@@ -91,7 +91,9 @@ export async function openDatabase(connection: SqliteConnection): Promise<Databa
     };
     const result = await mutex.runExclusive(() => runInTransaction(connection, () => action(transaction)));
     for (const table of [...tableNames]) {
-      listTableNames(schema.getTriggerSql(table), WRITTEN_TABLE_PATTERN).forEach((name) => tableNames.add(name));
+      listTableNames(schema.getTriggerSql(table), WRITTEN_TABLE_PATTERN).forEach((name) =>
+        tableNames.add(name),
+      );
     }
     if (tableNames.size > 0) listeners.forEach((listener) => listener(tableNames));
     return result;

@@ -47,7 +47,10 @@ export function listAssetSummaries(reader: Reader, ids: readonly string[]): Prom
   return listByKeys(reader, 'id', ids);
 }
 
-export function listAssetSummariesByRowid(reader: Reader, rowids: readonly number[]): Promise<AssetSummary[]> {
+export function listAssetSummariesByRowid(
+  reader: Reader,
+  rowids: readonly number[],
+): Promise<AssetSummary[]> {
   return listByKeys(reader, 'rowid', rowids);
 }
 

@@ -1,0 +1,32 @@
+import type { Reader } from '@/db/database';
+import type { Category, FormField } from '@/domain/rows';
+import { buildSearchKeys, sortNaturally, type SearchKeys } from '@/utils/search-index';
+
+export type CategoryOption = Omit<Category, 'icon'> &
+  SearchKeys & { title: string; category_icon: string | null; field_count: number };
+
+/** The categories that are neither archived nor merged, by name. */
+export async function listCategoryOptions(reader: Reader): Promise<CategoryOption[]> {
+  const rows = await reader.selectRows<Category & { field_count: number }>(
+    `SELECT categories.*, coalesce(json_array_length(form_templates.fields), 0) AS field_count
+     FROM categories LEFT JOIN form_templates ON form_templates.id = categories.form_template_id
+     WHERE archived_at IS NULL AND merged_into_id IS NULL`,
+  );
+  const options = rows.map(({ icon, ...category }) => ({
+    ...category,
+    ...buildSearchKeys(category.name, ''),
+    title: category.name,
+    category_icon: icon,
+  }));
+  return sortNaturally(options, ({ nameKey }) => nameKey);
+}
+
+/** The custom fields of a category. Empty when it has no template, or `categoryId` is null. */
+export async function listCategoryFields(reader: Reader, categoryId: string | null): Promise<FormField[]> {
+  const template = await reader.selectRow<{ fields: FormField[] }>(
+    `SELECT fields FROM categories JOIN form_templates ON form_templates.id = categories.form_template_id
+     WHERE categories.id = ?`,
+    [categoryId],
+  );
+  return template?.fields ?? [];
+}
