@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { RailFooter } from '@/components/navigation/RailFooter';
 import { ScanButton } from '@/components/navigation/ScanButton';
 import { TabItem } from '@/components/navigation/TabItem';
 import { ALL_TABS } from '@/components/navigation/tabs';
@@ -21,6 +22,7 @@ export function TabRail(bar: BottomTabBarProps): ReactElement {
             <TabItem key={tab.routeName} tab={tab} bar={bar} />
           ))}
         </View>
+        <RailFooter />
       </ScrollView>
     </View>
   );
