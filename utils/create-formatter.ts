@@ -26,6 +26,8 @@ export type Formatter = {
   formatRelativeTime(instant: Instant): string;
   /** "30 June 2029" for a `YYYY-MM-DD` day. */
   formatDay(day: string): string;
+  /** "Fri 15 Jan" */
+  formatDueDate(dueAt: Instant, timeZone: string): string;
   /** "Yesterday", "Today", "Tomorrow" or "Fri 15 Jan" */
   formatDueDay(dueAt: Instant, timeZone: string): string;
   /** "2 days overdue", "Due today", "Due tomorrow" or "Due Fri 15 Jan" */
@@ -88,12 +90,16 @@ export function createFormatter(language: Language, t: TFunction, getCurrentTime
     return differenceInCalendarDays(toZonedDate(dueAt, timeZone), toZonedDate(getCurrentTime(), timeZone));
   }
 
+  function formatDueDate(dueAt: Instant, timeZone: string): string {
+    return formatWithYear(toZonedDate(dueAt, timeZone), 'EEE d MMM');
+  }
+
   function formatDueDay(dueAt: Instant, timeZone: string): string {
     const dayCount = countDaysUntil(dueAt, timeZone);
     if (dayCount === -1) return t('time.yesterday');
     if (dayCount === 0) return t('time.today');
     if (dayCount === 1) return t('time.tomorrow');
-    return formatWithYear(toZonedDate(dueAt, timeZone), 'EEE d MMM');
+    return formatDueDate(dueAt, timeZone);
   }
 
   function formatDueStatus(dueAt: Instant, timeZone: string): string {
@@ -117,6 +123,7 @@ export function createFormatter(language: Language, t: TFunction, getCurrentTime
     formatDateTime,
     formatRelativeTime,
     formatDay: (day) => format(parseISO(day), 'd MMMM yyyy', options),
+    formatDueDate,
     formatDueDay,
     formatDueStatus,
     countDaysUntil,

@@ -17,3 +17,13 @@ export function attachPhotos(
     is_signature: false,
   }));
 }
+
+/** Like `attachPhotos`, for the value of a `SignatureField`. */
+export function attachSignature(
+  signature: DraftPhoto | null,
+  parentType: Photo['parent_type'],
+  parentId: string,
+): Omit<Photo, 'by_user_id'>[] {
+  const photos = attachPhotos(signature === null ? [] : [signature], parentType, parentId);
+  return photos.map((photo) => ({ ...photo, is_signature: true }));
+}

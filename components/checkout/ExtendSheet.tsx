@@ -1,0 +1,85 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PositionStatus } from '@/components/checkout/PositionStatus';
+import { DueDateField } from '@/components/pickers/DueDateField';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { TextField } from '@/components/ui/TextField';
+import { useServices } from '@/context/ServicesContext';
+import { LIMITS } from '@/domain/limits';
+import type { Asset } from '@/domain/rows';
+import { useFormat } from '@/hooks/useFormat';
+import { useTimeZone } from '@/hooks/useOrganisation';
+import { usePositionFix } from '@/hooks/usePositionFix';
+import { useQueueChanges } from '@/hooks/useQueueChanges';
+import { useToast } from '@/hooks/useToast';
+
+type ExtendSheetProps = { readonly asset: Asset; readonly isOpen: boolean; readonly onClose: () => void };
+
+/** Changes the due date of an open check-out. */
+export function ExtendSheet({ asset, isOpen, onClose }: ExtendSheetProps): ReactElement {
+  const { t } = useTranslation('checkout');
+  return (
+    <Sheet isOpen={isOpen} title={t('extend.title')} subtitle={asset.description} onClose={onClose}>
+      <ExtendForm asset={asset} onSaved={onClose} />
+    </Sheet>
+  );
+}
+
+function ExtendForm({
+  asset,
+  onSaved,
+}: {
+  readonly asset: Asset;
+  readonly onSaved: () => void;
+}): ReactElement {
+  const { t } = useTranslation('checkout');
+  const { createUuid } = useServices();
+  const { formatDueDate } = useFormat();
+  const timeZone = useTimeZone();
+  const toast = useToast();
+  const fix = usePositionFix();
+  const { queueChanges, isSaving } = useQueueChanges();
+  const [movementId] = useState(createUuid);
+  const [openedAsset] = useState(asset);
+  const [dueAt, setDueAt] = useState(asset.due_at);
+  const [note, setNote] = useState('');
+  const day = dueAt && formatDueDate(dueAt, timeZone);
+  const isUnchanged = dueAt === openedAsset.due_at;
+
+  async function saveDueDate(): Promise<void> {
+    const payload = {
+      kind: 'extend' as const,
+      asset_id: asset.id,
+      base_movement_id: openedAsset.custody_movement_id,
+      due_at: dueAt,
+      note: note.trim(),
+      ...fix.getStamp(),
+    };
+    if (!(await queueChanges({ changes: [{ type: 'movements.insert', record_id: movementId, payload }] })))
+      return;
+    toast.showSuccess(day ? t('history.extend', { day }) : t('history.dueDateRemoved'));
+    onSaved();
+  }
+
+  function getButtonLabel(): string {
+    if (isUnchanged) return t('extend.choose');
+    return day ? t('extend.confirm', { day }) : t('extend.remove');
+  }
+
+  return (
+    <>
+      <DueDateField label={t('form.dueBack')} dueAt={dueAt} onChange={setDueAt} />
+      <TextField
+        label={t('form.note')}
+        multiline
+        maxLength={LIMITS.noteLength}
+        value={note}
+        onChangeText={setNote}
+      />
+      <PositionStatus fix={fix} />
+      <Button label={getButtonLabel()} isDisabled={isUnchanged} isLoading={isSaving} onPress={saveDueDate} />
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { PhotoStrip } from '@/components/photos/PhotoStrip';
+import { SignatureImage } from '@/components/signature/SignatureImage';
+import { SyncStatePill } from '@/components/sync/SyncStatePill';
+import type { IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { TimelineItem } from '@/components/ui/TimelineItem';
+import type { Tone } from '@/constants/theme';
+import type { Movement } from '@/domain/rows';
+import { useMovementText } from '@/hooks/useMovementText';
+import { usePhotos } from '@/hooks/usePhotos';
+
+type MovementEntryProps = {
+  readonly movement: Movement;
+  readonly isLast?: boolean;
+  /** Follows the heading, such as the asset in a person's history. */
+  readonly children?: ReactNode;
+};
+
+export const MOVEMENT_MARKERS: Record<Movement['kind'], { icon: IconName; tone: Tone }> = {
+  register: { icon: 'pricetag-outline', tone: 'brand' },
+  check_out: { icon: 'log-out-outline', tone: 'info' },
+  check_in: { icon: 'log-in-outline', tone: 'success' },
+  move: { icon: 'swap-horizontal', tone: 'brand' },
+  extend: { icon: 'calendar-outline', tone: 'warning' },
+  verify: { icon: 'shield-checkmark-outline', tone: 'brand' },
+  dispose: { icon: 'archive-outline', tone: 'neutral' },
+};
+
+const ATTACHMENT_SIZE = 64;
+
+/** One movement in a timeline, with the note, photos and signature of its batch. */
+export function MovementEntry({ movement, isLast, children }: MovementEntryProps): ReactElement {
+  const { title, subtitle, detail } = useMovementText(movement);
+  const attachments = usePhotos(movement.batch_id) ?? [];
+
+  return (
+    <TimelineItem {...MOVEMENT_MARKERS[movement.kind]} title={title} subtitle={subtitle} isLast={isLast}>
+      {detail !== '' && (
+        <Text variant="caption" tone="secondary" style={styles.detail}>
+          {detail}
+        </Text>
+      )}
+      {children}
+      {movement.note !== '' && <Text selectable>{movement.note}</Text>}
+      {attachments.length > 0 && (
+        <PhotoStrip
+          photos={attachments.filter(({ is_signature }) => !is_signature)}
+          tileSize={ATTACHMENT_SIZE}
+        >
+          {attachments
+            .filter(({ is_signature }) => is_signature)
+            .map(({ id }) => (
+              <SignatureImage key={id} photoId={id} height={ATTACHMENT_SIZE} />
+            ))}
+        </PhotoStrip>
+      )}
+      <SyncStatePill recordId={movement.id} />
+    </TimelineItem>
+  );
+}
+
+const styles = StyleSheet.create({
+  detail: { marginTop: -6 },
+});
