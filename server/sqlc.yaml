@@ -21,6 +21,8 @@ overrides:
           column: movements.condition,
           go_type: { import: tagstead/server/api, type: Condition, pointer: true },
         }
+      - { column: stock_takes.status, go_type: tagstead/server/api.TakeStatus }
+      - { column: stock_transactions.kind, go_type: tagstead/server/api.StockTransactionKind }
       - { column: photos.parent_type, go_type: tagstead/server/api.PhotoParentType }
 
 # One entry per domain package.
@@ -42,3 +44,6 @@ sql:
   - <<: *domain
     queries: internal/organisation/queries.sql
     gen: { go: { <<: *go, out: internal/organisation/organisationdb } }
+  - <<: *domain
+    queries: internal/stock/queries.sql
+    gen: { go: { <<: *go, out: internal/stock/stockdb } }

@@ -104,10 +104,7 @@ export const STOCK_HANDLERS = {
   'stock_counts.insert': {
     getPermission: () => 'manageStock',
     getSubjectId: ({ payload }) => payload.take_id,
-    async validate(rows, { record_id, payload }) {
-      if (record_id !== getCountId(payload.take_id, payload.item_id)) {
-        throw new RuleError('invalid_value', { field: 'record_id' });
-      }
+    async validate(rows, { payload }) {
       validateQuantity('counted_qty', payload.counted_qty, { isZeroAllowed: true });
       validateQuantity('system_qty', payload.system_qty, { isZeroAllowed: true });
       await validateReference(rows, 'stock_items', payload.item_id);
@@ -115,13 +112,14 @@ export const STOCK_HANDLERS = {
       if (take === null) throw new RuleError('unknown_reference');
       if (take.status !== 'open') throw new RuleError('take_not_open');
     },
-    async apply(rows, { record_id, payload, occurred_at }, actor) {
+    async apply(rows, { payload, occurred_at }, actor) {
+      const id = getCountId(payload.take_id, payload.item_id);
       const take = await rows.findRow('stock_takes', payload.take_id);
-      const existingCount = await rows.findRow('stock_counts', record_id);
+      const existingCount = await rows.findRow('stock_counts', id);
       // A stored count with the same time is the server's copy of this one, which has the true system_qty.
       if (take?.status !== 'open' || (existingCount !== null && existingCount.at >= occurred_at)) return;
       await rows.putRows('stock_counts', [
-        { id: record_id, ...payload, seen_qty: payload.system_qty, counted_by: actor.id, at: occurred_at },
+        { id, ...payload, seen_qty: payload.system_qty, counted_by: actor.id, at: occurred_at },
       ]);
     },
   },

@@ -1078,14 +1078,14 @@ components:
       properties:
         code: { $ref: '#/components/schemas/Code' }
         name: { $ref: '#/components/schemas/Name' }
-        unit: { type: string }
+        unit: { $ref: '#/components/schemas/Name' }
         reorder_level: { $ref: '#/components/schemas/Quantity' }
     StockItemUpdate:
       type: object
       properties:
         code: { $ref: '#/components/schemas/Code' }
         name: { $ref: '#/components/schemas/Name' }
-        unit: { type: string }
+        unit: { $ref: '#/components/schemas/Name' }
         reorder_level: { $ref: '#/components/schemas/Quantity' }
     StockBalance:
       type: object
@@ -1163,6 +1163,7 @@ components:
       properties:
         location_id: { type: string, format: uuid }
     StockTakeUpdate:
+      description: 'submitted submits an open take, and rejected cancels it. POST /stock-takes/{id}/reject returns a take to open.'
       type: object
       properties:
         status: { $ref: '#/components/schemas/TakeStatus' }
@@ -1195,8 +1196,8 @@ components:
         item_id: { type: string, format: uuid }
         location_id: { type: string, format: uuid }
         qty: { $ref: '#/components/schemas/Quantity' }
-        recipient: { type: string }
-        reason: { type: string }
+        recipient: { $ref: '#/components/schemas/Name' }
+        reason: { $ref: '#/components/schemas/Note' }
         task_id: { type: [string, 'null'], format: uuid }
     ReceiveRequest:
       type: object
@@ -1206,7 +1207,7 @@ components:
         item_id: { type: string, format: uuid }
         location_id: { type: string, format: uuid }
         qty: { $ref: '#/components/schemas/Quantity' }
-        reason: { type: string }
+        reason: { $ref: '#/components/schemas/Note' }
     TransferRequest:
       type: object
       required: [id, item_id, from_location_id, to_location_id, qty]
@@ -1216,14 +1217,14 @@ components:
         from_location_id: { type: string, format: uuid }
         to_location_id: { type: string, format: uuid }
         qty: { $ref: '#/components/schemas/Quantity' }
-        reason: { type: string }
+        reason: { $ref: '#/components/schemas/Note' }
     ReverseRequest:
       type: object
       required: [id, transaction_id]
       properties:
         id: { type: string, format: uuid }
         transaction_id: { type: string, format: uuid }
-        reason: { type: string }
+        reason: { $ref: '#/components/schemas/Note' }
     StockResult:
       type: object
       required: [quantity]
@@ -1233,4 +1234,4 @@ components:
       type: object
       required: [reason]
       properties:
-        reason: { type: string }
+        reason: { type: string, maxLength: 10000, pattern: '\S' }

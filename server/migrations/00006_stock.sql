@@ -70,6 +70,7 @@ CREATE TABLE stock_counts (
     FOREIGN KEY (org_id, counted_by) REFERENCES user_profiles
 );
 CREATE INDEX stock_counts_pull ON stock_counts (org_id, revision, id);
+CREATE INDEX stock_counts_item ON stock_counts (org_id, item_id, at);
 
 CREATE TABLE stock_transactions (
     org_id uuid NOT NULL,
@@ -84,8 +85,12 @@ CREATE TABLE stock_transactions (
     take_id uuid,
     other_location_id uuid,
     reversed_transaction_id uuid,
+    -- The same in both rows of a transfer.
+    transfer_id uuid,
     by_user_id uuid,
     at timestamptz(3) NOT NULL,
+    -- When the stock itself changed. A reversal takes its original's time, and an adjustment its count's.
+    effective_at timestamptz(3) NOT NULL,
     revision bigint NOT NULL,
     PRIMARY KEY (org_id, id),
     FOREIGN KEY (org_id, item_id) REFERENCES stock_items,
@@ -97,7 +102,10 @@ CREATE TABLE stock_transactions (
     FOREIGN KEY (org_id, by_user_id) REFERENCES user_profiles
 );
 CREATE INDEX stock_transactions_pull ON stock_transactions (org_id, revision, id);
-CREATE INDEX stock_transactions_ledger ON stock_transactions (org_id, item_id, location_id, at);
+CREATE INDEX stock_transactions_ledger ON stock_transactions (org_id, item_id, location_id, effective_at);
+CREATE INDEX stock_transactions_transfer ON stock_transactions (org_id, transfer_id) WHERE transfer_id IS NOT NULL;
+CREATE UNIQUE INDEX stock_transactions_reversal ON stock_transactions (org_id, reversed_transaction_id)
+    WHERE reversed_transaction_id IS NOT NULL;
 
 -- +goose Down
 DROP TABLE stock_transactions, stock_counts, stock_takes, stock_balances, stock_items;

@@ -6,6 +6,7 @@ import (
 	"tagstead/server/internal/assets"
 	"tagstead/server/internal/changes"
 	"tagstead/server/internal/organisation"
+	"tagstead/server/internal/stock"
 )
 
 // listChangeHandlers returns every change type that POST /changes accepts.
@@ -13,5 +14,6 @@ func listChangeHandlers() []changes.Handler {
 	return slices.Concat(
 		assets.ChangeHandlers(),
 		organisation.ChangeHandlers(),
+		stock.ChangeHandlers(),
 	)
 }

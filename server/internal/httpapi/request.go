@@ -70,7 +70,10 @@ func (s *server) validateBody(next http.Handler) http.Handler {
 		}
 		var value any
 		var body bytes.Buffer
-		if err := json.NewDecoder(io.TeeReader(r.Body, &body)).Decode(&value); err != nil {
+		decoder := json.NewDecoder(io.TeeReader(r.Body, &body))
+		// A quantity outside the range of float64 must reach its own validation.
+		decoder.UseNumber()
+		if err := decoder.Decode(&value); err != nil {
 			s.writeMalformedRequest(w, r, err)
 			return
 		}
