@@ -47,3 +47,6 @@ sql:
   - <<: *domain
     queries: internal/stock/queries.sql
     gen: { go: { <<: *go, out: internal/stock/stockdb } }
+  - <<: *domain
+    queries: internal/tasks/queries.sql
+    gen: { go: { <<: *go, out: internal/tasks/tasksdb } }

@@ -7,6 +7,7 @@ import (
 	"tagstead/server/internal/changes"
 	"tagstead/server/internal/organisation"
 	"tagstead/server/internal/stock"
+	"tagstead/server/internal/tasks"
 )
 
 // listChangeHandlers returns every change type that POST /changes accepts.
@@ -14,6 +15,7 @@ func listChangeHandlers() []changes.Handler {
 	return slices.Concat(
 		assets.ChangeHandlers(),
 		organisation.ChangeHandlers(),
+		tasks.ChangeHandlers(),
 		stock.ChangeHandlers(),
 	)
 }
