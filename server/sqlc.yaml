@@ -23,6 +23,16 @@ overrides:
         }
       - { column: stock_takes.status, go_type: tagstead/server/api.TakeStatus }
       - { column: stock_transactions.kind, go_type: tagstead/server/api.StockTransactionKind }
+      - { column: verification_runs.status, go_type: tagstead/server/api.RunStatus }
+      - { column: verification_items.result, go_type: tagstead/server/api.VerificationResult }
+      - {
+          column: verification_items.*condition,
+          go_type: { import: tagstead/server/api, type: Condition, pointer: true },
+        }
+      - {
+          column: verification_items.previous_status,
+          go_type: { import: tagstead/server/api, type: AssetStatus, pointer: true },
+        }
       - { column: photos.parent_type, go_type: tagstead/server/api.PhotoParentType }
 
 # One entry per domain package.
@@ -50,3 +60,6 @@ sql:
   - <<: *domain
     queries: internal/tasks/queries.sql
     gen: { go: { <<: *go, out: internal/tasks/tasksdb } }
+  - <<: *domain
+    queries: internal/verification/queries.sql
+    gen: { go: { <<: *go, out: internal/verification/verificationdb } }

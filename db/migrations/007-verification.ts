@@ -1,3 +1,10 @@
+const INCREMENT_COUNT = `
+  INSERT INTO verification_counts (run_id, result, item_count) VALUES (new.run_id, new.result, 1)
+  ON CONFLICT DO UPDATE SET item_count = item_count + 1;`;
+
+const DECREMENT_COUNT = `
+  UPDATE verification_counts SET item_count = item_count - 1 WHERE run_id = old.run_id AND result = old.result;`;
+
 export const VERIFICATION_MIGRATION = `
 CREATE TABLE verification_runs (
   id TEXT PRIMARY KEY,
@@ -24,6 +31,10 @@ CREATE TABLE verification_items (
   found_location_id TEXT,
   condition TEXT,
   previous_condition TEXT,
+  previous_condition_at TEXT,
+  previous_status TEXT,
+  previous_verified_at TEXT,
+  custody_movement_id TEXT NOT NULL,
   is_scanned BOOLEAN NOT NULL,
   note TEXT NOT NULL,
   lat REAL,
@@ -32,5 +43,23 @@ CREATE TABLE verification_items (
   by_user_id TEXT,
   at TEXT
 );
-CREATE INDEX verification_items_by_run ON verification_items (run_id, result);
+CREATE INDEX verification_items_by_room
+ON verification_items (run_id, result, coalesce(found_location_id, registered_location_id));
+
+-- Keeps the cost of showing progress independent of the size of a run.
+CREATE TABLE verification_counts (
+  run_id TEXT NOT NULL,
+  result TEXT NOT NULL,
+  item_count INTEGER NOT NULL,
+  PRIMARY KEY (run_id, result)
+) WITHOUT ROWID;
+
+CREATE TRIGGER verification_counts_insert AFTER INSERT ON verification_items
+BEGIN ${INCREMENT_COUNT} END;
+
+CREATE TRIGGER verification_counts_update AFTER UPDATE OF result ON verification_items WHEN new.result <> old.result
+BEGIN ${DECREMENT_COUNT} ${INCREMENT_COUNT} END;
+
+CREATE TRIGGER verification_counts_delete AFTER DELETE ON verification_items
+BEGIN ${DECREMENT_COUNT} END;
 `;

@@ -1,7 +1,6 @@
-import { v5 as createUuidV5 } from 'uuid';
-
 import type { PendingChange } from '@/domain/changes/change';
 import type { Asset } from '@/domain/rows';
+import { getItemId } from '@/domain/verification/verification-item';
 
 /** Rewrites a dependant of a refused registration so that it acts on `asset`, which already has the code. */
 export function redirectToAsset(
@@ -19,7 +18,7 @@ export function redirectToAsset(
   if (!isAboutAsset) return change;
 
   if (change.type === 'verification_items.insert') {
-    const record_id = createUuidV5(asset.id, change.payload.run_id);
+    const record_id = getItemId(change.payload.run_id, asset.id);
     return { ...change, subject_id, record_id, payload: { ...change.payload, asset_id: asset.id } };
   }
   // When the asset is already with someone, the stale base is kept so that the user decides on a custody conflict.

@@ -1003,7 +1003,9 @@ components:
         due_at: { type: [string, 'null'], format: date-time }
         status: { $ref: '#/components/schemas/RunStatus' }
     VerificationItem:
-      description: id is the UUIDv5 of asset_id in the namespace run_id.
+      description: >-
+        id is the UUIDv5 of asset_id in the namespace run_id. custody_movement_id is the asset's when it joined the run.
+        The previous_* fields hold the asset's values that an undo restores.
       type: object
       required:
         [
@@ -1016,6 +1018,10 @@ components:
           found_location_id,
           condition,
           previous_condition,
+          previous_condition_at,
+          previous_status,
+          previous_verified_at,
+          custody_movement_id,
           is_scanned,
           note,
           lat,
@@ -1034,6 +1040,10 @@ components:
         found_location_id: { type: [string, 'null'], format: uuid }
         condition: { oneOf: [{ $ref: '#/components/schemas/Condition' }, { type: 'null' }] }
         previous_condition: { oneOf: [{ $ref: '#/components/schemas/Condition' }, { type: 'null' }] }
+        previous_condition_at: { type: [string, 'null'], format: date-time }
+        previous_status: { oneOf: [{ $ref: '#/components/schemas/AssetStatus' }, { type: 'null' }] }
+        previous_verified_at: { type: [string, 'null'], format: date-time }
+        custody_movement_id: { type: string, format: uuid }
         is_scanned: { type: boolean }
         note: { type: string }
         lat: { type: [number, 'null'], format: double }
@@ -1042,6 +1052,7 @@ components:
         by_user_id: { type: [string, 'null'], format: uuid }
         at: { type: [string, 'null'], format: date-time }
     VerificationItemInsert:
+      description: Records a verify movement that has the id of the change. A repeated insert amends the item.
       type: object
       required: [run_id, asset_id]
       properties:

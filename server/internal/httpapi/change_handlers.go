@@ -8,6 +8,7 @@ import (
 	"tagstead/server/internal/organisation"
 	"tagstead/server/internal/stock"
 	"tagstead/server/internal/tasks"
+	"tagstead/server/internal/verification"
 )
 
 // listChangeHandlers returns every change type that POST /changes accepts.
@@ -17,5 +18,6 @@ func listChangeHandlers() []changes.Handler {
 		organisation.ChangeHandlers(),
 		tasks.ChangeHandlers(),
 		stock.ChangeHandlers(),
+		verification.ChangeHandlers(),
 	)
 }

@@ -1,0 +1,104 @@
+import type { Change } from '@/domain/changes/change';
+import type { Actor, RowStore } from '@/domain/changes/change-handler';
+import { getLaterTimestamp } from '@/domain/changes/effects';
+import { hasPermission } from '@/domain/has-permission';
+import type { Asset, Movement, VerificationItem } from '@/domain/rows';
+import { resolveUnscannedItems } from '@/domain/verification/apply-run-changes';
+import { UNSCANNED_VALUES } from '@/domain/verification/verification-item';
+
+/** An asset's movements as an undo divides them, each list oldest first. */
+type ScanHistory = {
+  undone: Movement[];
+  remaining: Movement[];
+  /** Those of `remaining` that belong to the run: a colleague's scans. */
+  remainingScans: Movement[];
+};
+
+/** Undoes the actor's own scans. A supervisor who has none undoes everyone's. */
+function splitHistory(movements: readonly Movement[], runId: string, actor: Actor): ScanHistory {
+  const sortedMovements = [...movements].sort((first, second) => first.at.localeCompare(second.at));
+  const scans = sortedMovements.filter(({ run_id }) => run_id === runId);
+  const ownScans = scans.filter(({ by_user_id }) => by_user_id === actor.id);
+  const undone = ownScans.length === 0 && hasPermission(actor.role, 'manageRuns') ? scans : ownScans;
+  const isRemaining = (movement: Movement): boolean => !undone.includes(movement);
+  return {
+    undone,
+    remaining: sortedMovements.filter(isRemaining),
+    remainingScans: scans.filter(isRemaining),
+  };
+}
+
+/** Reverts each value that the undone scans set and that nothing has changed since. */
+function restoreAsset(asset: Asset, item: VerificationItem, history: ScanHistory): Asset {
+  const { undone, remaining, remainingScans } = history;
+  const restored = { ...asset };
+
+  if (undone.some(({ at }) => at === asset.last_verified_at)) {
+    restored.last_verified_at = remaining
+      .filter(({ kind }) => kind === 'verify')
+      .reduce((latest, { at }) => getLaterTimestamp(latest, at), item.previous_verified_at);
+  }
+
+  if (undone.some(({ condition, at }) => condition !== null && at === asset.condition_at)) {
+    restored.condition = item.previous_condition ?? asset.condition;
+    restored.condition_at = item.previous_condition_at ?? asset.condition_at;
+    for (const { condition, at } of remaining) {
+      if (condition !== null && at > restored.condition_at) {
+        restored.condition = condition;
+        restored.condition_at = at;
+      }
+    }
+  }
+
+  const isFoundSince = remaining.some(
+    ({ kind, at }) => kind !== 'extend' && undone.some((scan) => at >= scan.at),
+  );
+  const wasMissing = item.previous_status === 'missing' && asset.status !== 'disposed';
+  if (wasMissing && !isFoundSince && remainingScans.length === 0) restored.status = 'missing';
+  return restored;
+}
+
+export async function applyUndo(
+  rows: RowStore,
+  { record_id, occurred_at }: Change<'verification_items.delete'>,
+  actor: Actor,
+): Promise<void> {
+  const item = await rows.findRow('verification_items', record_id);
+  if (item === null) return;
+  const run = await rows.findRow('verification_runs', item.run_id);
+  const asset = await rows.findRow('assets', item.asset_id);
+  if (run === null || asset === null || run.status === 'closed') return;
+  const history = splitHistory(await rows.findRows('movements', { asset_id: asset.id }), run.id, actor);
+  if (history.undone.length === 0) return;
+
+  const restored = restoreAsset(asset, item, history);
+  await rows.deleteRows(
+    'movements',
+    history.undone.map(({ id }) => id),
+  );
+  await rows.putRows('assets', [{ ...restored, updated_at: occurred_at }]);
+
+  const latestScan = history.remainingScans.at(-1);
+  if (latestScan !== undefined) {
+    const { to_location_id: found_location_id, by_user_id, at, lat, lng, accuracy_m } = latestScan;
+    const note = history.remainingScans.reduce((text, scan) => scan.note || text, '');
+    await rows.putRows('verification_items', [
+      {
+        ...item,
+        condition: restored.condition,
+        found_location_id,
+        by_user_id,
+        at,
+        lat,
+        lng,
+        accuracy_m,
+        note,
+      },
+    ]);
+  } else if (item.is_expected) {
+    await rows.putRows('verification_items', [{ ...item, ...UNSCANNED_VALUES }]);
+    if (run.status === 'submitted') await resolveUnscannedItems(rows, run, occurred_at);
+  } else {
+    await rows.deleteRows('verification_items', [item.id]);
+  }
+}
