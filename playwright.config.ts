@@ -19,7 +19,7 @@ export default defineConfig({
   globalSetup: './tests/e2e/support/global-setup.ts',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
-  workers: 1,
+  workers: process.env.CI ? 2 : 1,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   use: {
@@ -29,6 +29,6 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'tests/e2e', fullyParallel: true },
-    { name: 'screenshots', testDir: 'tests/screenshots', timeout: 180_000 },
+    { name: 'screenshots', testDir: 'tests/screenshots', workers: 1, timeout: 180_000 },
   ],
 });
