@@ -55,6 +55,9 @@ sql:
     queries: internal/organisation/queries.sql
     gen: { go: { <<: *go, out: internal/organisation/organisationdb } }
   - <<: *domain
+    queries: internal/photos/queries.sql
+    gen: { go: { <<: *go, out: internal/photos/photosdb } }
+  - <<: *domain
     queries: internal/stock/queries.sql
     gen: { go: { <<: *go, out: internal/stock/stockdb } }
   - <<: *domain

@@ -14,6 +14,7 @@ import (
 	"tagstead/server/internal/config"
 	"tagstead/server/internal/httpapi"
 	"tagstead/server/internal/live"
+	"tagstead/server/internal/photos"
 )
 
 const (
@@ -33,6 +34,10 @@ func runServe(ctx context.Context, args []string) error {
 	if len(settings.JWTSecret) < recommendedSecretLength {
 		logger.WarnContext(ctx, "JWT_SECRET is short enough to be guessed", "recommended_length", recommendedSecretLength)
 	}
+	photoStore, err := photos.OpenStore(settings.Photos)
+	if err != nil {
+		return err
+	}
 	pool, err := openDatabase(ctx)
 	if err != nil {
 		return err
@@ -41,6 +46,8 @@ func runServe(ctx context.Context, args []string) error {
 
 	hub := live.NewHub()
 	go hub.Run(ctx, pool.Config().ConnConfig, logger)
+	photoService := photos.NewService(pool, photoStore)
+	go photoService.RunCleanup(ctx, logger)
 
 	handler := httpapi.NewHandler(httpapi.Dependencies{
 		Config:   settings,
@@ -48,6 +55,7 @@ func runServe(ctx context.Context, args []string) error {
 		Pool:     pool,
 		Accounts: accounts.NewService(pool, settings.JWTSecret),
 		Hub:      hub,
+		Photos:   photoService,
 	})
 	return serveHTTP(ctx, settings.ListenAddress, handler, logger)
 }

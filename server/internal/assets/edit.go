@@ -30,10 +30,14 @@ func updateAsset(ctx context.Context, tx *database.WriteTx, change changes.Chang
 	if err != nil {
 		return err
 	}
-	if row.Values["deleted_at"] != nil && !isRestore {
+	isDeleted := row.Values["deleted_at"] != nil
+	if isDeleted && !isRestore {
 		return errAssetDeleted
 	}
-	if err := checkEditable(change, row); err != nil {
+	if !isDeleted && row.Values["status"] == string(api.AssetStatusDisposed) {
+		return errAssetDisposed
+	}
+	if err := change.CheckConflict(row); err != nil {
 		return err
 	}
 	asset, err := assetsdb.New(tx).GetAsset(ctx, assetsdb.GetAssetParams{OrgID: tx.OrgID, ID: change.RecordID})
@@ -62,17 +66,10 @@ func deleteAsset(ctx context.Context, tx *database.WriteTx, change changes.Chang
 	if row.Values["deleted_at"] != nil {
 		return nil
 	}
-	if err := checkEditable(change, row); err != nil {
+	if err := change.CheckConflict(row); err != nil {
 		return err
 	}
 	return saveEdit(ctx, tx, change, row, synctable.Values{"deleted_at": contract.FormatTime(change.OccurredAt)}, nil)
-}
-
-func checkEditable(change changes.Change, row synctable.Row) error {
-	if row.Values["status"] == string(api.AssetStatusDisposed) {
-		return errAssetDisposed
-	}
-	return change.CheckConflict(row)
 }
 
 // normaliseUpdate returns the payload's values as they would be stored, in the types of decoded JSON.

@@ -4,6 +4,7 @@ package config
 import (
 	"log/slog"
 	"net/netip"
+	"net/url"
 
 	"github.com/caarlos0/env/v11"
 )
@@ -19,7 +20,23 @@ type Server struct {
 	ListenAddress  string         `env:"LISTEN_ADDRESS" envDefault:":8080"`
 	CORSOrigins    []string       `env:"CORS_ORIGINS"`
 	TrustedProxies []netip.Prefix `env:"TRUSTED_PROXIES"`
-	LogLevel       slog.Level     `env:"LOG_LEVEL" envDefault:"info"`
+	Photos         Photos
+	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"info"`
+}
+
+// Photos selects the photo store: a directory for a single instance, or an S3 bucket.
+type Photos struct {
+	Directory string `env:"PHOTO_DIRECTORY"`
+	S3        S3     `envPrefix:"S3_"`
+}
+
+// S3 locates a bucket in any S3-compatible store.
+type S3 struct {
+	Endpoint        url.URL `env:"ENDPOINT" envDefault:"https://s3.amazonaws.com"`
+	Region          string  `env:"REGION"`
+	Bucket          string  `env:"BUCKET"`
+	AccessKeyID     string  `env:"ACCESS_KEY_ID"`
+	SecretAccessKey string  `env:"SECRET_ACCESS_KEY"`
 }
 
 // Load returns the configuration section T.

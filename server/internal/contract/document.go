@@ -17,6 +17,8 @@ import (
 // Schema is the part of a JSON Schema that the server reads directly.
 type Schema struct {
 	Ref        string            `yaml:"$ref"`
+	Type       any               `yaml:"type"`
+	OneOf      []Schema          `yaml:"oneOf"`
 	Format     string            `yaml:"format"`
 	Items      *Schema           `yaml:"items"`
 	Properties map[string]Schema `yaml:"properties"`
@@ -53,6 +55,12 @@ func GetSchema(name string) Schema {
 // RefName returns the name of the component schema that s refers to.
 func (s Schema) RefName() string {
 	return path.Base(s.Ref)
+}
+
+// IsNullable reports whether s accepts null.
+func (s Schema) IsNullable() bool {
+	types, _ := s.Type.([]any)
+	return s.Type == "null" || slices.Contains(types, "null") || slices.ContainsFunc(s.OneOf, Schema.IsNullable)
 }
 
 // PropertyNames returns the names of the properties in alphabetical order.

@@ -6,6 +6,7 @@ import (
 	"tagstead/server/internal/assets"
 	"tagstead/server/internal/changes"
 	"tagstead/server/internal/organisation"
+	"tagstead/server/internal/photos"
 	"tagstead/server/internal/stock"
 	"tagstead/server/internal/tasks"
 	"tagstead/server/internal/verification"
@@ -16,6 +17,7 @@ func listChangeHandlers() []changes.Handler {
 	return slices.Concat(
 		assets.ChangeHandlers(),
 		organisation.ChangeHandlers(),
+		photos.ChangeHandlers(),
 		tasks.ChangeHandlers(),
 		stock.ChangeHandlers(),
 		verification.ChangeHandlers(),

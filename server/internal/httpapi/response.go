@@ -2,13 +2,11 @@ package httpapi
 
 import (
 	"encoding/json"
-	"errors"
 	"maps"
 	"net/http"
 
 	"github.com/go-chi/chi/v5/middleware"
 
-	"tagstead/server/api"
 	"tagstead/server/internal/problem"
 )
 
@@ -40,15 +38,7 @@ func (s *server) writeProblem(w http.ResponseWriter, r *http.Request, err error)
 }
 
 func (s *server) writeMalformedRequest(w http.ResponseWriter, r *http.Request, err error) {
-	s.writeProblem(w, r, describeMalformedRequest(err))
-}
-
-// describeMalformedRequest classifies an error from reading or decoding a request.
-func describeMalformedRequest(err error) error {
-	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
-		return err
-	}
-	return problem.New(http.StatusBadRequest, api.ErrorCodeInvalidRequest, "the request is malformed: %.200v", err)
+	s.writeProblem(w, r, problem.MalformedRequest(err))
 }
 
 // encodedResponse is a JSON body that is already encoded. It carries synced rows, whose timestamps the generated

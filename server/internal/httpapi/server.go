@@ -16,6 +16,7 @@ import (
 	"tagstead/server/internal/changes"
 	"tagstead/server/internal/config"
 	"tagstead/server/internal/live"
+	"tagstead/server/internal/photos"
 	"tagstead/server/internal/problem"
 )
 
@@ -29,6 +30,7 @@ type Dependencies struct {
 	Pool     *pgxpool.Pool
 	Accounts *accounts.Service
 	Hub      *live.Hub
+	Photos   *photos.Service
 }
 
 // server implements api.StrictServerInterface, with one file per area.

@@ -18,9 +18,8 @@ func From(err error) *Error {
 	if coded, ok := errors.AsType[*Error](err); ok {
 		return coded
 	}
-	if tooLarge, ok := errors.AsType[*http.MaxBytesError](err); ok {
-		return New(http.StatusRequestEntityTooLarge, api.ErrorCodeRequestTooLarge,
-			"the request body exceeds %d bytes", tooLarge.Limit).With("limit", tooLarge.Limit)
+	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
+		return MalformedRequest(err)
 	}
 	if isConnectionError(err) {
 		return Unavailable("the database", err)
@@ -33,6 +32,19 @@ func From(err error) *Error {
 	internal := New(http.StatusInternalServerError, api.ErrorCodeInternalError, "the request failed")
 	internal.Cause = err
 	return internal
+}
+
+// MalformedRequest classifies an error from reading or decoding a request: a 413 past the body limit, else a 400.
+func MalformedRequest(err error) *Error {
+	if tooLarge, ok := errors.AsType[*http.MaxBytesError](err); ok {
+		return New(http.StatusRequestEntityTooLarge, api.ErrorCodeRequestTooLarge,
+			"the request body exceeds %d bytes", tooLarge.Limit).With("limit", tooLarge.Limit)
+	}
+	// A device retries a 503, and an upload that a weak connection cut short is not the request's fault.
+	if _, isNetworkError := errors.AsType[net.Error](err); isNetworkError {
+		return Unavailable("the connection", err)
+	}
+	return New(http.StatusBadRequest, api.ErrorCodeInvalidRequest, "the request is malformed: %.200v", err)
 }
 
 // IsConstraintViolation reports whether err violates the named constraint or unique index.

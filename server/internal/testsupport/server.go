@@ -15,6 +15,7 @@ import (
 	"tagstead/server/internal/database"
 	"tagstead/server/internal/httpapi"
 	"tagstead/server/internal/live"
+	"tagstead/server/internal/photos"
 )
 
 // JWTSecret signs the access tokens of a test server.
@@ -36,12 +37,15 @@ func NewServer(t testing.TB, options ...func(*httpapi.Dependencies)) *Server {
 // NewServerOnPool starts a server on an existing database, such as a second instance.
 func NewServerOnPool(t testing.TB, pool *pgxpool.Pool, options ...func(*httpapi.Dependencies)) *Server {
 	t.Helper()
+	photoStore, err := photos.OpenStore(config.Photos{Directory: t.TempDir()})
+	require.NoError(t, err)
 	dependencies := httpapi.Dependencies{
 		Config:   config.Server{JWTSecret: JWTSecret},
 		Logger:   slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelError})),
 		Pool:     pool,
 		Accounts: accounts.NewService(pool, JWTSecret),
 		Hub:      live.NewHub(),
+		Photos:   photos.NewService(pool, photoStore),
 	}
 	for _, option := range options {
 		option(&dependencies)
