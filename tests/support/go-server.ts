@@ -84,18 +84,23 @@ export function getSharedServer(): ServerAddress {
   return JSON.parse(address);
 }
 
+/** One login per role, at addresses that no other test uses. */
+export function buildLogins(): Record<Role, Login> {
+  const domain = `${randomUUID().slice(0, 8)}.example`;
+  const password = randomUUID();
+  return {
+    officer: { displayName: 'Olivia Hart', email: `olivia@${domain}`, password },
+    controller: { displayName: 'Carlos Vega', email: `carlos@${domain}`, password },
+    supervisor: { displayName: 'Sofia Brandt', email: `sofia@${domain}`, password },
+  };
+}
+
 /** Creates an empty organisation with one account per role. */
 export async function createOrganisation(
   server: ServerAddress = getSharedServer(),
   timeZone = 'UTC',
 ): Promise<TestOrganisation> {
-  const domain = `${randomUUID().slice(0, 8)}.example`;
-  const password = randomUUID();
-  const logins = {
-    officer: { displayName: 'Olivia Hart', email: `olivia@${domain}`, password },
-    controller: { displayName: 'Carlos Vega', email: `carlos@${domain}`, password },
-    supervisor: { displayName: 'Sofia Brandt', email: `sofia@${domain}`, password },
-  };
+  const logins = buildLogins();
   const api = await createOrganisationWithLogins(server, { name: 'Hillview Council', timeZone }, logins);
   return { id: api.supervisor.profile.org_id, serverUrl: server.url, logins, api };
 }
