@@ -56,8 +56,7 @@ export function createRouteContext(accounts: Accounts, request: Request, id: str
     url: new URL(request.url),
     id,
     request,
-    readJson: <Body>() =>
-      request.json().catch(() => Promise.reject(new RuleError('invalid_request'))) as Promise<Body>,
+    readJson: async <Body>() => JSON.parse(await request.text()) as Body,
     async requireCaller(permission) {
       const caller = await accounts.findCaller(
         request.headers.get('authorization')?.replace('Bearer ', '') ?? '',
