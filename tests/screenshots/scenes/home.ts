@@ -1,9 +1,30 @@
+import type { Page } from '@playwright/test';
+
 import type { Scene } from '../scene';
 
+async function waitForHome(page: Page): Promise<void> {
+  await page.getByRole('heading', { name: 'With me' }).waitFor();
+  await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor({ state: 'detached' });
+}
+
 export const scenes: Scene[] = [
+  { name: 'officer', role: 'officer', steps: ({ page }) => waitForHome(page) },
+  { name: 'supervisor', role: 'supervisor', steps: ({ page }) => waitForHome(page) },
+  { name: 'empty', role: 'officer', organisation: 'empty', steps: ({ page }) => waitForHome(page) },
   {
-    name: 'officer',
+    name: 'offline',
     role: 'officer',
-    steps: ({ page }) => page.getByRole('tab', { name: 'Home' }).waitFor(),
+    async steps({ page, device }) {
+      await device.setOffline(true);
+      await page.getByRole('button', { name: 'Offline' }).waitFor();
+    },
+  },
+  {
+    name: 'attention',
+    role: 'supervisor',
+    async steps({ page, device }) {
+      await device.restart('/attention');
+      await page.getByRole('heading', { name: 'Needs attention' }).last().waitFor();
+    },
   },
 ];
