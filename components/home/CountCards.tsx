@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
@@ -20,10 +20,14 @@ const CARDS = [
   { key: 'unsynced_count', icon: 'cloud-upload-outline', tone: 'warning', path: '/settings' },
 ] as const;
 
+/** At the default text size. Larger text wraps the cards before their labels break. */
+const MIN_CARD_WIDTH = 112;
+
 export function CountCards(): ReactElement {
   const { t } = useTranslation(['home', 'common']);
   const { formatNumber } = useFormat();
   const isTablet = useIsTablet();
+  const { fontScale } = useWindowDimensions();
   const counts = { ...useDatabaseQuery(['homeCounts'], getHomeCounts).data, ...useUnsyncedCounts() };
 
   return (
@@ -37,7 +41,10 @@ export function CountCards(): ReactElement {
             key={key}
             accessibilityLabel={t('common:form.labelWithValue', { label, value })}
             onPress={() => router.navigate(path)}
-            style={[styles.card, { flexBasis: isTablet ? '20%' : '40%' }]}
+            style={[
+              styles.card,
+              { minWidth: MIN_CARD_WIDTH * fontScale, flexBasis: isTablet ? '20%' : '40%' },
+            ]}
           >
             <View style={styles.valueRow}>
               <Text variant="number" maxFontSizeMultiplier={1.4}>

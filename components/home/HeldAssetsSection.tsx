@@ -2,26 +2,25 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isIconName } from '@/components/ui/Icon';
+import { AssetRow } from '@/components/assets/AssetRow';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
+import { Pill } from '@/components/ui/Pill';
 import { QueryState } from '@/components/ui/QueryState';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonList } from '@/components/ui/Skeleton';
 import { useAccount } from '@/context/AccountContext';
+import type { AssetSummary } from '@/db/assets/asset-summaries';
 import { listHeldAssets } from '@/db/home/held-assets';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { useFormat } from '@/hooks/useFormat';
-import { useTimeZone } from '@/hooks/useOrganisation';
+import { useDueStatus } from '@/hooks/useDueStatus';
 
 const MAX_ROW_COUNT = 5;
 
 export function HeldAssetsSection(): ReactElement {
   const { t } = useTranslation('home');
   const { userId } = useAccount();
-  const { formatDueStatus, countDaysUntil } = useFormat();
-  const timeZone = useTimeZone();
   const query = useDatabaseQuery(['homeHeldAssets'], (reader) =>
     listHeldAssets(reader, userId, MAX_ROW_COUNT),
   );
@@ -42,23 +41,25 @@ export function HeldAssetsSection(): ReactElement {
                 leading={<IconTile icon="briefcase-outline" tone="neutral" />}
               />
             )}
-            {assets.map(({ id, code, description, due_at, icon }) => (
-              <ListRow
-                key={id}
-                title={description}
-                code={code}
-                subtitle={due_at && formatDueStatus(due_at, timeZone)}
-                subtitleTone={
-                  due_at !== null && countDaysUntil(due_at, timeZone) < 0 ? 'danger' : 'secondary'
-                }
-                leading={<IconTile icon={icon !== null && isIconName(icon) ? icon : 'pricetag-outline'} />}
-                hasChevron
-                onPress={() => router.push(`/asset/${id}`)}
-              />
+            {assets.map((asset) => (
+              <HeldAssetRow key={asset.id} asset={asset} />
             ))}
           </ListGroup>
         )}
       </QueryState>
     </>
+  );
+}
+
+function HeldAssetRow({ asset }: { readonly asset: AssetSummary }): ReactElement {
+  const dueStatus = useDueStatus(asset.due_at);
+  return (
+    <AssetRow
+      asset={asset}
+      thumbnailSize="medium"
+      subtitle={null}
+      badge={<Pill {...dueStatus} />}
+      onPress={() => router.push(`/asset/${asset.id}`)}
+    />
   );
 }

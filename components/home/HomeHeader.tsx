@@ -14,6 +14,7 @@ import { MAX_CONSTRAINED_FONT_SCALE } from '@/constants/typography';
 import { ColorSchemeContext } from '@/context/ColorSchemeContext';
 import { useSyncSummary } from '@/hooks/sync/useSyncSummary';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import { useOrganisation } from '@/hooks/useOrganisation';
 import { useProfile } from '@/hooks/useProfile';
 import { getInitials } from '@/utils/get-initials';
@@ -24,10 +25,15 @@ function getDayPeriod(time: number): 'morning' | 'afternoon' | 'evening' {
   return hour < 18 ? 'afternoon' : 'evening';
 }
 
-/** The brand band. The page below overlaps its last `RADII.sheet` points. */
+/**
+ * The brand band. On phones the page overlaps its last `RADII.sheet` points. On tablets it is a card, because the
+ * status bar also spans the light rail.
+ */
 export function HomeHeader(): ReactElement {
   const { t } = useTranslation(['home', 'common']);
   const insets = useSafeAreaInsets();
+  const isTablet = useIsTablet();
+  const topOffset = insets.top + SPACING.sm;
   const { display_name } = useProfile();
   const organisation = useOrganisation();
   const summary = useSyncSummary();
@@ -38,7 +44,7 @@ export function HomeHeader(): ReactElement {
       {...GRADIENTS.band}
       start={{ x: 0.3, y: 0 }}
       end={{ x: 0.7, y: 1 }}
-      style={[styles.band, { paddingTop: insets.top + SPACING.sm }]}
+      style={[styles.band, isTablet ? [styles.card, { marginTop: topOffset }] : { paddingTop: topOffset }]}
     >
       <View style={styles.row}>
         <View style={styles.titles}>
@@ -91,6 +97,12 @@ export function HomeHeader(): ReactElement {
 
 const styles = StyleSheet.create({
   band: { gap: 10, paddingHorizontal: SPACING.page, paddingBottom: RADII.sheet + 14 },
+  card: {
+    marginHorizontal: SPACING.page,
+    paddingTop: SPACING.page,
+    paddingBottom: SPACING.page,
+    borderRadius: RADII.sheet,
+  },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.md },
   titles: { flex: 1, gap: 2 },
   avatar: {

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PhotoImage } from '@/components/photos/PhotoImage';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { IconTile } from '@/components/ui/IconTile';
+import { TILE_SIZES } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
-import { SPACING } from '@/constants/layout';
+import { RADII, SPACING } from '@/constants/layout';
 import { useAccount } from '@/context/AccountContext';
 import type { QueuedUpload } from '@/db/sync/queue-overview';
 import type { RecordNames } from '@/db/sync/record-names';
@@ -29,7 +30,7 @@ export function UploadRow({ upload, names }: UploadRowProps): ReactElement {
   const subject = names[upload.subject_id];
   const name = subject?.code ?? subject?.name ?? t('unknownRecord');
   const title = t(upload.is_signature ? 'uploads.signature' : 'uploads.photo', { name });
-  const icon = upload.is_signature ? 'pencil-outline' : 'image-outline';
+  const thumbnail = <PhotoImage photoId={upload.id} style={styles.thumbnail} />;
 
   async function confirmAndDiscard(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -47,7 +48,7 @@ export function UploadRow({ upload, names }: UploadRowProps): ReactElement {
       <ListRow
         title={title}
         subtitle={format.formatDateTime(upload.taken_at)}
-        leading={<IconTile icon={icon} tone="neutral" />}
+        leading={thumbnail}
         badge={
           isUploading ? (
             <Pill tone="info" label={t('uploads.uploading')} />
@@ -69,7 +70,7 @@ export function UploadRow({ upload, names }: UploadRowProps): ReactElement {
           : t('uploads.failed', { count: upload.failure_count })
       }
       subtitleTone="danger"
-      leading={<IconTile icon={icon} tone="danger" />}
+      leading={thumbnail}
     >
       <View style={styles.actions}>
         <ButtonRow>
@@ -92,5 +93,6 @@ export function UploadRow({ upload, names }: UploadRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  thumbnail: { width: TILE_SIZES.medium, height: TILE_SIZES.medium, borderRadius: RADII.tile },
   actions: { maxWidth: 320, paddingTop: SPACING.sm },
 });

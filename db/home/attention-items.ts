@@ -18,9 +18,9 @@ export type AttentionItem = {
 export type AttentionFilter = {
   userId: string;
   isReviewer: boolean;
-  /** The first instants of today and tomorrow in the organisation's time zone, as ISO timestamps. */
-  todayStart: string;
-  tomorrowStart: string;
+  /** The last instants of yesterday and today in the organisation's time zone, as ISO timestamps. */
+  yesterdayEnd: string;
+  todayEnd: string;
   /** Keeps one kind from crowding out the others. Null means no limit. */
   limitPerKind: number | null;
 };
@@ -28,10 +28,10 @@ export type AttentionFilter = {
 const ATTENTION_SQL = `
   WITH candidates (priority, kind, id, title, related_id, due_at, is_service) AS (
     SELECT 1, 'overdue_asset', id, description, coalesce(holder_user_id, location_id), due_at, false FROM assets
-    WHERE checked_out_at IS NOT NULL AND due_at < ? AND deleted_at IS NULL AND status <> 'disposed'
+    WHERE checked_out_at IS NOT NULL AND due_at <= ? AND deleted_at IS NULL AND status <> 'disposed'
     UNION ALL
     SELECT 2, 'due_task', id, title, asset_id, due_at, type = 'service' FROM tasks
-    WHERE status IN ('open', 'in_progress') AND due_at < ?
+    WHERE status IN ('open', 'in_progress') AND due_at <= ?
     UNION ALL
     SELECT 3, 'submitted_run', id, name, NULL, NULL, false FROM verification_runs
     WHERE status = 'submitted' AND ?
@@ -65,13 +65,13 @@ const ATTENTION_SQL = `
 /** Overdue check-outs, tasks due by today, work that waits for a reviewer, and the user's open runs. */
 export function listAttentionItems(
   reader: Reader,
-  { userId, isReviewer, todayStart, tomorrowStart, limitPerKind }: AttentionFilter,
+  { userId, isReviewer, yesterdayEnd, todayEnd, limitPerKind }: AttentionFilter,
   { limit, offset }: { limit: number; offset: number },
 ): Promise<AttentionItem[]> {
   const reviewerFlag = Number(isReviewer);
   return reader.selectRows(ATTENTION_SQL, [
-    todayStart,
-    tomorrowStart,
+    yesterdayEnd,
+    todayEnd,
     reviewerFlag,
     reviewerFlag,
     reviewerFlag,

@@ -2,7 +2,8 @@ import type { Reader } from '@/db/database';
 import type { PhotoUpload } from '@/db/photos/photo-uploads';
 import { listPendingChanges } from '@/db/sync/pending-changes';
 import { findRecordNames, type RecordNames } from '@/db/sync/record-names';
-import type { FieldValues, PendingChange } from '@/domain/changes/change';
+import type { PendingChange } from '@/domain/changes/change';
+import { listReferencedIds } from '@/domain/changes/find-dependants';
 import type { Schemas } from '@/domain/rows';
 
 export type RefusedChanges = {
@@ -23,17 +24,13 @@ export type WaitingWork = {
   hasMore: boolean;
 };
 
-function listIdValues(values: FieldValues): unknown[] {
-  return Object.entries(values).flatMap(([field, value]) => (/_ids?$/.test(field) ? value : []));
-}
-
 function listMentionedIds({ record_id, subject_id, payload, problem }: PendingChange): unknown[] {
   return [
     record_id,
     subject_id,
     problem?.changed_by_user_id,
-    ...listIdValues(payload),
-    ...listIdValues(problem?.current_row ?? {}),
+    ...listReferencedIds({ payload }),
+    ...listReferencedIds({ payload: problem?.current_row ?? {} }),
   ];
 }
 

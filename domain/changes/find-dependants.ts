@@ -1,7 +1,7 @@
 import { splitChangeType, type Change } from '@/domain/changes/change';
 
 /** The values of a payload's `*_id` and `*_ids` fields. */
-export function listReferencedIds(change: Change): unknown[] {
+export function listReferencedIds(change: { payload: object }): unknown[] {
   return Object.entries(change.payload).flatMap(([field, value]) => (/_ids?$/.test(field) ? value : []));
 }
 

@@ -1,21 +1,20 @@
-import { TZDate } from '@date-fns/tz';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { addDays } from 'date-fns/addDays';
-import { startOfDay } from 'date-fns/startOfDay';
 
 import { listAttentionItems, type AttentionFilter, type AttentionItem } from '@/db/home/attention-items';
+import { getDayInTimeZone, getDueAt } from '@/domain/checkout/due-dates';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { usePagedDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useTimeZone } from '@/hooks/useOrganisation';
 import { usePermission, useProfile } from '@/hooks/useProfile';
 
 export function useAttentionItems(limitPerKind: number | null): UseInfiniteQueryResult<AttentionItem[]> {
-  const today = startOfDay(new TZDate(useCurrentTime(), useTimeZone()));
+  const timeZone = useTimeZone();
+  const today = getDayInTimeZone(useCurrentTime(), timeZone);
   const filter: AttentionFilter = {
     userId: useProfile().id,
     isReviewer: usePermission('manageRuns'),
-    todayStart: new Date(today.getTime()).toISOString(),
-    tomorrowStart: new Date(addDays(today, 1).getTime()).toISOString(),
+    yesterdayEnd: getDueAt(today, timeZone, -1),
+    todayEnd: getDueAt(today, timeZone),
     limitPerKind,
   };
   return usePagedDatabaseQuery(

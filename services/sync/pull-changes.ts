@@ -31,9 +31,9 @@ async function pullState(
       context.database.write(async (transaction) => {
         await storePage(transaction, context.getActor(), 'state', currentPage);
         await transaction.execute('UPDATE sync_state SET clock_offset_ms = ?', [clockOffsetMs]);
+        onProgress(currentPage.progress_ratio);
       }),
     ]);
-    onProgress(currentPage.progress_ratio);
   }
 }
 

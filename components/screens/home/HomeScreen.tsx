@@ -20,9 +20,11 @@ export function HomeScreen(): ReactElement {
 
   return (
     <View style={styles.fill}>
-      <FocusedStatusBar />
+      {!isTablet && <FocusedStatusBar />}
       <HomeHeader />
-      <View style={[styles.page, { backgroundColor: colors.background }]}>
+      <View
+        style={[styles.fill, !isTablet && styles.overlappingPage, { backgroundColor: colors.background }]}
+      >
         <ScrollView contentContainerStyle={[styles.content, { paddingBottom: clearance + SPACING.page }]}>
           <CountCards />
           <QuickActions />
@@ -42,8 +44,7 @@ export function HomeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  page: {
-    flex: 1,
+  overlappingPage: {
     overflow: 'hidden',
     marginTop: -RADII.sheet,
     borderTopLeftRadius: RADII.sheet,

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import type { Scene } from '../scene';
 import { submitSignIn } from '@/tests/e2e/support/sign-in';
+
+import type { Scene } from '../scene';
 
 /** Lets the first download receive one page of many, then answers with `status`, or never when it is null. */
 async function interruptDownload(page: Page, status: number | null): Promise<void> {

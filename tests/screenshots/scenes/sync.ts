@@ -1,11 +1,6 @@
-import type { Page } from '@playwright/test';
+import { openSettings } from '@/tests/e2e/support/settings';
 
 import type { Scene } from '../scene';
-
-async function openSettings(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Sync & settings' }).click();
-  await page.getByRole('button', { name: 'Sync now' }).waitFor();
-}
 
 export const scenes: Scene[] = [
   { name: 'synced', role: 'supervisor', steps: ({ page }) => openSettings(page) },
