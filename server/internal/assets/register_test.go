@@ -87,3 +87,15 @@ func TestRegisterChecksCustomValuesAgainstTemplate(t *testing.T) {
 	response.RequireProblem(http.StatusUnprocessableEntity, api.ErrorCodeInvalidValue)
 	assert.Equal(t, "custom.ram", response.Body["field"])
 }
+
+// BenchmarkRegisterPush grows the register of a new database, whose cached plans date from empty tables.
+func BenchmarkRegisterPush(b *testing.B) {
+	org := testsupport.NewOrganisation(b)
+	batch := make([]testsupport.Change, 500)
+	for b.Loop() {
+		for index := range batch {
+			batch[index] = org.NewAssetInsert(nil)
+		}
+		org.Officer.MustPush(batch...)
+	}
+}

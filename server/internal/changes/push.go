@@ -53,6 +53,11 @@ func (p *Pusher) applyGroup(ctx context.Context, actor access.Actor, group []jso
 	var appliedIDs []uuid.UUID
 	var changeErr error
 	err := database.Write(ctx, p.pool, actor.OrgID, func(tx *database.WriteTx) error {
+		if len(group) == changesPerTransaction {
+			if err := tx.DiscardPlans(ctx); err != nil {
+				return err
+			}
+		}
 		for index, raw := range group {
 			// The first change needs no savepoint: its failure rolls back the transaction.
 			if index > 0 {
