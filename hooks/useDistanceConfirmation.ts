@@ -7,8 +7,11 @@ import type { PositionStamp } from '@/domain/position/position-stamp';
 import { useFormat } from '@/hooks/useFormat';
 import { requestConfirmation } from '@/store/feedback-store';
 
-/** Resolves to false only when `stamp` is over 500 m from the location and the user does not continue. */
-export type ConfirmDistance = (locationId: string, stamp: PositionStamp) => Promise<boolean>;
+/** Resolves to false only when `stamp` is over 500 m from a location and the user does not continue. It asks once. */
+export type ConfirmDistance = (
+  locationIds: string | readonly string[],
+  stamp: PositionStamp,
+) => Promise<boolean>;
 
 export function useDistanceConfirmation(): ConfirmDistance {
   const { t } = useTranslation(['checkout', 'common']);
@@ -21,14 +24,17 @@ export function useDistanceConfirmation(): ConfirmDistance {
       : t('position.kilometres', { value: formatNumber((metres / 1000).toFixed(1)) });
   }
 
-  return async (locationId, stamp) => {
-    const ancestry = await database.read((reader) => listLocationAncestry(reader, locationId));
-    const distanceMetres = findExcessDistance(stamp, ancestry);
-    if (distanceMetres === null) return true;
-    return requestConfirmation({
-      title: t('position.farTitle', { distance: formatDistance(distanceMetres), name: ancestry[0]?.name }),
-      message: t('position.farMessage'),
-      confirmLabel: t('common:actions.continue'),
-    });
+  return async (locationIds, stamp) => {
+    for (const locationId of [locationIds].flat()) {
+      const ancestry = await database.read((reader) => listLocationAncestry(reader, locationId));
+      const distanceMetres = findExcessDistance(stamp, ancestry);
+      if (distanceMetres === null) continue;
+      return requestConfirmation({
+        title: t('position.farTitle', { distance: formatDistance(distanceMetres), name: ancestry[0]?.name }),
+        message: t('position.farMessage'),
+        confirmLabel: t('common:actions.continue'),
+      });
+    }
+    return true;
   };
 }

@@ -1,8 +1,9 @@
 import { getLaterTimestamp } from '@/domain/changes/effects';
-import type { Asset, AssetStatus, ErrorCode, Movement, Schemas } from '@/domain/rows';
+import type { Asset, AssetStatus, Movement, Schemas } from '@/domain/rows';
 
 type MovementPayload = Schemas['MovementInsert'];
 export type MovementStamp = Pick<Movement, 'id' | 'at' | 'by_user_id'>;
+export type MovementRefusal = 'asset_deleted' | 'asset_disposed' | 'already_checked_out' | 'not_checked_out';
 
 const CLOSED_CHECK_OUT = {
   holder_user_id: null,
@@ -23,7 +24,7 @@ export function getFoundStatus(asset: Pick<Asset, 'checked_out_at'>): AssetStatu
 export function findMovementRefusal(
   asset: Pick<Asset, 'deleted_at' | 'status' | 'checked_out_at'>,
   { kind, is_transfer }: Pick<MovementPayload, 'kind' | 'is_transfer'>,
-): ErrorCode | null {
+): MovementRefusal | null {
   if (asset.deleted_at !== null) return 'asset_deleted';
   if (asset.status === 'disposed') return 'asset_disposed';
   if (kind === 'check_out' && hasOpenCheckOut(asset) && !is_transfer) return 'already_checked_out';
