@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { LocationField } from '@/components/pickers/LocationField';
 import { Field } from '@/components/ui/Field';
 import { Segmented } from '@/components/ui/Segmented';
-import { CONDITIONS } from '@/domain/assets/asset-query';
+import { CONDITIONS } from '@/domain/assets/conditions';
 import { getEntryCondition, setEntryCondition } from '@/domain/checkout/draft-entries';
 import type { MovementEditor } from '@/hooks/useMovementEditor';
 import { useReturnLocation } from '@/hooks/useReturnLocation';

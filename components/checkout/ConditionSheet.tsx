@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PickerSheet } from '@/components/ui/PickerSheet';
-import { CONDITIONS } from '@/domain/assets/asset-query';
+import { CONDITIONS } from '@/domain/assets/conditions';
 import { getEntryCondition, setEntryCondition } from '@/domain/checkout/draft-entries';
 import type { AssetEntry, MovementEditor } from '@/hooks/useMovementEditor';
 

@@ -26,14 +26,18 @@ export function EntryRow({ entry, editor, isRemovable, onConditionPress }: Entry
   const getProblemMessage = useProblemMessage();
   const { item, asset, problem } = entry;
 
-  const removeButton = isRemovable && (
-    <IconButton
-      variant="plain"
-      icon="close-circle"
-      label={t('batch.remove', { code: asset.code })}
-      onPress={() => editor.updateDraft((draft) => removeItem(draft, asset.id))}
-    />
-  );
+  function removeEntry(): void {
+    editor.updateDraft((draft) => removeItem(draft, asset.id));
+  }
+
+  function acceptEntry(): void {
+    editor.updateDraft((draft) => replaceItem(draft, acceptCustody(draft.kind, item, asset)));
+  }
+
+  function moveInstead(): void {
+    if (isRemovable) removeEntry();
+    router.push(`/move?assetId=${asset.id}`);
+  }
 
   function renderFix(label: string, onPress: () => void): ReactElement {
     return (
@@ -47,14 +51,20 @@ export function EntryRow({ entry, editor, isRemovable, onConditionPress }: Entry
     );
   }
 
-  function renderProblemAction(): ReactElement | false {
-    const accept = (): void =>
-      editor.updateDraft((draft) => replaceItem(draft, acceptCustody(draft.kind, item, asset)));
-    if (problem === 'already_checked_out') return renderFix(t('titles.transfer'), accept);
-    if (problem === 'custody_conflict') return renderFix(t('batch.include'), accept);
-    if (problem === 'not_checked_out')
-      return renderFix(t('titles.move'), () => router.push(`/move?assetId=${asset.id}`));
-    return removeButton;
+  function renderAction(): ReactElement | false {
+    if (problem === 'already_checked_out') return renderFix(t('titles.transfer'), acceptEntry);
+    if (problem === 'custody_conflict') return renderFix(t('batch.include'), acceptEntry);
+    if (problem === 'not_checked_out') return renderFix(t('titles.move'), moveInstead);
+    return (
+      isRemovable && (
+        <IconButton
+          variant="plain"
+          icon="close-circle"
+          label={t('batch.remove', { code: asset.code })}
+          onPress={removeEntry}
+        />
+      )
+    );
   }
 
   if (problem !== null) {
@@ -65,7 +75,7 @@ export function EntryRow({ entry, editor, isRemovable, onConditionPress }: Entry
         subtitleTone="warning"
         leading={<IconTile icon="warning-outline" tone="warning" />}
         badge={null}
-        action={renderProblemAction()}
+        action={renderAction()}
       >
         {null}
       </AssetRow>
@@ -85,7 +95,7 @@ export function EntryRow({ entry, editor, isRemovable, onConditionPress }: Entry
           <Pill label={condition} icon="chevron-down" tone={needsRepair(entry) ? 'danger' : 'neutral'} />
         )
       }
-      action={removeButton}
+      action={renderAction()}
       accessibilityLabel={t('checkIn.changeCondition', {
         description: asset.description,
         code: asset.code,

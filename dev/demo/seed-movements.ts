@@ -43,6 +43,7 @@ export async function seedMovements({
   const radioCodes = assets
     .filter(({ description }) => description.includes('radio'))
     .map(({ code }) => code);
+  const cleanUpBatchId = randomUUID();
   const noPosition = { lat: null, lng: null, accuracy_m: null };
 
   await api.officer.pushChanges([
@@ -60,6 +61,15 @@ export async function seedMovements({
     ...radioCodes
       .slice(1, 7)
       .map((code) => buildCheckOut(code, -3, personIds['Sipho Ndlovu'], 4, 'Roads crew')),
+    ...radioCodes.slice(7, 10).map((code) =>
+      buildMovement(code, -7, {
+        kind: 'check_out',
+        batch_id: cleanUpBatchId,
+        to_user_id: personIds['Priya Nair'],
+        due_at: getDemoDueTime(2),
+        note: 'For the clean-up volunteers',
+      }),
+    ),
     buildMovement('A-0012', -2, {
       kind: 'check_out',
       to_location_id: locationIds['Riverside library'],

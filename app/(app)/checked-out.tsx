@@ -1,0 +1,1 @@
+export { CheckedOutScreen as default } from '@/components/screens/checkout/CheckedOutScreen';

@@ -1,0 +1,166 @@
+import type { Page } from '@playwright/test';
+
+import { drawSignature } from '@/tests/e2e/support/draw-signature';
+
+import type { Scene, SceneContext } from '../scene';
+
+function clickButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name }).last().click();
+}
+
+async function scanBatch(
+  { page, device }: SceneContext,
+  route: string,
+  codes: readonly string[],
+): Promise<void> {
+  await device.restart(route);
+  for (const [index, code] of codes.entries()) {
+    await device.scan(code);
+    await page.getByRole('heading', { name: `${index + 1} scanned` }).waitFor();
+  }
+}
+
+async function openCheckOutForm(context: SceneContext): Promise<void> {
+  await scanBatch(context, '/batch/check-out', ['A-0001', 'A-0005']);
+  await clickButton(context.page, 'Continue');
+  await context.page.getByRole('radio', { name: 'Sipho Ndlovu' }).click();
+  await context.page.getByRole('radio', { name: '1 week' }).click();
+  await context.page.getByLabel('Note').fill('For the library roof repair');
+}
+
+async function openAssetRoute({ api, device }: SceneContext, route: string, code: string): Promise<void> {
+  const asset = (await api.pullRows('assets')).find((row) => row.code === code);
+  await device.restart(`${route}${asset?.id}`);
+  await device.page.getByText(code).first().waitFor();
+}
+
+async function openPerson({ page, device }: SceneContext, name: string): Promise<void> {
+  await device.restart('/checked-out');
+  await page.getByRole('radio', { name: /^All/ }).waitFor();
+  await clickButton(page, name);
+  await page.getByRole('heading', { name }).waitFor();
+}
+
+async function openLocation({ api, page, device }: SceneContext, name: string): Promise<void> {
+  const location = (await api.pullRows('locations')).find((row) => row.name === name);
+  await device.restart(`/location/${location?.id}`);
+  await page.getByRole('heading', { name }).waitFor();
+}
+
+function createScene(name: string, steps: Scene['steps'], options: Partial<Scene> = {}): Scene {
+  return { name, role: 'officer', steps, ...options };
+}
+
+/** These scenes leave a draft or an unsynced change. */
+const OWN_DEVICE = { hasOwnDevice: true };
+
+export const scenes: Scene[] = [
+  createScene('batch-empty', async ({ page, device }) => {
+    await device.restart('/batch/check-out');
+    await page.getByRole('heading', { name: 'Scan assets' }).waitFor();
+  }),
+  createScene(
+    'batch-check-out',
+    (context) => scanBatch(context, '/batch/check-out', ['A-0008', 'A-0001', 'A-0005']),
+    OWN_DEVICE,
+  ),
+  createScene(
+    'batch-check-in',
+    (context) => scanBatch(context, '/batch/check-in', ['A-0001', 'A-0002', 'A-0025']),
+    OWN_DEVICE,
+  ),
+  createScene('batch-unknown', async ({ page, device }) => {
+    await device.restart('/batch/move');
+    await device.scan('A-5');
+    await page.getByText('Did you mean').waitFor();
+  }),
+  createScene('check-out', openCheckOutForm, OWN_DEVICE),
+  createScene(
+    'signature',
+    async (context) => {
+      await openCheckOutForm(context);
+      await drawSignature(context.page);
+    },
+    OWN_DEVICE,
+  ),
+  createScene(
+    'signed',
+    async (context) => {
+      await openCheckOutForm(context);
+      await drawSignature(context.page);
+      await clickButton(context.page, 'Use signature');
+      await context.page.getByRole('button', { name: 'View signature' }).waitFor();
+    },
+    OWN_DEVICE,
+  ),
+  createScene('person-picker', async (context) => {
+    await openAssetRoute(context, '/check-out?assetId=', 'A-0001');
+    await clickButton(context.page, 'Search people');
+    await context.page.getByText('Amina Yusuf').waitFor();
+  }),
+  createScene('transfer', async (context) => {
+    await openAssetRoute(context, '/check-out?assetId=', 'A-0008');
+    await clickButton(context.page, 'Transfer');
+    await context.page.getByRole('alert').waitFor();
+  }),
+  createScene('check-in', (context) => openAssetRoute(context, '/check-in?assetId=', 'A-0002')),
+  createScene('check-in-all', async (context) => {
+    await openPerson(context, 'Priya Nair');
+    await clickButton(context.page, 'Check in all');
+    await context.page.getByLabel('Note').waitFor();
+  }),
+  createScene(
+    'repair',
+    async (context) => {
+      await openAssetRoute(context, '/check-in?assetId=', 'A-0002');
+      await context.device.setOffline(true);
+      await context.page.getByRole('radio', { name: 'Broken' }).click();
+      await clickButton(context.page, 'Check in 1 asset');
+      await context.page.getByRole('heading', { name: 'Plan repairs' }).waitFor();
+    },
+    { ...OWN_DEVICE, role: 'supervisor' },
+  ),
+  createScene(
+    'move-denied',
+    async (context) => {
+      await context.device.setPermission('location', 'blocked');
+      await openAssetRoute(context, '/move?assetId=', 'A-0001');
+      await context.page.getByText('Location access is off').waitFor();
+    },
+    OWN_DEVICE,
+  ),
+  createScene('location-picker', async (context) => {
+    await openAssetRoute(context, '/move?assetId=', 'A-0001');
+    await clickButton(context.page, /^Move to:/);
+    await context.page.getByText('Council hall').waitFor();
+  }),
+  createScene('extend', async (context) => {
+    await openAssetRoute(context, '/asset/', 'A-0002');
+    await clickButton(context.page, 'Extend');
+    await context.page.getByRole('radio', { name: '1 week' }).click();
+  }),
+  createScene('list', async ({ page, device }) => {
+    await device.restart('/checked-out');
+    await page.getByText('Léa Moreau').waitFor();
+  }),
+  createScene(
+    'list-empty',
+    async ({ page, device }) => {
+      await device.restart('/checked-out');
+      await page.getByText('Nothing is checked out').waitFor();
+    },
+    { organisation: 'empty' },
+  ),
+  createScene('person', (context) => openPerson(context, 'Priya Nair')),
+  createScene('person-history', async (context) => {
+    await openPerson(context, 'Priya Nair');
+    await context.page.getByRole('radio', { name: 'History' }).click();
+    await context.page.getByText('Checked out to Priya Nair').first().waitFor();
+  }),
+  createScene('location', (context) => openLocation(context, 'Depot store')),
+  createScene('location-site', (context) => openLocation(context, 'Works depot')),
+  createScene('not-found', async ({ page, device }) => {
+    await device.restart('/person/unknown');
+    await page.getByText('Person not found').waitFor();
+  }),
+];
