@@ -48,6 +48,11 @@ export class TestDevice {
   /** Keeps only what a killed app keeps: its storage. */
   async restart(): Promise<void> {
     await this.account.close();
+    await this.reopen();
+  }
+
+  /** Starts the app on its storage, after its account was closed. */
+  async reopen(): Promise<void> {
     this.session = createSessionManager(this.services, () => undefined);
     await this.session.restoreSession();
   }
