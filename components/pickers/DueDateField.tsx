@@ -13,10 +13,16 @@ import { useTimeZone } from '@/hooks/useOrganisation';
 type DueDateFieldProps = FieldProps & {
   /** The last instant of the due day in the organisation's time zone. */
   readonly dueAt: string | null;
+  readonly hasTodayPreset?: boolean;
   readonly onChange: (dueAt: string | null) => void;
 };
 
-export function DueDateField({ dueAt, onChange, ...fieldProps }: DueDateFieldProps): ReactElement {
+export function DueDateField({
+  dueAt,
+  hasTodayPreset,
+  onChange,
+  ...fieldProps
+}: DueDateFieldProps): ReactElement {
   const { t } = useTranslation(['pickers', 'common']);
   const { formatDueDay } = useFormat();
   const { getCurrentTime } = useServices();
@@ -25,6 +31,7 @@ export function DueDateField({ dueAt, onChange, ...fieldProps }: DueDateFieldPro
   const today = getDayInTimeZone(getCurrentTime(), timeZone);
   const presets = [
     { label: t('common:values.none'), dueAt: null },
+    ...(hasTodayPreset ? [{ label: t('common:time.today'), dueAt: getDueAt(today, timeZone) }] : []),
     { label: t('common:time.tomorrow'), dueAt: getDueAt(today, timeZone, 1) },
     { label: t('dueDate.oneWeek'), dueAt: getDueAt(today, timeZone, 7) },
   ];

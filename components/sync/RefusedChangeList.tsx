@@ -10,12 +10,17 @@ import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
 const PAGE_SIZE = 5;
 
-export function RefusedChangeList(): ReactElement {
+/** Conflicts and rejected changes: all of them, or those of the record `subjectId`. */
+export function RefusedChangeList({ subjectId }: { readonly subjectId?: string }): ReactElement {
   const { t } = useTranslation();
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const query = useDatabaseQuery(['refusedChanges', limit], (reader) => getRefusedChanges(reader, limit), {
-    keepsPreviousData: true,
-  });
+  const query = useDatabaseQuery(
+    ['refusedChanges', limit, subjectId],
+    (reader) => getRefusedChanges(reader, limit, subjectId),
+    {
+      keepsPreviousData: true,
+    },
+  );
 
   return (
     <QueryState query={query} isInline skeleton={false}>

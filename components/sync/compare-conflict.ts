@@ -7,7 +7,8 @@ import {
 import type { RefusedChanges } from '@/db/sync/queue-overview';
 import { splitChangeType, type FieldValues, type PendingChange } from '@/domain/changes/change';
 import { pickChangedValues, pickEditableValues } from '@/domain/changes/editable-values';
-import type { Asset, Schemas } from '@/domain/rows';
+import type { Asset, Schemas, Task } from '@/domain/rows';
+import { isForbiddenReopening } from '@/domain/tasks/task-rules';
 import { LANGUAGE_NAMES, type Language } from '@/locales/languages';
 
 export type ComparedValue = { label: string; value: string };
@@ -117,7 +118,9 @@ function compareEdit(
   return {
     mine: describeValues(context, writtenValues, customFields),
     server: describeValues(context, contestedValues, customFields),
-    canKeepMine: true,
+    canKeepMine: !(
+      change.type === 'tasks.update' && isForbiddenReopening(context.role, serverRow as Task, change.payload)
+    ),
   };
 }
 

@@ -12,6 +12,7 @@ export type DescriptionContext = {
   format: Formatter;
   names: RecordNames;
   timeZone: string;
+  role: Schemas['Role'];
 };
 
 export type ChangeDescription = { title: string; detail?: string; icon: IconName; tone: Tone };

@@ -12,6 +12,8 @@ type TimelineItemProps = {
   readonly tone?: Tone;
   readonly title: string;
   readonly subtitle?: string;
+  /** Follows `subtitle` on its line. */
+  readonly subtitleAccessory?: ReactNode;
   /** Omits the line to the next item. */
   readonly isLast?: boolean;
   readonly children?: ReactNode;
@@ -23,6 +25,7 @@ export function TimelineItem({
   tone = 'brand',
   title,
   subtitle,
+  subtitleAccessory,
   isLast = false,
   children,
 }: TimelineItemProps): ReactElement {
@@ -39,9 +42,12 @@ export function TimelineItem({
         <View accessible>
           <Text variant="bodyStrong">{title}</Text>
           {subtitle !== undefined && (
-            <Text variant="caption" tone="secondary">
-              {subtitle}
-            </Text>
+            <View style={styles.subtitleLine}>
+              <Text variant="caption" tone="secondary" style={styles.subtitle}>
+                {subtitle}
+              </Text>
+              {subtitleAccessory}
+            </View>
           )}
         </View>
         {children}
@@ -55,5 +61,7 @@ const styles = StyleSheet.create({
   track: { alignItems: 'center' },
   marker: { width: 32, height: 32, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.full },
   line: { flex: 1, width: 2, marginVertical: 2 },
+  subtitleLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  subtitle: { flexShrink: 1 },
   content: { flex: 1, gap: 6, paddingBottom: SPACING.lg },
 });

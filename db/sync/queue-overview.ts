@@ -43,8 +43,16 @@ async function getFieldsByCategory(reader: Reader): Promise<RefusedChanges['fiel
 }
 
 /** The first `limit` conflicts and rejected changes, with the names of the records that they mention. */
-export async function getRefusedChanges(reader: Reader, limit: number): Promise<RefusedChanges> {
-  const changes = await listPendingChanges(reader, ['conflict', 'rejected'], limit + 1);
+export async function getRefusedChanges(
+  reader: Reader,
+  limit: number,
+  subjectId: string | null = null,
+): Promise<RefusedChanges> {
+  const changes = await reader.selectRows<PendingChange>(
+    `SELECT * FROM pending_changes WHERE state IN ('conflict', 'rejected') AND subject_id = coalesce(?, subject_id)
+     ORDER BY sequence LIMIT ?`,
+    [subjectId, limit + 1],
+  );
   return {
     changes: changes.slice(0, limit),
     names: await findRecordNames(reader, changes.flatMap(listMentionedIds)),

@@ -3,6 +3,7 @@ import type { Transaction } from '@/db/database';
 import { deleteRows, JSON_ARRAY, upsertRows } from '@/db/rows';
 import { withoutLocalEffects } from '@/db/sync/local-effects';
 import { listPendingChanges } from '@/db/sync/pending-changes';
+import { markTasksUnread } from '@/db/tasks/unread-tasks';
 import type { Actor } from '@/domain/changes/change-handler';
 import { TABLE_NAMES, type Schemas, type SyncStream } from '@/domain/rows';
 
@@ -15,9 +16,10 @@ function isEmptyPage(page: SyncPage): boolean {
   return TABLE_NAMES.every((table) => !page.tables[table]?.length && !page.removed_ids[table]?.length);
 }
 
-async function writePageRows(transaction: Transaction, page: SyncPage): Promise<void> {
+async function writePageRows(transaction: Transaction, actor: Actor, page: SyncPage): Promise<void> {
   for (const table of TABLE_NAMES) {
     await deleteRows(transaction, table, page.removed_ids[table] ?? []);
+    if (table === 'task_notes') await markTasksUnread(transaction, actor.id, page.tables.task_notes ?? []);
     await upsertRows(transaction, table, page.tables[table] ?? []);
   }
 }
@@ -30,7 +32,7 @@ export async function storePage(
   page: SyncPage,
 ): Promise<void> {
   if (!isEmptyPage(page))
-    await withoutLocalEffects(transaction, actor, () => writePageRows(transaction, page));
+    await withoutLocalEffects(transaction, actor, () => writePageRows(transaction, actor, page));
   await transaction.execute(
     stream === 'state'
       ? 'UPDATE sync_state SET state_cursor = ?, is_state_complete = is_state_complete OR ?'

@@ -13,7 +13,12 @@ import {
 import { hasPermission } from '@/domain/has-permission';
 import { LIMITS } from '@/domain/limits';
 import type { Schemas, Task, TaskNote } from '@/domain/rows';
-import { isAssignable, isAssigneeUpdate, validateServiceJob } from '@/domain/tasks/task-rules';
+import {
+  isAssignable,
+  isAssigneeUpdate,
+  isForbiddenReopening,
+  validateServiceJob,
+} from '@/domain/tasks/task-rules';
 
 export function canSeeTask(actor: Actor, task: Task): boolean {
   return task.assignee_id === actor.id || hasPermission(actor.role, 'manageTasks');
@@ -115,11 +120,8 @@ export const TASK_HANDLERS = {
       await validateFields(rows, payload);
       if (!canSeeTask(actor, task)) return;
 
+      if (isForbiddenReopening(actor.role, task, payload)) throw new RuleError('invalid_status_transition');
       const updatedTask = { ...task, ...payload };
-      const isReopening = task.status === 'cancelled' && updatedTask.status !== 'cancelled';
-      if (isReopening && !hasPermission(actor.role, 'manageTasks')) {
-        throw new RuleError('invalid_status_transition');
-      }
       validateServiceJob(updatedTask);
       if (updatedTask.assignee_id !== task.assignee_id) await validateAssignee(rows, updatedTask.assignee_id);
     },

@@ -1,5 +1,6 @@
 import { RuleError } from '@/domain/changes/rule-error';
-import type { Schemas, Task, UserProfile } from '@/domain/rows';
+import { hasPermission } from '@/domain/has-permission';
+import type { Role, Schemas, Task, UserProfile } from '@/domain/rows';
 
 export type TaskStatus = Schemas['TaskStatus'];
 export type TaskType = Schemas['TaskType'];
@@ -17,6 +18,12 @@ export function isAssigneeUpdate(values: Schemas['TaskUpdate']): boolean {
   return (
     values.status !== 'cancelled' && Object.keys(values).every((field) => ASSIGNEE_FIELDS.includes(field))
   );
+}
+
+/** Only a supervisor takes a task out of `cancelled`. */
+export function isForbiddenReopening(role: Role, task: Task, values: Schemas['TaskUpdate']): boolean {
+  const isReopening = task.status === 'cancelled' && (values.status ?? task.status) !== 'cancelled';
+  return isReopening && !hasPermission(role, 'manageTasks');
 }
 
 export function isAssignable(profile: UserProfile | null): boolean {

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { TabScreen } from '@/components/ui/TabScreen';
+import { TasksScreen } from '@/components/screens/tasks/TasksScreen';
 
-export default function TabRoute(): ReactElement {
-  const { t } = useTranslation();
-  return <TabScreen title={t('tabs.tasks')}>{null}</TabScreen>;
+export default function TasksRoute(): ReactElement {
+  return <TasksScreen kind="tasks" />;
 }

@@ -1,0 +1,32 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryState } from '@/components/ui/QueryState';
+import type { ScreenHeaderProps } from '@/components/ui/ScreenHeader';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { StackScreen } from '@/components/ui/StackScreen';
+
+type TaskUnavailableScreenProps = ScreenHeaderProps & { readonly query: UseQueryResult<unknown> };
+
+/** Stands in for a screen whose task is loading, could not be read, or is not on this device. */
+export function TaskUnavailableScreen({ query, ...headerProps }: TaskUnavailableScreenProps): ReactElement {
+  const { t } = useTranslation('tasks');
+  return (
+    <StackScreen {...headerProps}>
+      {query.data === null ? (
+        <ScreenScrollView>
+          <EmptyState
+            icon="swap-horizontal"
+            tone="neutral"
+            title={t('detail.goneTitle')}
+            message={t('detail.goneMessage')}
+          />
+        </ScreenScrollView>
+      ) : (
+        <QueryState query={query}>{() => null}</QueryState>
+      )}
+    </StackScreen>
+  );
+}

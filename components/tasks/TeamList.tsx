@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { Card } from '@/components/ui/Card';
+import { Pill } from '@/components/ui/Pill';
+import { QueryState } from '@/components/ui/QueryState';
+import { ScreenList } from '@/components/ui/ScreenList';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { RADII, SPACING } from '@/constants/layout';
+import { listWorkloads, RECENT_DAY_COUNT, type Workload } from '@/db/tasks/list-workloads';
+import type { TaskStatus } from '@/domain/tasks/task-rules';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useFormat } from '@/hooks/useFormat';
+import { useTheme } from '@/hooks/useTheme';
+
+type TeamListProps = { readonly onSelect: (assigneeId: string, status: TaskStatus) => void };
+
+/** Each assignee's tasks by status. A count opens the tasks that it counts. */
+export function TeamList({ onSelect }: TeamListProps): ReactElement {
+  const currentTime = useCurrentTime();
+  const query = useDatabaseQuery(['workloads', currentTime], (reader) => listWorkloads(reader, currentTime), {
+    keepsPreviousData: true,
+  });
+
+  return (
+    <QueryState query={query}>
+      {(workloads) => (
+        <ScreenList
+          data={workloads}
+          keyExtractor={({ assignee_id }) => assignee_id}
+          renderItem={({ item }) => <WorkloadCard workload={item} onSelect={onSelect} />}
+        />
+      )}
+    </QueryState>
+  );
+}
+
+function WorkloadCard({ workload, onSelect }: TeamListProps & { readonly workload: Workload }): ReactElement {
+  const { t } = useTranslation('tasks');
+  const { colors } = useTheme();
+  const { formatNumber } = useFormat();
+  const { assignee_id, display_name, is_active, overdue_count } = workload;
+  const cells = [
+    { status: 'open', label: t('filters.open'), taskCount: workload.open_count },
+    { status: 'in_progress', label: t('filters.in_progress'), taskCount: workload.in_progress_count },
+    {
+      status: 'done',
+      label: t('team.doneRecently', { days: RECENT_DAY_COUNT }),
+      taskCount: workload.done_count,
+    },
+  ] as const;
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <Avatar name={display_name} size={36} />
+        <Text role="heading" variant="headline" style={styles.name}>
+          {display_name}
+        </Text>
+        {!is_active && <Pill tone="warning" label={t('team.deactivated')} />}
+        {overdue_count > 0 && <Pill tone="danger" label={t('team.overdueCount', { count: overdue_count })} />}
+      </View>
+      <View style={styles.cells}>
+        {cells.map(({ status, label, taskCount }) => (
+          <Touchable
+            key={status}
+            aria-label={`${display_name}, ${label}: ${taskCount}`}
+            onPress={() => onSelect(assignee_id, status)}
+            style={[styles.cell, { backgroundColor: colors.background }]}
+          >
+            <Text variant="heading" tone={taskCount === 0 ? 'secondary' : 'default'}>
+              {formatNumber(taskCount)}
+            </Text>
+            <Text variant="caption" tone="secondary">
+              {label}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginBottom: SPACING.md, padding: 14 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 10 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  cells: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  cell: { flexGrow: 1, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm, borderRadius: RADII.tile },
+});
