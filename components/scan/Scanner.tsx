@@ -1,5 +1,3 @@
-import { useIsFocused } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -8,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CameraArea } from '@/components/scan/CameraArea';
 import { CodeEntry } from '@/components/scan/CodeEntry';
 import { TorchButton } from '@/components/scan/TorchButton';
+import { FocusedStatusBar } from '@/components/ui/FocusedStatusBar';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { RADII, SIZES, SPACING } from '@/constants/layout';
@@ -23,6 +22,8 @@ type ScannerProps = {
   readonly onScan: ScanHandler;
   /** Stops the camera. Set it while a sheet covers the scanner. */
   readonly isPaused?: boolean;
+  /** Keeps the panel at one height, so that the viewfinder does not move between scans. */
+  readonly isPanelFixed?: boolean;
   /** Replaces the default of going back. */
   readonly onClose?: () => void;
   /** Over the camera, below the title. */
@@ -39,6 +40,7 @@ export function Scanner({
   hint,
   onScan,
   isPaused = false,
+  isPanelFixed = false,
   onClose = navigateBack,
   toolbar,
   children,
@@ -48,7 +50,6 @@ export function Scanner({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const isFocused = useIsFocused();
   const scanner = useScanner(onScan, isPaused);
   const [isEntryOpen, setIsEntryOpen] = useState(false);
   const isRefused = isCameraRefused(scanner.access);
@@ -61,7 +62,7 @@ export function Scanner({
 
   return (
     <View style={[styles.screen, isLandscape && styles.row]}>
-      {isFocused && <StatusBar style="light" />}
+      <FocusedStatusBar />
       <CameraArea scanner={scanner} hint={hint ?? t('hint')} style={[styles.fill, cameraPadding]}>
         <View style={styles.controls}>
           <View style={styles.header}>
@@ -104,6 +105,7 @@ export function Scanner({
         <View
           style={[
             isLandscape ? [styles.sidePanel, { paddingTop: insets.top }] : styles.bottomPanel,
+            isPanelFixed && !isLandscape && styles.fixedPanel,
             { backgroundColor: colors.background, paddingBottom: insets.bottom },
           ]}
         >
@@ -133,6 +135,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
   },
+  fixedPanel: { height: '54%' },
   sidePanel: { width: '50%', maxWidth: SIZES.listPane },
   panelContent: {
     width: '100%',

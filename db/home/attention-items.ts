@@ -1,4 +1,5 @@
 import type { Reader } from '@/db/database';
+import { buildProgressColumns } from '@/db/verification/runs';
 
 export type AttentionKind = 'overdue_asset' | 'due_task' | 'submitted_run' | 'submitted_take' | 'open_run';
 
@@ -57,8 +58,7 @@ const ATTENTION_SQL = `
       (SELECT name FROM locations WHERE id = page.related_id),
       (SELECT description FROM assets WHERE id = page.related_id)
     ) AS related_name,
-    (SELECT count(*) FROM verification_items WHERE run_id = page.id AND result = 'found') AS found_count,
-    (SELECT count(*) FROM verification_items WHERE run_id = page.id AND result <> 'unexpected') AS expected_count
+    ${buildProgressColumns('page.id')}
   FROM page
   ORDER BY priority, position`;
 

@@ -8,6 +8,7 @@ import { pickEditableValues } from '@/domain/changes/editable-values';
 import { RuleError } from '@/domain/changes/rule-error';
 import { LIMITS } from '@/domain/limits';
 import type { Asset, Problem, Schemas } from '@/domain/rows';
+import { isRunSubmission } from '@/domain/verification/apply-run-changes';
 
 import type { Caller } from '../accounts';
 import { createProblemResponse, type Routes } from '../route';
@@ -29,6 +30,7 @@ function validateBaseVersion({ actor, store }: Caller, change: Change): void {
   const { table, op } = splitChangeType(change.type);
   const entry = store.findEntry(table, change.record_id);
   if (op === 'insert' || !entry || !('version' in entry.row) || isOwnPreferenceChange(change, actor)) return;
+  if (isRunSubmission(change)) return;
   if (entry.row.version <= (change.base_version ?? Infinity)) return;
   if (dequal(change.base_values, pickEditableValues(table, entry.row))) return;
   throw new RuleError('edit_conflict', { current_row: entry.row, ...entry.editedBy });

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AssetRow } from '@/components/assets/AssetRow';
+import { SyncStatePill } from '@/components/sync/SyncStatePill';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import type { RunItem } from '@/db/verification/run-items';
+import { isMisplaced } from '@/domain/verification/verification-item';
+
+type RunItemRowProps = { readonly item: RunItem; readonly onPress?: () => void };
+
+function ResultPill({ item }: { readonly item: RunItem }): ReactElement {
+  const { t } = useTranslation('verification');
+  if (item.is_accounted) return <Pill tone="info" label={t('item.accounted')} />;
+  if (item.result === 'pending') return <Pill label={t('item.notScanned')} />;
+  if (item.result === 'missing') return <Pill tone="warning" label={t('item.missing')} />;
+  if (isMisplaced(item) && item.asset.location_id === item.found_location_id) {
+    return <Pill tone="info" label={t('item.moved')} />;
+  }
+  if (item.result === 'unexpected') return <Pill tone="warning" label={t('item.unexpected')} />;
+  if (isMisplaced(item)) return <Pill tone="warning" label={t('item.misplaced')} />;
+  return (
+    <Pill tone="success" icon="checkmark" label={t(item.is_scanned ? 'item.found' : 'item.foundByHand')} />
+  );
+}
+
+export function RunItemRow({ item, onPress }: RunItemRowProps): ReactElement {
+  const { t } = useTranslation(['verification', 'common']);
+  const condition = t(`common:conditions.${item.condition ?? item.asset.condition}`);
+  const conditionText =
+    item.previous_condition === null || item.previous_condition === item.condition
+      ? condition
+      : t('item.conditionChange', { from: t(`common:conditions.${item.previous_condition}`), to: condition });
+  const annotations = [item.photo_count > 0 && t('item.photoCount', { count: item.photo_count }), item.note]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <AssetRow
+      asset={item.asset}
+      subtitle={conditionText}
+      badge={<ResultPill item={item} />}
+      onPress={onPress}
+    >
+      {annotations !== '' && (
+        <Text variant="caption" tone="secondary" numberOfLines={1}>
+          {annotations}
+        </Text>
+      )}
+      <SyncStatePill recordId={item.id} />
+    </AssetRow>
+  );
+}

@@ -1,0 +1,121 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PhotoStrip } from '@/components/photos/PhotoStrip';
+import { Button } from '@/components/ui/Button';
+import { KeyValueRow } from '@/components/ui/KeyValueRow';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { RunItemRow } from '@/components/verification/RunItemRow';
+import { ScanEditor } from '@/components/verification/ScanEditor';
+import type { RunItem } from '@/db/verification/run-items';
+import { findMovementRefusal } from '@/domain/checkout/apply-movement';
+import type { VerificationRun } from '@/domain/rows';
+import { useFormat } from '@/hooks/useFormat';
+import { useItemActions } from '@/hooks/useItemActions';
+import { usePhotos } from '@/hooks/usePhotos';
+import { usePositionLabel } from '@/hooks/usePositionLabel';
+import { useRunItem } from '@/hooks/useRun';
+import { useToast } from '@/hooks/useToast';
+import { useWatchedPosition } from '@/hooks/useWatchedPosition';
+
+type RunItemSheetProps = {
+  readonly run: VerificationRun;
+  /** Null closes the sheet. */
+  readonly itemId: string | null;
+  /** The room in which the user is. Without one, a found asset counts as being in its registered room. */
+  readonly roomId?: string | null;
+  readonly onClose: () => void;
+};
+
+type ItemProps = { readonly item: RunItem };
+
+function ItemFacts({ item }: ItemProps): ReactElement {
+  const { t } = useTranslation('verification');
+  const { formatDateTime } = useFormat();
+  const getPositionLabel = usePositionLabel();
+  const photos = usePhotos(item.id) ?? [];
+
+  return (
+    <>
+      <ListGroup>
+        <RunItemRow item={{ ...item, note: '', photo_count: 0 }} />
+        <KeyValueRow
+          label={t('item.registeredIn')}
+          value={item.registered_room_name ?? t('item.unknownRoom')}
+        />
+        {item.found_room_name !== null && (
+          <KeyValueRow label={t('item.foundIn')} value={item.found_room_name} />
+        )}
+        {item.at !== null && (
+          <KeyValueRow
+            label={t('item.foundBy')}
+            value={[item.user_name, formatDateTime(item.at)].filter(Boolean).join(' · ')}
+          />
+        )}
+        {item.at !== null && <KeyValueRow label={t('item.position')} value={getPositionLabel(item)} />}
+        {item.note !== '' && <KeyValueRow label={t('item.note')} value={item.note} />}
+      </ListGroup>
+      <PhotoStrip photos={photos} />
+    </>
+  );
+}
+
+function ItemControls({
+  item,
+  roomId,
+  onClose,
+}: ItemProps & Pick<RunItemSheetProps, 'roomId' | 'onClose'>): ReactElement {
+  const { t } = useTranslation('verification');
+  const toast = useToast();
+  const fix = useWatchedPosition();
+  const { saveValues } = useItemActions(item, fix);
+
+  async function markFound(): Promise<void> {
+    if (await saveValues({ found_location_id: roomId ?? item.asset.location_id })) {
+      toast.showSuccess(t('scanner.found', { code: item.asset.code }));
+    }
+  }
+
+  if (item.at !== null) return <ScanEditor key={item.id} item={item} fix={fix} onUndone={onClose} />;
+  return (
+    <>
+      <Text variant="caption" tone="secondary" isCentered>
+        {t('item.markFoundHint')}
+      </Text>
+      <Button icon="checkmark" label={t('item.markFound')} onPress={markFound} />
+    </>
+  );
+}
+
+/** What the run recorded for one asset, with the actions that its state allows. */
+export function RunItemSheet({ run, itemId, roomId, onClose }: RunItemSheetProps): ReactElement {
+  const { t } = useTranslation('verification');
+  const item = useRunItem(itemId);
+
+  function openAsset(assetId: string): void {
+    onClose();
+    router.push(`/asset/${assetId}`);
+  }
+
+  return (
+    <Sheet isOpen={item !== null} title={item?.asset.code ?? ''} subtitle={run.name} onClose={onClose}>
+      {item && (
+        <>
+          <ItemFacts item={item} />
+          {run.status !== 'closed' && findMovementRefusal(item.asset, { kind: 'verify' }) === null && (
+            <ItemControls item={item} roomId={roomId} onClose={onClose} />
+          )}
+          <Button
+            variant="text"
+            size="medium"
+            label={t('item.openAsset')}
+            onPress={() => openAsset(item.asset_id)}
+          />
+        </>
+      )}
+    </Sheet>
+  );
+}
