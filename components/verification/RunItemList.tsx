@@ -12,7 +12,7 @@ import { RunItemRow } from '@/components/verification/RunItemRow';
 import { RunItemSheet } from '@/components/verification/RunItemSheet';
 import { SPACING } from '@/constants/layout';
 import type { ItemGroup } from '@/db/verification/item-groups';
-import { listRunItems } from '@/db/verification/run-items';
+import { listRunItems, type ListedRunItem } from '@/db/verification/run-items';
 import type { VerificationRun } from '@/domain/rows';
 import { usePagedDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
@@ -40,7 +40,7 @@ const EMPTY_TITLE_KEYS = {
 export function RunItemList({ run, group, searchText = '', header }: RunItemListProps): ReactElement {
   const { t } = useTranslation(['verification', 'common']);
   const [openItemId, setOpenItemId] = useState<string | null>(null);
-  const query = usePagedDatabaseQuery(
+  const query = usePagedDatabaseQuery<ListedRunItem>(
     ['runItems', run.id, group, searchText],
     (reader, page) => listRunItems(reader, { runId: run.id, group, searchText }, page),
     // Below the scanner, the list would be read again after every scan.

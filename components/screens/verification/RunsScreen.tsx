@@ -14,7 +14,7 @@ import { SplitView } from '@/components/ui/SplitView';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { RunCard } from '@/components/verification/RunCard';
 import { SPACING } from '@/constants/layout';
-import { countRunsByStatus, listRuns, type RunStatus } from '@/db/verification/runs';
+import { countRunsByStatus, listRuns, type RunStatus, type RunWithProgress } from '@/db/verification/runs';
 import { useDatabaseQuery, usePagedDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { usePermission, useProfile } from '@/hooks/useProfile';
@@ -52,7 +52,7 @@ export function RunsScreen(): ReactElement {
   const [status, setStatus] = useState<RunStatus>('open');
   const [chosenRunId, setChosenRunId] = useState<string | null>(null);
   const { data: runCounts } = useDatabaseQuery(['runCounts'], countRunsByStatus);
-  const query = usePagedDatabaseQuery(['runs', status, userId], (reader, page) =>
+  const query = usePagedDatabaseQuery<RunWithProgress>(['runs', status, userId], (reader, page) =>
     listRuns(reader, status, userId, page),
   );
   const selectedRunId = isTablet ? (chosenRunId ?? query.data?.[0]?.id) : undefined;

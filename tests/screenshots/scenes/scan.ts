@@ -1,0 +1,37 @@
+import type { Page } from '@playwright/test';
+
+import type { Scene } from '../scene';
+
+function openScanner(page: Page): Promise<void> {
+  return page.getByRole('button', { name: 'Scan a code' }).first().click();
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'camera',
+    role: 'officer',
+    async steps({ page }) {
+      await openScanner(page);
+      await page.getByText('Point the camera').waitFor();
+    },
+  },
+  {
+    name: 'near-match',
+    role: 'officer',
+    async steps({ page, device }) {
+      await openScanner(page);
+      await device.scan('A-001');
+      await page.getByText('Dell Latitude 5440 laptop').waitFor();
+    },
+  },
+  {
+    name: 'camera-denied',
+    role: 'officer',
+    hasOwnDevice: true,
+    async steps({ page, device }) {
+      await device.setPermission('camera', 'denied');
+      await openScanner(page);
+      await page.getByText('Camera access is off').waitFor();
+    },
+  },
+];

@@ -1,0 +1,127 @@
+import type { Page } from '@playwright/test';
+
+import type { Scene, SceneContext } from '../scene';
+
+const OPEN_RUN = 'Civic centre, floor 2';
+const SUBMITTED_RUN = 'Library annual audit';
+
+function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).last().click();
+}
+
+async function openRun({ api, device }: SceneContext, runName: string, subpath = ''): Promise<void> {
+  const run = (await api.pullRows('verification_runs')).find(({ name }) => name === runName);
+  await device.restart(`/run/${run?.id}${subpath}`);
+}
+
+async function scanInRoom(context: SceneContext, roomName: string, code: string): Promise<void> {
+  const { api, device, page } = context;
+  const room = (await api.pullRows('locations')).find(({ name }) => name === roomName);
+  await openRun(context, OPEN_RUN, '/scan');
+  await device.setOffline(true);
+  await device.scan(`tagstead:location:${room?.id}`);
+  await page.getByText(/left here/).waitFor();
+  await device.scan(code);
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'list',
+    role: 'supervisor',
+    async steps({ page, device }) {
+      await device.restart('/verification');
+      await page.getByText('Workshop tools').waitFor();
+    },
+  },
+  {
+    name: 'list-empty',
+    role: 'supervisor',
+    organisation: 'empty',
+    async steps({ page, device }) {
+      await device.restart('/verification');
+      await page.getByText('No open runs').waitFor();
+    },
+  },
+  {
+    name: 'new-run',
+    role: 'supervisor',
+    hasOwnDevice: true,
+    async steps({ page, device }) {
+      await device.restart('/run/new');
+      await pressButton(page, /^Location/);
+      await page.getByText('Works depot', { exact: true }).first().click();
+      await page.getByText(/This run will expect/).waitFor();
+      await page.getByRole('dialog').waitFor({ state: 'detached' });
+    },
+  },
+  {
+    name: 'run',
+    role: 'officer',
+    async steps(context) {
+      await openRun(context, OPEN_RUN);
+      await context.page.getByText('Not scanned').first().waitFor();
+    },
+  },
+  {
+    name: 'run-not-found',
+    role: 'officer',
+    variants: ['phone-light'],
+    async steps({ page, device }) {
+      await device.restart('/run/unknown');
+      await page.getByText('Run not found').waitFor();
+    },
+  },
+  {
+    name: 'scanner-ready',
+    role: 'officer',
+    async steps(context) {
+      await openRun(context, OPEN_RUN, '/scan');
+      await context.page.getByText('Ready to scan').waitFor();
+    },
+  },
+  {
+    name: 'scanner-found',
+    role: 'officer',
+    hasOwnDevice: true,
+    async steps(context) {
+      await scanInRoom(context, 'Room 12', 'A-0001');
+      await context.page.getByRole('radiogroup', { name: 'Condition' }).waitFor();
+    },
+  },
+  {
+    name: 'scanner-wrong-room',
+    role: 'officer',
+    hasOwnDevice: true,
+    async steps(context) {
+      await scanInRoom(context, 'Room 14', 'A-0001');
+      await context.page.getByText('Move here').waitFor();
+    },
+  },
+  {
+    name: 'complete',
+    role: 'officer',
+    async steps(context) {
+      await openRun(context, OPEN_RUN, '/summary');
+      await context.page.getByText('Not scanned').first().waitFor();
+    },
+  },
+  {
+    name: 'review',
+    role: 'supervisor',
+    async steps(context) {
+      await openRun(context, SUBMITTED_RUN, '/summary');
+      await context.page.getByRole('radio', { name: /^Condition changed/ }).click();
+      await context.page.getByText('The gas lift has failed.').waitFor();
+    },
+  },
+  {
+    name: 'item',
+    role: 'supervisor',
+    async steps(context) {
+      await openRun(context, SUBMITTED_RUN, '/summary');
+      await context.page.getByRole('radio', { name: /^Photos or notes/ }).click();
+      await context.page.getByText('The gas lift has failed.').click();
+      await context.page.getByText('Found by').waitFor();
+    },
+  },
+];
