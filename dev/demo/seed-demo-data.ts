@@ -2,6 +2,7 @@ import type { DemoData } from './demo-data';
 import { seedMovements } from './seed-movements';
 import { seedOrganisation } from './seed-organisation';
 import { seedRegister } from './seed-register';
+import { seedVerification } from './seed-verification';
 
 /** Fills an empty organisation through the public API, so that one seed serves the Go server and the fake API. */
 export async function seedDemoData(api: DemoData['api']): Promise<void> {
@@ -18,4 +19,5 @@ export async function seedDemoData(api: DemoData['api']): Promise<void> {
     },
   };
   await seedMovements(demo);
+  await seedVerification(demo);
 }
