@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Field, type FieldProps } from '@/components/ui/Field';
 import { Segmented } from '@/components/ui/Segmented';
+import { CONDITIONS } from '@/domain/assets/conditions';
 import type { Condition } from '@/domain/rows';
 
 type ConditionFieldProps = FieldProps & {
   readonly condition: Condition;
   readonly onChange: (condition: Condition) => void;
 };
-
-const CONDITIONS: readonly Condition[] = ['new', 'good', 'fair', 'poor', 'broken'];
 
 export function ConditionField({ condition, onChange, ...fieldProps }: ConditionFieldProps): ReactElement {
   const { t } = useTranslation();
