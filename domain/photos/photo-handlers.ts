@@ -6,8 +6,9 @@ export const PHOTO_HANDLERS = {
   'photos.delete': {
     async validate(rows, { record_id }, actor) {
       const photo = await rows.findRow('photos', record_id);
-      const isTaskPhoto = photo?.parent_type === 'task' || photo?.parent_type === 'task_note';
-      if (isTaskPhoto && photo.by_user_id !== actor.id && !hasPermission(actor.role, 'manageTasks')) {
+      // Anyone edits an asset's photos. Every other photo is evidence of what its author saw or signed for.
+      const isEvidence = photo !== null && photo.parent_type !== 'asset';
+      if (isEvidence && photo.by_user_id !== actor.id && !hasPermission(actor.role, 'manageOrganisation')) {
         throw new RuleError('forbidden');
       }
     },

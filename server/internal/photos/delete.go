@@ -36,8 +36,10 @@ func deletePhoto(ctx context.Context, tx *database.WriteTx, change changes.Chang
 	if err != nil && !errors.Is(err, pgx.ErrNoRows) {
 		return fmt.Errorf("read photo %s: %w", change.RecordID, err)
 	}
-	if photo.TaskID != nil && photo.ByUserID != change.Actor.UserID && !change.Actor.IsSupervisor() {
-		return problem.Forbidden("only its author or a supervisor may delete a task photo")
+	// Anyone edits an asset's photos. Every other photo is evidence of what its author saw or signed for.
+	isEvidence := err == nil && photo.ParentType != api.PhotoParentTypeAsset
+	if isEvidence && photo.ByUserID != change.Actor.UserID && !change.Actor.IsSupervisor() {
+		return problem.Forbidden("only its author or a supervisor may delete a %s photo", photo.ParentType)
 	}
 	if err := queries.DeletePhoto(ctx, photosdb.DeletePhotoParams{OrgID: tx.OrgID, ID: change.RecordID}); err != nil {
 		return fmt.Errorf("delete photo %s: %w", change.RecordID, err)

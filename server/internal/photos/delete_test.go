@@ -58,6 +58,17 @@ func TestAssigneeCannotDeleteTaskPhotoOfAnotherAuthor(t *testing.T) {
 	org.Officer.Push(testsupport.NewDelete("photos", photoID, 0)).RequireProblem(http.StatusForbidden, api.ErrorCodeForbidden)
 }
 
+func TestOfficerCannotDeleteMovementPhotoOfColleague(t *testing.T) {
+	t.Parallel()
+	org := testsupport.NewOrganisation(t)
+	movementID := org.Controller.MustInsert("movements", testsupport.Object{
+		"asset_id": org.CreateAsset(nil), "kind": "check_out", "to_user_id": org.Officer.UserID,
+	})
+	photoID := org.Controller.MustUploadPhoto("movement_batch", movementID)
+
+	org.Officer.Push(testsupport.NewDelete("photos", photoID, 0)).RequireProblem(http.StatusForbidden, api.ErrorCodeForbidden)
+}
+
 func TestAuthorAndSupervisorDeleteTaskPhotos(t *testing.T) {
 	t.Parallel()
 	org := testsupport.NewOrganisation(t)
