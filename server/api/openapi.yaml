@@ -436,6 +436,9 @@ components:
           type: array
           items: { $ref: '#/components/schemas/Change' }
           x-go-type: '[]json.RawMessage'
+        state_cursor:
+          type: string
+          description: The device's cursor of the state stream. If it has expired, the answer is 410 and nothing is applied.
     PushResult:
       type: object
       required: [applied_ids]

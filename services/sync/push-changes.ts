@@ -4,6 +4,7 @@ import {
   markChangeRefused,
   markChangesSent,
 } from '@/db/sync/pending-changes';
+import { getSyncState } from '@/db/sync/sync-state';
 import {
   isFailingChange,
   isRefusedChange,
@@ -49,10 +50,10 @@ function selectBatch(
 
 /** Stores what the server said of each change. Throws when it said nothing, which leaves the batch queued. */
 async function sendBatch({ api, database }: SyncContext, batch: readonly PendingChange[]): Promise<void> {
+  const { state_cursor } = await database.read(getSyncState);
+  const body = { changes: batch.map(encodeChange), state_cursor: state_cursor ?? undefined };
   try {
-    const { applied_ids } = await getData(
-      api.POST('/changes', { body: { changes: batch.map(encodeChange) } }),
-    );
+    const { applied_ids } = await getData(api.POST('/changes', { body }));
     await database.write((transaction) => markChangesSent(transaction, applied_ids));
   } catch (error) {
     if (!(error instanceof ApiError) || error.problem.status >= 500) throw error;

@@ -13,6 +13,12 @@ func (s *server) PushChanges(ctx context.Context, request api.PushChangesRequest
 	if request.Body.Changes == nil {
 		return nil, problem.InvalidValue("changes", "is required")
 	}
+	// After a restore, a device must resend its lost changes before the newer ones that follow them.
+	if since := request.Body.StateCursor; since != nil {
+		if err := pull.ValidateCursor(ctx, s.Pool, getActor(ctx), api.SyncStreamState, *since); err != nil {
+			return nil, err
+		}
+	}
 	appliedIDs, err := s.pusher.Push(ctx, getActor(ctx), request.Body.Changes)
 	return api.PushChanges200JSONResponse{AppliedIds: appliedIDs}, err
 }

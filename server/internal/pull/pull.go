@@ -35,11 +35,7 @@ func ReadPage(ctx context.Context, pool *pgxpool.Pool, actor access.Actor, strea
 	if !ok {
 		return nil, problem.InvalidValue("stream", "must be state or history")
 	}
-	epoch, latestRevision, err := readCounter(ctx, pool, actor.OrgID)
-	if err != nil {
-		return nil, err
-	}
-	position, err := resolveCursor(since, cursor{Epoch: epoch, Role: actor.Role, Stream: stream}, latestRevision)
+	position, latestRevision, err := readPosition(ctx, pool, actor, stream, since)
 	if err != nil {
 		return nil, err
 	}
@@ -53,6 +49,21 @@ func ReadPage(ctx context.Context, pool *pgxpool.Pool, actor access.Actor, strea
 		return err
 	})
 	return page, err
+}
+
+// ValidateCursor returns the error with which ReadPage would refuse since.
+func ValidateCursor(ctx context.Context, pool *pgxpool.Pool, actor access.Actor, stream api.SyncStream, since string) error {
+	_, _, err := readPosition(ctx, pool, actor, stream, since)
+	return err
+}
+
+func readPosition(ctx context.Context, pool *pgxpool.Pool, actor access.Actor, stream api.SyncStream, since string) (position cursor, latestRevision int64, err error) {
+	epoch, latestRevision, err := readCounter(ctx, pool, actor.OrgID)
+	if err != nil {
+		return cursor{}, 0, err
+	}
+	position, err = resolveCursor(since, cursor{Epoch: epoch, Role: actor.Role, Stream: stream}, latestRevision)
+	return position, latestRevision, err
 }
 
 // IncrementEpoch expires the cursors of every organisation. The epoch is at least the Unix time, so restoring one
