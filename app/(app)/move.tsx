@@ -1,7 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { MovementScreen } from '@/components/screens/checkout/MovementScreen';
+import { MovementScreen, type MovementParams } from '@/components/screens/checkout/MovementScreen';
 
 export default function MoveRoute(): ReactElement {
-  return <MovementScreen kind="move" />;
+  return <MovementScreen {...useLocalSearchParams<MovementParams>()} kind="move" />;
 }

@@ -1,1 +1,9 @@
-export { PersonScreen as default } from '@/components/screens/checkout/PersonScreen';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { PersonScreen } from '@/components/screens/checkout/PersonScreen';
+
+export default function PersonRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <PersonScreen key={id} id={id} />;
+}

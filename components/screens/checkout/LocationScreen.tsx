@@ -1,4 +1,4 @@
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -25,9 +25,8 @@ import {
 } from '@/db/locations/location-contents';
 import { useDatabaseQuery, usePagedDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
-export function LocationScreen(): ReactElement {
+export function LocationScreen({ id }: { readonly id: string }): ReactElement {
   const { t } = useTranslation('checkout');
-  const { id } = useLocalSearchParams<{ id: string }>();
   const query = useDatabaseQuery(['locationContents', id], (reader) => findLocationContents(reader, id));
   const location = query.data?.location;
   if (location?.merged_into_id) return <Redirect href={`/location/${location.merged_into_id}`} />;

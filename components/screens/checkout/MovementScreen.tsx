@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -26,10 +25,15 @@ import { usePositionFix } from '@/hooks/usePositionFix';
 import { requestConfirmation } from '@/store/feedback-store';
 import { navigateBack } from '@/utils/navigate-back';
 
+export type MovementParams = { readonly assetId?: string; readonly personId?: string };
+
 /** Checks out, checks in or moves the asset `assetId`, or every asset that `personId` holds. */
-export function MovementScreen({ kind }: { readonly kind: DraftKind }): ReactElement {
+export function MovementScreen({
+  kind,
+  assetId = '',
+  personId,
+}: MovementParams & { readonly kind: DraftKind }): ReactElement {
   const { t } = useTranslation('checkout');
-  const { assetId = '', personId } = useLocalSearchParams<{ assetId?: string; personId?: string }>();
   const draftKey = `${kind}:${personId ?? assetId}`;
   const storedDraft = useDraft<MovementDraft>(draftKey);
   const query = useDatabaseQuery(['movementAssets', draftKey], async (reader) => {

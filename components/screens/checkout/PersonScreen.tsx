@@ -1,4 +1,4 @@
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -29,9 +29,8 @@ import { useDueBounds } from '@/hooks/useDueBounds';
 import { useRow } from '@/hooks/useRow';
 import { useSyncState } from '@/hooks/useSyncStatus';
 
-export function PersonScreen(): ReactElement {
+export function PersonScreen({ id }: { readonly id: string }): ReactElement {
   const { t } = useTranslation('checkout');
-  const { id } = useLocalSearchParams<{ id: string }>();
   const { overdueLimit } = useDueBounds();
   const query = useRow('user_profiles', id);
   const counts = useDatabaseQuery(['holdingCounts', id, overdueLimit], (reader) =>

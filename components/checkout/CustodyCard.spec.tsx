@@ -1,0 +1,42 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { CustodyCard } from '@/components/checkout/CustodyCard';
+import { findRow } from '@/db/rows';
+import { buildHeldRadio, LEA, storeCustodyRows } from '@/tests/support/arrange-custody';
+import { renderScreen, type RenderedScreen } from '@/tests/support/render-screen';
+
+const asset = buildHeldRadio('R-1', LEA, { due_at: '2027-03-10T21:59:59.999Z' });
+
+function renderCard(time: string): Promise<RenderedScreen> {
+  return renderScreen(<CustodyCard asset={asset} />, {
+    services: { getCurrentTime: () => Date.parse(time) },
+    async arrange(account) {
+      await storeCustodyRows(account, [asset]);
+      await account.database.write((transaction) =>
+        transaction.execute("UPDATE organisations SET time_zone = 'Africa/Johannesburg'"),
+      );
+    },
+  });
+}
+
+it.each([
+  ['2027-03-10T23:59:00+02:00', 'Due today'],
+  ['2027-03-11T00:01:00+02:00', '1 day overdue'],
+])('shows an asset due on 10 March at UTC+2, at %s, as "%s"', async (time, expected) => {
+  await renderCard(time);
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+it('extends the due date to the end of a day in the organisation’s time zone', async () => {
+  const { account } = await renderCard('2027-03-11T00:01:00+02:00');
+  fireEvent.press(screen.getByRole('button', { name: 'Extend' }));
+
+  fireEvent.press(await screen.findByRole('radio', { name: '1 week' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Change to Thu 18 Mar' }));
+
+  await screen.findByText('Due date changed to Thu 18 Mar');
+  expect(await account.database.read((reader) => findRow(reader, 'assets', asset.id))).toMatchObject({
+    due_at: '2027-03-18T21:59:59.999Z',
+    holder_user_id: LEA.id,
+  });
+});
