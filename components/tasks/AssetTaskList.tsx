@@ -8,26 +8,27 @@ import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { SectionHeader } from '@/components/ui/SectionHeader';
 import { listAssetTasks } from '@/db/tasks/list-tasks';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
 const PAGE_SIZE = 4;
 
-/** The "Tasks" section of an asset, with the tasks that the user may see. Nothing when there are none. */
-export function AssetTaskList({ assetId }: { readonly assetId: string }): ReactElement | null {
+type AssetTaskListProps = { readonly assetId: string; readonly emptyState: ReactElement };
+
+/** The tasks of an asset that the user may see, or `emptyState` when there are none. */
+export function AssetTaskList({ assetId, emptyState }: AssetTaskListProps): ReactElement | null {
   const { t } = useTranslation(['tasks', 'common']);
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const { data: tasks = [] } = useDatabaseQuery(
+  const { data: tasks } = useDatabaseQuery(
     ['assetTasks', assetId, limit],
     (reader) => listAssetTasks(reader, assetId, limit + 1),
     { keepsPreviousData: true },
   );
-  if (tasks.length === 0) return null;
+  if (tasks === undefined) return null;
+  if (tasks.length === 0) return emptyState;
 
   return (
     <>
-      <SectionHeader title={t('tasks.title')} />
       <ListGroup>
         {tasks.slice(0, limit).map((task) => (
           <ListRow

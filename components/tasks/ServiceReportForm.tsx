@@ -13,9 +13,14 @@ import { TextField } from '@/components/ui/TextField';
 import { useServices } from '@/context/ServicesContext';
 import type { TaskWithPhotos } from '@/db/tasks/find-task-with-photos';
 import { LIMITS } from '@/domain/limits';
-import { buildReportAction, findReportFormErrors, type ReportFormValues } from '@/domain/tasks/task-forms';
+import {
+  buildReportAction,
+  findReportFormErrors,
+  type FormErrors,
+  type ReportFormValues,
+} from '@/domain/tasks/task-forms';
 import { isActiveStatus } from '@/domain/tasks/task-rules';
-import { useDraftForm } from '@/hooks/tasks/useDraftForm';
+import { useDraftForm } from '@/hooks/useDraftForm';
 import type { Draft } from '@/hooks/useDraft';
 import { useQueueChanges } from '@/hooks/useQueueChanges';
 import { useToast } from '@/hooks/useToast';
@@ -33,27 +38,30 @@ export function ServiceReportForm({ job, draftKey, draft }: ServiceReportFormPro
   const { queueChanges } = useQueueChanges();
   const toast = useToast();
   const { task, signatures } = job;
-  const { values, errors, setValues, ...form } = useDraftForm<ReportFormValues>({
-    draft,
-    createValues: () => ({
-      baseTask: task,
-      work_description: task.work_description,
-      signoff_name: task.signoff_name ?? '',
-      noteId: createUuid(),
-      photos: [],
-      signature: signatures.at(-1) ?? null,
-      savedSignatureIds: signatures.map(({ id }) => id),
-      isFinishing: false,
-    }),
-    findErrors: findReportFormErrors,
-    async onSubmit(submittedValues) {
-      // The user may have changed the status since a draft began, which is no conflict with its text.
-      const baseTask = { ...submittedValues.baseTask, status: task.status };
-      if (!(await queueChanges({ ...buildReportAction({ ...submittedValues, baseTask }), draftKey }))) return;
-      toast.showSuccess(t(submittedValues.isFinishing ? 'report.finished' : 'report.saved'));
-      navigateBack();
+  const { values, errors, setValues, ...form } = useDraftForm<ReportFormValues, FormErrors<ReportFormValues>>(
+    {
+      draft,
+      createValues: () => ({
+        baseTask: task,
+        work_description: task.work_description,
+        signoff_name: task.signoff_name ?? '',
+        noteId: createUuid(),
+        photos: [],
+        signature: signatures.at(-1) ?? null,
+        savedSignatureIds: signatures.map(({ id }) => id),
+        isFinishing: false,
+      }),
+      findErrors: findReportFormErrors,
+      async onSubmit(submittedValues) {
+        // The user may have changed the status since a draft began, which is no conflict with its text.
+        const baseTask = { ...submittedValues.baseTask, status: task.status };
+        if (!(await queueChanges({ ...buildReportAction({ ...submittedValues, baseTask }), draftKey })))
+          return;
+        toast.showSuccess(t(submittedValues.isFinishing ? 'report.finished' : 'report.saved'));
+        navigateBack();
+      },
     },
-  });
+  );
   const canFinish = isActiveStatus(task.status);
 
   return (

@@ -12,7 +12,7 @@ import { Segmented } from '@/components/ui/Segmented';
 import { TextField } from '@/components/ui/TextField';
 import { LIMITS } from '@/domain/limits';
 import { buildTaskAction, findTaskFormErrors, type TaskFormValues } from '@/domain/tasks/task-forms';
-import { useDraftForm } from '@/hooks/tasks/useDraftForm';
+import { useDraftForm } from '@/hooks/useDraftForm';
 import type { Draft } from '@/hooks/useDraft';
 import { useQueueChanges } from '@/hooks/useQueueChanges';
 import { useRow } from '@/hooks/useRow';

@@ -1,38 +1,62 @@
 import type { Reader, Transaction } from '@/db/database';
 
-/** Small enough that a scan or a save never waits noticeably for the database. */
+/** Small enough that a scan or a save never waits long for the database. */
 const BATCH_SIZE = 2000;
 const MAX_ROWID = '0x7FFFFFFFFFFFFFFF';
+const FILTER_COLUMNS = 'status, condition, category_rowid, location_rowid, verified_time';
+
+/** Each covers every filter. Creating them on the full table is several times faster than filling them row by row. */
+const LIST_INDEXES = Object.entries({
+  asset_list_by_code: `code_key, ${FILTER_COLUMNS}`,
+  asset_list_by_description: `description_key, code_key, ${FILTER_COLUMNS}`,
+  asset_list_by_updated: `updated_time, ${FILTER_COLUMNS}`,
+  asset_list_by_verified: 'verified_time, status, condition, category_rowid, location_rowid',
+  asset_list_by_location: 'location_rowid, status, condition, category_rowid, verified_time',
+});
 
 export async function isAssetIndexReady(reader: Reader): Promise<boolean> {
   return (await reader.selectRow('SELECT 1 FROM asset_index_state WHERE is_ready')) !== null;
 }
 
-/** Adds the next `batchSize` assets to `asset_list` and `asset_search`. Resolves to whether the index is complete. */
-export async function indexNextAssets(transaction: Transaction, batchSize = BATCH_SIZE): Promise<boolean> {
-  const batch = await transaction.selectRow<{ first_rowid: number; last_rowid: number; row_count: number }>(
-    `SELECT min(rowid) AS first_rowid, max(rowid) AS last_rowid, count(*) AS row_count
+/** Resolves to false when no asset is left. */
+async function indexNextAssets(transaction: Transaction, batchSize: number): Promise<boolean> {
+  const batch = await transaction.selectRow<{ first_rowid: number; last_rowid: number }>(
+    `SELECT min(rowid) AS first_rowid, max(rowid) AS last_rowid
      FROM (
        SELECT rowid FROM assets WHERE rowid > (SELECT last_rowid FROM asset_index_progress) ORDER BY rowid LIMIT ?
      )
-     HAVING row_count > 0`,
+     HAVING count(*) > 0`,
     [batchSize],
   );
-  if (batch !== null) {
-    const range = [batch.first_rowid, batch.last_rowid];
-    await transaction.execute(
-      'INSERT INTO asset_list SELECT * FROM asset_list_source WHERE asset_rowid BETWEEN ? AND ?',
-      range,
-    );
-    await transaction.execute(
-      'INSERT INTO asset_search (rowid, tokens) SELECT * FROM asset_search_source WHERE asset_rowid BETWEEN ? AND ?',
-      range,
-    );
+  if (batch === null) return false;
+  const range = [batch.first_rowid, batch.last_rowid];
+  await transaction.execute('UPDATE asset_index_progress SET last_rowid = ?', [batch.last_rowid]);
+  await transaction.execute(
+    'INSERT INTO asset_list SELECT * FROM asset_list_source WHERE asset_rowid BETWEEN ? AND ?',
+    range,
+  );
+  await transaction.execute(
+    'INSERT INTO asset_search (rowid, tokens) SELECT * FROM asset_search_source WHERE asset_rowid BETWEEN ? AND ?',
+    range,
+  );
+  return true;
+}
+
+/** Resolves to false when no index is missing. */
+async function createNextListIndex(transaction: Transaction): Promise<boolean> {
+  for (const [name, columns] of LIST_INDEXES) {
+    if ((await transaction.selectRow('SELECT 1 FROM sqlite_schema WHERE name = ?', [name])) === null) {
+      await transaction.execute(`CREATE INDEX ${name} ON asset_list (${columns})`);
+      return true;
+    }
   }
-  if (batch?.row_count === batchSize) {
-    await transaction.execute('UPDATE asset_index_progress SET last_rowid = ?', [batch.last_rowid]);
+  return false;
+}
+
+/** Does one short step of building `asset_list` and `asset_search`. Resolves to whether they are complete. */
+export async function runAssetIndexStep(transaction: Transaction, batchSize = BATCH_SIZE): Promise<boolean> {
+  if ((await indexNextAssets(transaction, batchSize)) || (await createNextListIndex(transaction)))
     return false;
-  }
   await transaction.execute(`UPDATE asset_index_progress SET last_rowid = ${MAX_ROWID}`);
   await transaction.execute('UPDATE asset_index_state SET is_ready = 1');
   return true;
@@ -42,6 +66,7 @@ export async function indexNextAssets(transaction: Transaction, batchSize = BATC
 export async function resetAssetIndex(transaction: Transaction): Promise<void> {
   await transaction.execute('UPDATE asset_index_progress SET last_rowid = 0');
   await transaction.execute('UPDATE asset_index_state SET is_ready = 0');
+  for (const [name] of LIST_INDEXES) await transaction.execute(`DROP INDEX IF EXISTS ${name}`);
   await transaction.execute('DELETE FROM asset_list');
   await transaction.execute("INSERT INTO asset_search (asset_search) VALUES ('delete-all')");
 }

@@ -57,3 +57,8 @@ export function listAssetSummariesByRowid(
 export async function findAssetSummary(reader: Reader, id: string): Promise<AssetSummary | null> {
   return (await listAssetSummaries(reader, [id]))[0] ?? null;
 }
+
+/** A deleted asset counts, because a supervisor can still list it. */
+export async function hasAnyAsset(reader: Reader): Promise<boolean> {
+  return (await reader.selectRow('SELECT 1 FROM assets LIMIT 1')) !== null;
+}

@@ -1,4 +1,5 @@
 import type { Reader } from '@/db/database';
+import type { CategoryForms } from '@/domain/assets/custom-inputs';
 import type { Category, FormField } from '@/domain/rows';
 import { buildSearchKeys, sortNaturally, type SearchKeys } from '@/utils/search-index';
 
@@ -21,12 +22,11 @@ export async function listCategoryOptions(reader: Reader): Promise<CategoryOptio
   return sortNaturally(options, ({ nameKey }) => nameKey);
 }
 
-/** The custom fields of a category. Empty when it has no template, or `categoryId` is null. */
-export async function listCategoryFields(reader: Reader, categoryId: string | null): Promise<FormField[]> {
-  const template = await reader.selectRow<{ fields: FormField[] }>(
-    `SELECT fields FROM categories JOIN form_templates ON form_templates.id = categories.form_template_id
-     WHERE categories.id = ?`,
-    [categoryId],
+/** Every category, including archived ones, which existing assets may still have. */
+export async function getCategoryForms(reader: Reader): Promise<CategoryForms> {
+  const rows = await reader.selectRows<{ id: string; name: string; fields: FormField[] }>(
+    `SELECT categories.id, categories.name, coalesce(fields, '[]') AS fields
+     FROM categories LEFT JOIN form_templates ON form_templates.id = categories.form_template_id`,
   );
-  return template?.fields ?? [];
+  return Object.fromEntries(rows.map(({ id, ...form }) => [id, form]));
 }

@@ -1,4 +1,4 @@
-import { indexNextAssets, resetAssetIndex } from '@/db/assets/asset-index';
+import { runAssetIndexStep, resetAssetIndex } from '@/db/assets/asset-index';
 import { listAssets, MAX_COUNTED_MATCHES, summariseAssetList } from '@/db/assets/list-assets';
 import { findRow, upsertRows } from '@/db/rows';
 import { resetServerState, storePage, type SyncPage } from '@/db/sync/store-page';
@@ -14,6 +14,7 @@ import {
   buildLocationInsert,
   buildPersonInsert,
 } from '@/tests/support/build-changes';
+import { completeAssetIndex } from '@/tests/support/complete-asset-index';
 import { openOfflineAccount } from '@/tests/support/offline-account';
 
 const category = buildCategoryInsert('Equipment');
@@ -117,7 +118,7 @@ describe('search', () => {
     for (let offset = 0; offset < assetCount; offset += 400) {
       (await listCodes({ searchText: 'chair' }, { limit: 400, offset })).forEach((code) => codes.add(code));
     }
-    expect((await summarise({ searchText: 'chair' })).plan.isBroadSearch).toBe(true);
+    expect((await summarise({ searchText: 'chair' })).plan.isBroad).toBe(true);
     expect(codes.size).toBe(assetCount);
   });
 });
@@ -216,9 +217,9 @@ describe('the index', () => {
   it('includes edits made half-way through the build, before and after its position', async () => {
     await account.database.write(resetAssetIndex);
     const assets = await pullAssets({}, {});
-    await account.database.write((transaction) => indexNextAssets(transaction, 1));
+    await account.database.write((transaction) => runAssetIndexStep(transaction, 1));
     await queueChanges(...assets.map(({ id }) => buildAssetUpdate(id, { description: 'Whiteboard' })));
-    await account.database.write(indexNextAssets);
+    await account.database.write(completeAssetIndex);
     expect(await searchCodes('whiteboard')).toEqual(['X-0', 'X-1']);
   });
 
@@ -228,7 +229,7 @@ describe('the index', () => {
       const storedAsset = await findRow(transaction, 'assets', asset.id);
       await resetServerState(transaction, account.api.getSession().profile);
       await upsertRows(transaction, 'assets', [{ ...storedAsset, description: 'Whiteboard' }]);
-      await indexNextAssets(transaction);
+      await completeAssetIndex(transaction);
     });
     expect(await searchCodes('projector')).toEqual([]);
     expect(await searchCodes('whiteboard')).toEqual(['X-0']);

@@ -16,8 +16,8 @@ export const MAX_COUNTED_MATCHES = 1000;
 export type AssetListPlan = AssetQuery & {
   /** Until it is, filters read the slower view and a search finds only code prefixes. */
   isIndexReady: boolean;
-  /** The search has over `MAX_COUNTED_MATCHES` matches. They are listed in index order. */
-  isBroadSearch: boolean;
+  /** Over `MAX_COUNTED_MATCHES` assets match. A search then lists them in the order of the text index. */
+  isBroad: boolean;
 };
 
 export type AssetListSummary = {
@@ -89,8 +89,8 @@ function buildSelect(source: string, conditions: readonly (Fragment | false)[], 
   return { sql: `SELECT * FROM (SELECT asset_rowid FROM ${source} WHERE ${sql} ${suffix})`, parameters };
 }
 
-function getSortedSource({ isIndexReady }: AssetListPlan, sort: AssetSort): string {
-  return isIndexReady ? `asset_list INDEXED BY asset_list_by_${sort}` : 'asset_list_source';
+function getSource({ isIndexReady }: AssetListPlan, indexName: AssetSort | 'location'): string {
+  return isIndexReady ? `asset_list INDEXED BY asset_list_by_${indexName}` : 'asset_list_source';
 }
 
 /** Selects the first `rowCount` codes that start with the text, then the first `rowCount` other matches. */
@@ -99,7 +99,7 @@ function buildSearch(plan: AssetListPlan, rowCount: number): Fragment {
   const codeKey = getCodeKey(plan.searchText);
   const codeRange = [codeKey, `${codeKey}\u{10FFFF}`];
   const codeMatches = buildSelect(
-    getSortedSource(plan, 'code'),
+    getSource(plan, 'code'),
     [buildFragment('code_key BETWEEN ? AND ?', ...codeRange), filter],
     `ORDER BY code_key LIMIT ${rowCount}`,
   );
@@ -116,18 +116,23 @@ function buildSearch(plan: AssetListPlan, rowCount: number): Fragment {
       filter,
       buildFragment('code_key NOT BETWEEN ? AND ?', ...codeRange),
     ],
-    `${plan.isBroadSearch ? '' : `ORDER BY ${ORDERS[plan.sort]}, asset_rowid`} LIMIT ${rowCount}`,
+    `${plan.isBroad ? '' : `ORDER BY ${ORDERS[plan.sort]}, asset_rowid`} LIMIT ${rowCount}`,
   );
   return joinFragments([codeMatches, textMatches], ' UNION ALL ');
 }
 
+/** A search stops counting after `MAX_COUNTED_MATCHES`. */
 async function countAssets(reader: Reader, plan: AssetListPlan): Promise<number> {
   const rowCount = MAX_COUNTED_MATCHES + 1;
   const { sql, parameters } =
     plan.searchText === ''
-      ? buildSelect(getSortedSource(plan, 'verified'), [buildFilterCondition(plan.filters)], '')
+      ? buildSelect(
+          getSource(plan, plan.filters.locationId === null ? 'verified' : 'location'),
+          [buildFilterCondition(plan.filters)],
+          '',
+        )
       : joinFragments(
-          [buildSearch({ ...plan, isBroadSearch: true }, rowCount), buildFragment(`LIMIT ${rowCount}`)],
+          [buildSearch({ ...plan, isBroad: true }, rowCount), buildFragment(`LIMIT ${rowCount}`)],
           ' ',
         );
   const row = await reader.selectRow<{ count: number }>(`SELECT count(*) AS count FROM (${sql})`, parameters);
@@ -139,10 +144,10 @@ export async function summariseAssetList(reader: Reader, query: AssetQuery): Pro
   const isIndexReady = await isAssetIndexReady(reader);
 
   async function summarise(searchText: string, isCorrected: boolean): Promise<AssetListSummary> {
-    const plan = { ...query, searchText, isIndexReady, isBroadSearch: false };
+    const plan = { ...query, searchText, isIndexReady, isBroad: false };
     const assetCount = await countAssets(reader, plan);
-    const isBroadSearch = searchText !== '' && assetCount > MAX_COUNTED_MATCHES;
-    return { plan: { ...plan, isBroadSearch }, assetCount, isCorrected };
+    const isBroad = assetCount > MAX_COUNTED_MATCHES;
+    return { plan: { ...plan, isBroad }, assetCount, isCorrected };
   }
 
   const summary = await summarise(query.searchText.trim(), false);
@@ -154,13 +159,15 @@ export async function summariseAssetList(reader: Reader, query: AssetQuery): Pro
 
 export async function listAssets(
   reader: Reader,
-  plan: AssetListPlan,
+  initialPlan: AssetListPlan,
   { limit, offset }: { limit: number; offset: number },
 ): Promise<AssetSummary[]> {
+  // A new download may have reset the index since the plan was made.
+  const plan = { ...initialPlan, isIndexReady: await isAssetIndexReady(reader) };
   const { sql, parameters } =
     plan.searchText === ''
       ? buildSelect(
-          getSortedSource(plan, plan.sort),
+          getSource(plan, plan.filters.locationId !== null && !plan.isBroad ? 'location' : plan.sort),
           [buildFilterCondition(plan.filters)],
           `ORDER BY ${ORDERS[plan.sort]} LIMIT ${offset + limit}`,
         )

@@ -54,11 +54,10 @@ const CODE_SUFFIXES = Array.from(
     `iif(length(compact_code) > ${index + 1}, char(32, 0xE000) || substr(compact_code, ${index + 1}), '')`,
 ).join(' || ');
 
-const FILTER_COLUMNS = 'status, condition, category_rowid, location_rowid, verified_time';
-
 /**
  * asset_list serves filters, counts and sort orders, and asset_search serves text. Both are derived from the view of
- * the same name, and keyed by assets.rowid, which VACUUM would renumber. They are filled after the first download.
+ * the same name, and keyed by assets.rowid, which VACUUM would renumber. `asset-index.ts` fills them after the
+ * first download, and then creates the indexes of asset_list.
  */
 const INDEX_TABLES = `
 CREATE VIEW asset_list_source AS
@@ -93,26 +92,19 @@ CREATE TABLE asset_list (
   location_rowid INTEGER,
   verified_time INTEGER NOT NULL
 );
-CREATE INDEX asset_list_by_code ON asset_list (code_key, ${FILTER_COLUMNS});
-CREATE INDEX asset_list_by_description ON asset_list (description_key, code_key, ${FILTER_COLUMNS});
-CREATE INDEX asset_list_by_updated ON asset_list (updated_time, ${FILTER_COLUMNS});
-CREATE INDEX asset_list_by_verified ON asset_list (verified_time, status, condition, category_rowid, location_rowid);
 
 CREATE VIEW asset_search_source AS
-SELECT asset_rowid, words || ${CODE_SUFFIXES} AS tokens
-FROM (
-  SELECT
-    assets.rowid AS asset_rowid,
-    concat_ws(' ', code_key, alternate_keys, description, categories.name, locations.name, display_name) AS words,
-    ${COMPACT_CODE} AS compact_code
-  FROM assets
-  LEFT JOIN categories ON categories.id = assets.category_id
-  LEFT JOIN locations ON locations.id = assets.location_id
-  LEFT JOIN user_profiles ON user_profiles.id = assets.holder_user_id
-);
+SELECT
+  assets.rowid AS asset_rowid,
+  concat_ws(' ', code_key, alternate_keys, description, categories.name, locations.name, display_name)
+    || (SELECT ${CODE_SUFFIXES} FROM (SELECT ${COMPACT_CODE} AS compact_code)) AS tokens
+FROM assets
+LEFT JOIN categories ON categories.id = assets.category_id
+LEFT JOIN locations ON locations.id = assets.location_id
+LEFT JOIN user_profiles ON user_profiles.id = assets.holder_user_id;
 
 CREATE VIRTUAL TABLE asset_search USING fts5 (
-  tokens, content = '', contentless_delete = 1, detail = none, prefix = '1 2 3',
+  tokens, content = '', contentless_delete = 1, detail = none, prefix = '1 2 3 4 5',
   tokenize = "unicode61 remove_diacritics 2 categories 'L* N* M* Co'"
 );
 CREATE VIRTUAL TABLE asset_search_terms USING fts5vocab (asset_search, row);

@@ -3,7 +3,7 @@ import { validateLength } from '@/domain/changes/validation';
 import { LIMITS } from '@/domain/limits';
 import type { FormField, Schemas } from '@/domain/rows';
 
-function isCalendarDay(value: unknown): boolean {
+export function isCalendarDay(value: unknown): boolean {
   if (typeof value !== 'string' || !/^\d{4}-\d{2}-\d{2}$/.test(value)) return false;
   const date = new Date(`${value}T00:00:00.000Z`);
   return !Number.isNaN(date.getTime()) && date.toISOString().startsWith(value);

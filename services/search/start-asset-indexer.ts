@@ -1,4 +1,4 @@
-import { indexNextAssets, isAssetIndexReady } from '@/db/assets/asset-index';
+import { runAssetIndexStep, isAssetIndexReady } from '@/db/assets/asset-index';
 import type { Database, Reader } from '@/db/database';
 import { getSyncState } from '@/db/sync/sync-state';
 import { createRetryLoop } from '@/services/sync/retry-loop';
@@ -14,7 +14,7 @@ async function isIndexingDue(reader: Reader): Promise<boolean> {
 export function startAssetIndexer(database: Database): () => Promise<void> {
   const loop = createRetryLoop(async () => {
     const isIdle = await database.write(
-      async (transaction) => !(await isIndexingDue(transaction)) || indexNextAssets(transaction),
+      async (transaction) => !(await isIndexingDue(transaction)) || runAssetIndexStep(transaction),
     );
     return isIdle ? null : BATCH_DELAY_MS;
   });

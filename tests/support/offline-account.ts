@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { indexNextAssets } from '@/db/assets/asset-index';
 import { upsertRows } from '@/db/rows';
 import type { Role, UserProfile } from '@/domain/rows';
 import { openAccount, type Account } from '@/services/account/open-account';
 import type { CoreServices } from '@/services/services';
+import { completeAssetIndex } from '@/tests/support/complete-asset-index';
 import { createNodeServices } from '@/tests/support/node-services';
 
 export function buildProfile(values: Partial<UserProfile> = {}): UserProfile {
@@ -48,7 +48,7 @@ export async function openOfflineAccount(
     ]);
     await upsertRows(transaction, 'user_profiles', [profile]);
     await transaction.execute('UPDATE sync_state SET is_state_complete = 1, is_history_complete = 1');
-    await indexNextAssets(transaction);
+    await completeAssetIndex(transaction);
   });
   return account;
 }

@@ -1,26 +1,25 @@
 import { revalidateLogic, useForm, useStore } from '@tanstack/react-form';
 import { dequal } from 'dequal/lite';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import type { FormErrors } from '@/domain/tasks/task-forms';
 import type { Draft } from '@/hooks/useDraft';
-import { requestConfirmation } from '@/store/feedback-store';
+import { confirmDiscard } from '@/store/confirm-discard';
 import { navigateBack } from '@/utils/navigate-back';
 
-type DraftFormOptions<Values> = {
+type DraftFormOptions<Values, Errors> = {
   /** Must be loaded. */
-  draft: Draft<Values>;
+  draft: Pick<Draft<Values>, 'initialValue' | 'saveDraft'>;
   /** Called once, when there is no stored draft. */
   createValues(): Values;
-  findErrors(values: Values): FormErrors<Values>;
+  /** A truthy property blocks the submission. */
+  findErrors(values: Values): Errors;
   onSubmit(values: Values): Promise<void>;
 };
 
-export type DraftForm<Values> = {
+export type DraftForm<Values, Errors> = {
   values: Values;
   /** Empty until the first submission. From then on it follows each edit. */
-  errors: FormErrors<Values>;
+  errors: Partial<Errors>;
   submitCount: number;
   isSubmitting: boolean;
   setValues(changedValues: Partial<Values>): void;
@@ -30,13 +29,12 @@ export type DraftForm<Values> = {
 };
 
 /** A form that stores each edit in `draft`, and resumes from it. */
-export function useDraftForm<Values extends object>({
+export function useDraftForm<Values extends object, Errors extends object>({
   draft,
   createValues,
   findErrors,
   onSubmit,
-}: DraftFormOptions<Values>): DraftForm<Values> {
-  const { t } = useTranslation();
+}: DraftFormOptions<Values, Errors>): DraftForm<Values, Errors> {
   const [defaultValues] = useState(() => draft.initialValue ?? createValues());
   const form = useForm({
     defaultValues,
@@ -59,31 +57,25 @@ export function useDraftForm<Values extends object>({
     }
   }
 
+  function hasUnsavedInput(): boolean {
+    return draft.initialValue !== null || !dequal(form.state.values, defaultValues);
+  }
+
   async function close(): Promise<void> {
-    const hasUnsavedInput = draft.initialValue !== null || !dequal(form.state.values, defaultValues);
-    const mayClose =
-      !hasUnsavedInput ||
-      (await requestConfirmation({
-        title: t('form.discardTitle'),
-        message: t('form.discardMessage'),
-        confirmLabel: t('actions.discard'),
-        cancelLabel: t('actions.keepEditing'),
-        isDestructive: true,
-      }));
-    if (!mayClose) return;
+    if (hasUnsavedInput() && !(await confirmDiscard())) return;
     draft.saveDraft(null);
     navigateBack();
   }
 
   return {
     values,
-    errors: (errorMap.onDynamic ?? {}) as FormErrors<Values>,
+    errors: (errorMap.onDynamic ?? {}) as Partial<Errors>,
     submitCount: submissionAttempts,
     isSubmitting,
     setValues(changedValues) {
       assignValues(changedValues);
       void form.validate('change');
-      draft.saveDraft(form.state.values);
+      draft.saveDraft(hasUnsavedInput() ? form.state.values : null);
     },
     submit(changedValues = {}) {
       if (form.state.isSubmitting) return;

@@ -1,0 +1,86 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ScanSheet } from '@/components/scan/ScanSheet';
+import { Button } from '@/components/ui/Button';
+import { TextField } from '@/components/ui/TextField';
+import { SPACING } from '@/constants/layout';
+import { useAccount } from '@/context/AccountContext';
+import { useServices } from '@/context/ServicesContext';
+import { findCodeOwner } from '@/db/assets/find-code-owner';
+import { generateCode } from '@/domain/assets/generate-code';
+import type { Asset } from '@/domain/rows';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useFailureMessage } from '@/hooks/useFailureMessage';
+import type { ScanFeedback } from '@/hooks/useScanner';
+
+type AssetCodeFieldProps = {
+  readonly assetId: string;
+  readonly code: string;
+  readonly error?: string;
+  readonly isScannerInitiallyOpen: boolean;
+  readonly onChange: (code: string) => void;
+};
+
+/** A code that is typed, scanned or generated, and checked against the register as it changes. */
+export function AssetCodeField({
+  assetId,
+  code,
+  error,
+  isScannerInitiallyOpen,
+  onChange,
+}: AssetCodeFieldProps): ReactElement {
+  const { t } = useTranslation('assets');
+  const { createUuid } = useServices();
+  const { database } = useAccount();
+  const getFailureMessage = useFailureMessage();
+  const [isScannerOpen, setIsScannerOpen] = useState(isScannerInitiallyOpen);
+  const owner = useDatabaseQuery(['codeOwner', code, assetId], (reader) =>
+    findCodeOwner(reader, code, assetId),
+  ).data;
+
+  function describeDuplicate(asset: Asset): string {
+    return getFailureMessage({ error_code: 'duplicate_code', existing_asset: asset });
+  }
+
+  // The camera often still points at the label that was just saved, so a used code keeps the scanner open.
+  async function acceptScan(scannedCode: string): Promise<ScanFeedback | void> {
+    const scannedOwner = await database.read((reader) => findCodeOwner(reader, scannedCode, assetId));
+    if (scannedOwner !== null) return { outcome: 'repeated', message: describeDuplicate(scannedOwner) };
+    onChange(scannedCode);
+  }
+
+  return (
+    <View>
+      <TextField
+        label={t('fields.code')}
+        isMono
+        value={code}
+        error={owner ? describeDuplicate(owner) : error}
+        action={{ icon: 'barcode-outline', label: t('form.scanCode'), onPress: () => setIsScannerOpen(true) }}
+        onChangeText={onChange}
+      />
+      {code === '' && (
+        <Button
+          variant="text"
+          size="small"
+          icon="sparkles-outline"
+          label={t('form.generateCode')}
+          onPress={() => onChange(generateCode(createUuid()))}
+          style={styles.generateButton}
+        />
+      )}
+      <ScanSheet
+        isOpen={isScannerOpen}
+        title={t(isScannerInitiallyOpen ? 'form.scanNextCode' : 'form.scanCode')}
+        onScan={acceptScan}
+        onClose={() => setIsScannerOpen(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  generateButton: { alignSelf: 'flex-end', marginBottom: -SPACING.lg },
+});

@@ -1,0 +1,120 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AlternateCodesField } from '@/components/assets/AlternateCodesField';
+import { AssetCodeField } from '@/components/assets/AssetCodeField';
+import { CategoryField } from '@/components/assets/CategoryField';
+import { ConditionField } from '@/components/assets/ConditionField';
+import { CustomFieldInput } from '@/components/assets/CustomFieldInput';
+import { SerialNumberField } from '@/components/assets/SerialNumberField';
+import { PhotoField } from '@/components/photos/PhotoField';
+import { LocationField } from '@/components/pickers/LocationField';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { TextField } from '@/components/ui/TextField';
+import { SPACING } from '@/constants/layout';
+import type { AssetFormErrors, AssetFormValues } from '@/domain/assets/asset-form';
+import type { CategoryForms } from '@/domain/assets/custom-inputs';
+import type { DraftPhoto } from '@/domain/photos/draft-photo';
+import type { DraftForm } from '@/hooks/useDraftForm';
+import { useInputErrorMessage } from '@/hooks/useInputErrorMessage';
+import { useIsCompact } from '@/hooks/useIsCompact';
+
+type AssetFormFieldsProps = {
+  readonly assetId: string;
+  readonly form: DraftForm<AssetFormValues, AssetFormErrors>;
+  readonly categoryForms: CategoryForms;
+  readonly isScannerInitiallyOpen?: boolean;
+};
+
+/** The fields that Register and Edit share. */
+export function AssetFormFields({
+  assetId,
+  form: { values, errors, setValues },
+  categoryForms,
+  isScannerInitiallyOpen = false,
+}: AssetFormFieldsProps): ReactElement {
+  const { t } = useTranslation('assets');
+  const getErrorMessage = useInputErrorMessage();
+  const isCompact = useIsCompact();
+  const category = categoryForms[values.category_id ?? ''];
+
+  function setPhotos(photos: DraftPhoto[]): void {
+    const cover = photos.find(({ id }) => id === values.cover_photo_id);
+    setValues({ photos, cover_photo_id: cover?.id ?? null });
+  }
+
+  return (
+    <>
+      <PhotoField
+        isLabelHidden
+        photos={values.photos}
+        coverId={values.cover_photo_id ?? values.photos[0]?.id}
+        onCoverChange={(photoId) => setValues({ cover_photo_id: photoId })}
+        onChange={setPhotos}
+      />
+      <AssetCodeField
+        assetId={assetId}
+        code={values.code}
+        error={getErrorMessage(errors.code)}
+        isScannerInitiallyOpen={isScannerInitiallyOpen}
+        onChange={(code) => setValues({ code })}
+      />
+      <TextField
+        label={t('fields.description')}
+        value={values.description}
+        error={getErrorMessage(errors.description)}
+        onChangeText={(description) => setValues({ description })}
+      />
+      <View style={[styles.columns, isCompact && styles.stackedColumns]}>
+        <CategoryField
+          label={t('fields.category_id')}
+          categoryId={values.category_id}
+          error={getErrorMessage(errors.category_id)}
+          onChange={(categoryId) => setValues({ category_id: categoryId })}
+          style={!isCompact && styles.column}
+        />
+        <LocationField
+          label={t('fields.location_id')}
+          locationId={values.location_id}
+          error={getErrorMessage(errors.location_id)}
+          onChange={(locationId) => setValues({ location_id: locationId })}
+          style={!isCompact && styles.column}
+        />
+      </View>
+      <ConditionField
+        label={t('fields.condition')}
+        condition={values.condition}
+        onChange={(condition) => setValues({ condition })}
+      />
+      <SectionHeader
+        title={category ? t('form.categoryDetails', { name: category.name }) : t('detail.details')}
+      />
+      <SerialNumberField
+        assetId={assetId}
+        serialNumber={values.serial_number}
+        error={getErrorMessage(errors.serial_number)}
+        onChange={(serialNumber) => setValues({ serial_number: serialNumber })}
+      />
+      {category?.fields.map((field) => (
+        <CustomFieldInput
+          key={field.key}
+          field={field}
+          inputs={values.custom}
+          error={getErrorMessage(errors[`custom.${field.key}`])}
+          onChange={(inputs) => setValues({ custom: inputs })}
+        />
+      ))}
+      <AlternateCodesField
+        codes={values.alternate_codes}
+        onChange={(codes) => setValues({ alternate_codes: codes })}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', gap: SPACING.md },
+  stackedColumns: { flexDirection: 'column' },
+  column: { flex: 1 },
+});

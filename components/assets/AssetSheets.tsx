@@ -1,0 +1,94 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DisposeSheet } from '@/components/assets/DisposeSheet';
+import { PhotoSourceSheet } from '@/components/photos/PhotoSourceSheet';
+import { ActionSheet } from '@/components/ui/ActionSheet';
+import { VerifyAssetSheet } from '@/components/verification/VerifyAssetSheet';
+import type { AssetSummary } from '@/db/assets/asset-summaries';
+import { isAssetEditable } from '@/domain/assets/is-asset-editable';
+import { hasOpenCheckOut } from '@/domain/checkout/apply-movement';
+import { LIMITS } from '@/domain/limits';
+import { useAssetDeletion } from '@/hooks/useAssetDeletion';
+import { useAssetPhotos } from '@/hooks/useAssetPhotos';
+import { usePermission } from '@/hooks/useProfile';
+
+export type AssetSheetName = 'menu' | 'photo' | 'verify' | 'dispose';
+
+type AssetSheetsProps = {
+  readonly asset: AssetSummary;
+  readonly openSheet: AssetSheetName | null;
+  readonly onOpenSheet: (name: AssetSheetName | null) => void;
+};
+
+/** The menu of Asset detail and the sheets that it opens. */
+export function AssetSheets({ asset, openSheet, onOpenSheet }: AssetSheetsProps): ReactElement {
+  const { t } = useTranslation(['assets', 'photos', 'common']);
+  const canRetire = usePermission('retireAssets');
+  const { photos, addPhotos } = useAssetPhotos(asset);
+  const { deleteAsset } = useAssetDeletion(asset);
+  const isEditable = isAssetEditable(asset);
+  const getSheetProps = (name: AssetSheetName) => ({
+    isOpen: openSheet === name,
+    onClose: () => onOpenSheet(null),
+  });
+
+  return (
+    <>
+      <ActionSheet
+        {...getSheetProps('menu')}
+        title={asset.description}
+        subtitle={asset.code}
+        actions={[
+          isEditable && {
+            label: t('actions.verify'),
+            description: t('actions.verifyHint'),
+            icon: 'shield-checkmark-outline',
+            onPress: () => onOpenSheet('verify'),
+          },
+          isEditable && {
+            label: t('photos:add'),
+            icon: 'camera-outline',
+            onPress: () => onOpenSheet('photo'),
+          },
+          isEditable &&
+            hasOpenCheckOut(asset) && {
+              label: t('actions.transfer'),
+              icon: 'people-outline',
+              onPress: () => router.push(`/check-out?assetId=${asset.id}`),
+            },
+          {
+            label: t('actions.duplicate'),
+            description: t('actions.duplicateHint'),
+            icon: 'copy-outline',
+            onPress: () => router.push(`/asset/new?duplicateOf=${asset.id}`),
+          },
+          canRetire &&
+            isEditable && {
+              label: t('dispose.title'),
+              description: t('dispose.hint'),
+              icon: 'archive-outline',
+              isDestructive: true,
+              onPress: () => onOpenSheet('dispose'),
+            },
+          canRetire &&
+            asset.deleted_at === null && {
+              label: t('common:actions.delete'),
+              description: t('delete.hint'),
+              icon: 'trash-outline',
+              isDestructive: true,
+              onPress: () => void deleteAsset(),
+            },
+        ]}
+      />
+      <PhotoSourceSheet
+        {...getSheetProps('photo')}
+        remainingCount={LIMITS.photoCount - photos.length}
+        onAdd={(newPhotos) => void addPhotos(newPhotos)}
+      />
+      <VerifyAssetSheet {...getSheetProps('verify')} asset={asset} />
+      <DisposeSheet {...getSheetProps('dispose')} asset={asset} />
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+
+import type { AssetSummary } from '@/db/assets/asset-summaries';
+import type { ListedPhoto } from '@/db/photos/list-photos';
+import { attachPhotos, type DraftPhoto } from '@/domain/photos/draft-photo';
+import { usePhotos } from '@/hooks/usePhotos';
+import { useQueueChanges } from '@/hooks/useQueueChanges';
+import { useToast } from '@/hooks/useToast';
+import { requestConfirmation } from '@/store/feedback-store';
+
+export type AssetPhotos = {
+  /** Oldest first. */
+  photos: readonly ListedPhoto[];
+  addPhotos(photos: DraftPhoto[]): Promise<void>;
+  setCover(photoId: string): Promise<void>;
+  /** Asks first. */
+  removePhoto(photoId: string): Promise<void>;
+};
+
+export function useAssetPhotos(asset: AssetSummary): AssetPhotos {
+  const { t } = useTranslation(['assets', 'common']);
+  const toast = useToast();
+  const { queueChanges } = useQueueChanges();
+
+  return {
+    photos: usePhotos(asset.id) ?? [],
+    async addPhotos(photos) {
+      if (await queueChanges({ photos: attachPhotos(photos, 'asset', asset.id) })) {
+        toast.showSuccess(t('photos.added', { count: photos.length }));
+      }
+    },
+    async setCover(cover_photo_id) {
+      await queueChanges({
+        changes: [{ type: 'assets.update', record_id: asset.id, payload: { cover_photo_id } }],
+      });
+    },
+    async removePhoto(photoId) {
+      const isConfirmed = await requestConfirmation({
+        title: t('photos.removeTitle'),
+        message: t('photos.removeMessage'),
+        confirmLabel: t('common:actions.remove'),
+        isDestructive: true,
+      });
+      if (isConfirmed)
+        await queueChanges({ changes: [{ type: 'photos.delete', record_id: photoId, payload: {} }] });
+    },
+  };
+}

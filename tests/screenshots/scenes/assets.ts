@@ -1,0 +1,194 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  chooseOption,
+  insertLaptop,
+  openAsset,
+  openAssetsTab,
+  takePhoto,
+  tapButton,
+} from '@/tests/e2e/support/assets';
+
+import type { Scene, SceneContext } from '../scene';
+
+const OWN_DEVICE = { hasOwnDevice: true } as const;
+const SUPERVISOR = { role: 'supervisor' } as const;
+const NEW_ORGANISATION = { role: 'supervisor', organisation: 'empty' } as const;
+
+function createScene(name: string, steps: Scene['steps'], options: Partial<Scene> = {}): Scene {
+  return { name, role: 'officer', steps, ...options };
+}
+
+async function openList({ page }: SceneContext): Promise<void> {
+  await openAssetsTab(page);
+  await page.getByText('A-0005').waitFor();
+}
+
+async function searchAssets(context: SceneContext, searchText: string, expectedText: string): Promise<void> {
+  await openList(context);
+  await context.page.getByRole('searchbox').fill(searchText);
+  await context.page.getByText(expectedText).waitFor();
+}
+
+async function openNewLaptop({ api, page }: SceneContext): Promise<void> {
+  await insertLaptop(api);
+  await openAsset(page, 'A-0001');
+}
+
+async function chooseMenuAction(context: SceneContext, name: RegExp): Promise<void> {
+  await openNewLaptop(context);
+  await tapButton(context.page, 'More actions');
+  await tapButton(context.page, name);
+}
+
+async function openRegisterForm({ page }: SceneContext): Promise<void> {
+  await tapButton(page, 'Register');
+  await page.getByText('Generate code').waitFor();
+}
+
+async function openTemplate({ page, device }: SceneContext): Promise<void> {
+  await device.restart('/templates');
+  await tapButton(page, /^Laptop/);
+  await page.getByText('Preview').waitFor();
+}
+
+export const scenes: Scene[] = [
+  createScene('list', openList),
+  createScene(
+    'list-and-detail',
+    async ({ page }) => {
+      await openAsset(page, 'A-0003');
+    },
+    { ...SUPERVISOR, displayName: 'tablet-landscape', variants: ['tablet-light', 'tablet-dark', 'tablet-portrait'] },
+  ),
+  createScene(
+    'empty',
+    async ({ page }) => {
+      await openAssetsTab(page);
+      await page.getByText('No assets yet').waitFor();
+    },
+    NEW_ORGANISATION,
+  ),
+  createScene('search-corrected', (context) => searchAssets(context, 'lattitude', 'Showing results for')),
+  createScene('search-no-match', (context) => searchAssets(context, 'Z-999', 'Nothing matches')),
+  createScene(
+    'filter',
+    async (context) => {
+      await openList(context);
+      await tapButton(context.page, 'Status');
+      await context.page.getByRole('checkbox', { name: 'Checked out' }).click();
+    },
+    SUPERVISOR,
+  ),
+  createScene('detail', ({ page }) => openAsset(page, 'A-0003')),
+  createScene('detail-fields', async ({ page }) => {
+    await openAsset(page, 'A-0001');
+    await page.getByRole('radio', { name: 'Details' }).click();
+    await page.getByText('Registered', { exact: true }).scrollIntoViewIfNeeded();
+  }),
+  createScene(
+    'detail-menu',
+    async ({ page }) => {
+      await openAsset(page, 'A-0003');
+      await tapButton(page, 'More actions');
+    },
+    SUPERVISOR,
+  ),
+  createScene(
+    'detail-unsynced',
+    async (context) => {
+      const { page, device } = context;
+      await openNewLaptop(context);
+      await device.setOffline(true);
+      await tapButton(page, 'Edit');
+      await page.getByRole('radio', { name: 'Poor' }).click();
+      await tapButton(page, 'Save');
+      await page.getByText('Good → Poor').waitFor();
+    },
+    NEW_ORGANISATION,
+  ),
+  createScene(
+    'detail-deleted',
+    async (context) => {
+      await chooseMenuAction(context, /^Delete /);
+      await tapButton(context.page, 'Delete');
+      await context.page.getByRole('button', { name: 'Restore' }).waitFor();
+    },
+    NEW_ORGANISATION,
+  ),
+  createScene('detail-not-found', async ({ page, device }) => {
+    await device.restart(`/asset/${randomUUID()}`);
+    await page.getByText('Asset not found').waitFor();
+  }),
+  createScene(
+    'dispose',
+    async (context) => {
+      await chooseMenuAction(context, /^Dispose/);
+      await tapButton(context.page, 'Scrapped');
+    },
+    NEW_ORGANISATION,
+  ),
+  createScene(
+    'register',
+    async (context) => {
+      const { page } = context;
+      await openRegisterForm(context);
+      await takePhoto(page);
+      await page.getByRole('textbox', { name: 'Description' }).fill('Lenovo ThinkPad T14');
+      await chooseOption(page, 'Category', 'Laptop');
+      await chooseOption(page, 'Location', 'Room 12');
+      await page.getByRole('textbox', { name: 'Code', exact: true }).fill('A-0001');
+      await page.getByText('Code already in use').waitFor();
+    },
+    OWN_DEVICE,
+  ),
+  createScene('register-errors', async (context) => {
+    await openRegisterForm(context);
+    await tapButton(context.page, 'Save');
+    await context.page.getByText('Fill in this field').first().waitFor();
+  }),
+  createScene(
+    'register-next',
+    async (context) => {
+      const { page } = context;
+      await chooseMenuAction(context, /^Duplicate/);
+      await tapButton(page, 'Generate code');
+      await tapButton(page, 'Save and add next');
+      await page.getByText('Scan the next label').waitFor();
+    },
+    NEW_ORGANISATION,
+  ),
+  createScene('edit', async ({ page }) => {
+    await openAsset(page, 'A-0001');
+    await tapButton(page, 'Edit');
+    await page.getByText('Other codes').scrollIntoViewIfNeeded();
+  }),
+  createScene(
+    'templates',
+    async ({ page, device }) => {
+      await device.restart('/templates');
+      await page.getByText('Laptop').waitFor();
+    },
+    SUPERVISOR,
+  ),
+  createScene('template-editor', openTemplate, SUPERVISOR),
+  createScene(
+    'template-field',
+    async (context) => {
+      await openTemplate(context);
+      await tapButton(context.page, 'Add a field');
+      await context.page.getByRole('textbox', { name: 'Name' }).fill('Keyboard layout');
+      await context.page.getByRole('radio', { name: 'Choice' }).click();
+      await context.page.getByRole('textbox', { name: 'Options' }).fill('UK\nFrench\nSpanish');
+    },
+    SUPERVISOR,
+  ),
+  createScene(
+    'template-icon',
+    async (context) => {
+      await openTemplate(context);
+      await tapButton(context.page, /^Icon/);
+    },
+    SUPERVISOR,
+  ),
+];
