@@ -68,7 +68,7 @@ function ViewerContent({
       <StatusBar style="light" />
       <PhotoPager photos={photos} pageIndex={index} onPageChange={setRequestedIndex} onDismiss={onClose} />
       <View pointerEvents="box-none" style={[styles.bar, { top: insets.top + SPACING.sm }]}>
-        <IconButton variant="scrim" icon="close" label={t('common:actions.close')} onPress={onClose} />
+        <IconButton variant="fill" icon="close" label={t('common:actions.close')} onPress={onClose} />
         {photo.id === coverId && <Pill tone="brand" icon="star" label={t('cover')} />}
         {photo.id !== coverId && onCoverChange && (
           <Button
@@ -82,7 +82,7 @@ function ViewerContent({
         )}
         {onRemove && (
           <IconButton
-            variant="scrim"
+            variant="fill"
             icon="trash-outline"
             label={t('remove')}
             onPress={() => onRemove(photo.id)}
@@ -92,7 +92,7 @@ function ViewerContent({
       {photos.length > 1 && (
         <View pointerEvents="box-none" style={[styles.bar, { bottom: insets.bottom + SPACING.md }]}>
           <IconButton
-            variant="scrim"
+            variant="fill"
             icon="chevron-back"
             label={t('previous')}
             isDisabled={index === 0}
@@ -100,7 +100,7 @@ function ViewerContent({
           />
           <Pill label={t('position', { number: index + 1, total: photos.length })} />
           <IconButton
-            variant="scrim"
+            variant="fill"
             icon="chevron-forward"
             label={t('next')}
             isDisabled={index === photos.length - 1}

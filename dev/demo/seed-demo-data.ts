@@ -3,6 +3,7 @@ import { seedMovements } from './seed-movements';
 import { seedOrganisation } from './seed-organisation';
 import { seedRegister } from './seed-register';
 import { seedVerification } from './seed-verification';
+import { seedTasks } from './seed-tasks';
 
 /** Fills an empty organisation through the public API, so that one seed serves the Go server and the fake API. */
 export async function seedDemoData(api: DemoData['api']): Promise<void> {
@@ -20,4 +21,5 @@ export async function seedDemoData(api: DemoData['api']): Promise<void> {
   };
   await seedMovements(demo);
   await seedVerification(demo);
+  await seedTasks(demo);
 }

@@ -20,16 +20,12 @@ import {
   validateServiceJob,
 } from '@/domain/tasks/task-rules';
 
-export function canSeeTask(actor: Actor, task: Task): boolean {
+function canSeeTask(actor: Actor, task: Task): boolean {
   return task.assignee_id === actor.id || hasPermission(actor.role, 'manageTasks');
 }
 
 /** The task, if `actor` sees it or was once its assignee: a former assignee's queued work is still accepted. */
-export async function findContributableTask(
-  rows: RowReader,
-  taskId: string,
-  actor: Actor,
-): Promise<Task | null> {
+async function findContributableTask(rows: RowReader, taskId: string, actor: Actor): Promise<Task | null> {
   const task = await rows.findRow('tasks', taskId);
   if (task === null || canSeeTask(actor, task)) return task;
   const assignments = await rows.findRows('task_notes', { task_id: taskId, assignee_id: actor.id });

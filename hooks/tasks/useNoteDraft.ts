@@ -20,13 +20,18 @@ function hasContent({ text, photos }: NoteValues): boolean {
 /** The unsent note of a task. It is stored on each edit, so it survives leaving the screen and a restart. */
 export function useNoteDraft(taskId: string): NoteDraft {
   const { createUuid, playHaptic } = useServices();
-  const { queueChanges, isSaving } = useQueueChanges();
   const draftKey = `task-note:${taskId}`;
   const { isLoaded, initialValue, saveDraft } = useDraft<NoteValues>(draftKey);
   const createEmptyNote = (): NoteValues => ({ id: createUuid(), text: '', photos: [] });
   const [emptyNote] = useState(createEmptyNote);
   const [editedNote, setEditedNote] = useState<NoteValues | null>(null);
   const note = editedNote ?? initialValue ?? emptyNote;
+  const { queueChanges, isSaving } = useQueueChanges({
+    onFailure() {
+      setEditedNote(note);
+      return false;
+    },
+  });
 
   function storeNote(nextNote: NoteValues): void {
     setEditedNote(nextNote);
@@ -34,10 +39,9 @@ export function useNoteDraft(taskId: string): NoteDraft {
   }
 
   async function sendNote(): Promise<void> {
-    // The composer empties first, so that text typed during the save starts the next note.
+    // The composer empties first, so that text typed during the save starts the next note. A failure refills it.
     setEditedNote(createEmptyNote());
     if (await queueChanges({ ...buildNoteAction(taskId, note), draftKey })) playHaptic('success');
-    else setEditedNote(note);
   }
 
   return {

@@ -12,6 +12,7 @@ import { isRunSubmission } from '@/domain/verification/apply-run-changes';
 
 import type { Caller } from '../accounts';
 import { createProblemResponse, type Routes } from '../route';
+import { getAccess } from '../visibility';
 
 function decodeChange({ table, op, ...change }: Schemas['Change']): Change {
   if (!isUuid(change.id) || !isUuid(change.record_id)) throw new RuleError('invalid_value', { field: 'id' });
@@ -26,11 +27,14 @@ function decodeChange({ table, op, ...change }: Schemas['Change']): Change {
   } as Change;
 }
 
-function validateBaseVersion({ actor, store }: Caller, change: Change): void {
+function validateBaseVersion(caller: Caller, change: Change): void {
+  const { actor, store } = caller;
   const { table, op } = splitChangeType(change.type);
   const entry = store.findEntry(table, change.record_id);
   if (op === 'insert' || !entry || !('version' in entry.row) || isOwnPreferenceChange(change, actor)) return;
   if (isRunSubmission(change)) return;
+  // A conflict would show the row to someone who may not see it.
+  if (getAccess(caller, entry) !== 'current') return;
   if (entry.row.version <= (change.base_version ?? Infinity)) return;
   if (dequal(change.base_values, pickEditableValues(table, entry.row))) return;
   throw new RuleError('edit_conflict', { current_row: entry.row, ...entry.editedBy });
@@ -42,6 +46,8 @@ function applyChange(caller: Caller, change: Change): Promise<void> {
     if (store.appliedChangeIds.has(change.id)) return;
     validatePermission(change, actor);
     const handler = getChangeHandler(change.type);
+    // A cancelled task is a conflict for the assignee who finished it offline, before it is a broken rule.
+    if (change.type === 'tasks.update') validateBaseVersion(caller, change);
     await handler.validate(rows, change, actor);
     validateBaseVersion(caller, change);
     await handler.apply(rows, change, actor);

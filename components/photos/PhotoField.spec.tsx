@@ -1,0 +1,56 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { useState, type ReactElement } from 'react';
+
+import { PhotoField } from '@/components/photos/PhotoField';
+import type { DraftPhoto } from '@/domain/photos/draft-photo';
+import type { PhotoPickResult } from '@/services/services';
+import { renderScreen } from '@/tests/support/render-screen';
+
+function PhotoForm(): ReactElement {
+  const [photos, setPhotos] = useState<DraftPhoto[]>([]);
+  const [coverId, setCoverId] = useState<string | null>(null);
+  return <PhotoField photos={photos} coverId={coverId} onChange={setPhotos} onCoverChange={setCoverId} />;
+}
+
+function buildSelection(photoCount: number): PhotoPickResult {
+  return { status: 'picked', uris: Array.from({ length: photoCount }, () => 'data:image/jpeg;base64,/9j/') };
+}
+
+async function chooseFromGallery(result: PhotoPickResult): Promise<void> {
+  const pick = async (): Promise<PhotoPickResult> => result;
+  await renderScreen(<PhotoForm />, { services: { photoPicker: { takePhoto: pick, pickPhotos: pick } } });
+  fireEvent.press(screen.getByRole('button', { name: 'Add photo' }));
+  fireEvent.press(await screen.findByText('Choose from gallery'));
+}
+
+it('takes the first 10 photos of a larger selection', async () => {
+  await chooseFromGallery(buildSelection(12));
+
+  expect(await screen.findByLabelText('Photo 10 of 10')).toBeOnTheScreen();
+  expect(screen.getByText('There was room for only 10 more photos.')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Add photo' })).toBeNull();
+});
+
+it('removes a photo', async () => {
+  await chooseFromGallery(buildSelection(2));
+
+  fireEvent.press(await screen.findByLabelText('Remove: Photo 1 of 2'));
+
+  expect(screen.getByLabelText('Photo 1 of 1')).toBeOnTheScreen();
+});
+
+it('sets the cover from the viewer', async () => {
+  await chooseFromGallery(buildSelection(2));
+  fireEvent.press(await screen.findByLabelText('Photo 1 of 2'));
+
+  fireEvent.press(await screen.findByLabelText('Next photo'));
+  fireEvent.press(screen.getByText('Use as cover'));
+
+  expect(await screen.findByLabelText('Photo 2 of 2, Cover')).toBeOnTheScreen();
+});
+
+it('links to the settings when access is blocked', async () => {
+  await chooseFromGallery({ status: 'blocked' });
+
+  expect(await screen.findByText('Open settings')).toBeOnTheScreen();
+});
