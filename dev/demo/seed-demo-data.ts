@@ -2,8 +2,9 @@ import type { DemoData } from './demo-data';
 import { seedMovements } from './seed-movements';
 import { seedOrganisation } from './seed-organisation';
 import { seedRegister } from './seed-register';
-import { seedVerification } from './seed-verification';
+import { seedStock } from './seed-stock';
 import { seedTasks } from './seed-tasks';
+import { seedVerification } from './seed-verification';
 
 /** Fills an empty organisation through the public API, so that one seed serves the Go server and the fake API. */
 export async function seedDemoData(api: DemoData['api']): Promise<void> {
@@ -22,4 +23,5 @@ export async function seedDemoData(api: DemoData['api']): Promise<void> {
   await seedMovements(demo);
   await seedVerification(demo);
   await seedTasks(demo);
+  await seedStock(demo);
 }

@@ -28,6 +28,7 @@ const STATUS_BY_ERROR_CODE: Partial<Record<ErrorCode, number>> = {
   edit_conflict: 409,
   custody_conflict: 409,
   insufficient_stock: 409,
+  recount_required: 409,
   cursor_expired: 410,
   request_too_large: 413,
   not_implemented: 501,

@@ -12,6 +12,7 @@ import { isRunSubmission } from '@/domain/verification/apply-run-changes';
 
 import type { Caller } from '../accounts';
 import { createProblemResponse, type Routes } from '../route';
+import { refreshCount } from '../stock-ledger';
 import { getAccess } from '../visibility';
 
 function decodeChange({ table, op, ...change }: Schemas['Change']): Change {
@@ -37,6 +38,8 @@ function validateBaseVersion(caller: Caller, change: Change): void {
   if (getAccess(caller, entry) !== 'current') return;
   if (entry.row.version <= (change.base_version ?? Infinity)) return;
   if (dequal(change.base_values, pickEditableValues(table, entry.row))) return;
+  // Two counters who both submit a take agree.
+  if (table === 'stock_takes' && dequal(change.payload, pickEditableValues(table, entry.row))) return;
   throw new RuleError('edit_conflict', { current_row: entry.row, ...entry.editedBy });
 }
 
@@ -51,6 +54,7 @@ function applyChange(caller: Caller, change: Change): Promise<void> {
     await handler.validate(rows, change, actor);
     validateBaseVersion(caller, change);
     await handler.apply(rows, change, actor);
+    if (change.type === 'stock_counts.insert') await refreshCount(rows, change.record_id);
     store.appliedChangeIds.add(change.id);
   });
 }

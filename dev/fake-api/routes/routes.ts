@@ -3,6 +3,7 @@ import { ACCOUNT_ROUTES } from './account-routes';
 import { PHOTO_ROUTES } from './photo-routes';
 import { PULL_ROUTES } from './pull-routes';
 import { PUSH_ROUTES } from './push-routes';
+import { STOCK_ROUTES } from './stock-routes';
 
 /** Any other route answers 501: file import, export and labels need the Go server. */
 export const ROUTES: Routes = {
@@ -11,4 +12,5 @@ export const ROUTES: Routes = {
   ...PUSH_ROUTES,
   ...PULL_ROUTES,
   ...PHOTO_ROUTES,
+  ...STOCK_ROUTES,
 };
