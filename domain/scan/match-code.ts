@@ -34,10 +34,15 @@ function listUrlKeys(key: string): string[] {
   return segment === undefined || /^\d+$/.test(segment) ? [] : [getCodeKey(decodePathSegment(segment))];
 }
 
+/** The part of a GS1 string that names the product. The rest, such as a batch or an expiry date, varies by label. */
+export function findGs1Gtin(code: string): string | undefined {
+  return GS1_PATTERN.exec(getCodeKey(code))?.[1];
+}
+
 /** The keys that a scanned `code` may stand for, in groups of decreasing priority. */
 export function listKeyGroups(code: string): string[][] {
   const key = getCodeKey(code);
-  const gs1Gtin = GS1_PATTERN.exec(key)?.[1];
+  const gs1Gtin = findGs1Gtin(code);
   return [
     [key],
     GTIN_PATTERN.test(key) ? listGtinForms(key) : [],

@@ -1,9 +1,1 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import { TabScreen } from '@/components/ui/TabScreen';
-
-export default function TabRoute(): ReactElement {
-  const { t } = useTranslation();
-  return <TabScreen title={t('tabs.stock')}>{null}</TabScreen>;
-}
+export { StockScreen as default } from '@/components/screens/stock/StockScreen';

@@ -6,6 +6,7 @@ import { CountCards } from '@/components/home/CountCards';
 import { HeldAssetsSection } from '@/components/home/HeldAssetsSection';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { QuickActions } from '@/components/home/QuickActions';
+import { UnconfirmedCalls } from '@/components/stock/UnconfirmedCalls';
 import { FocusedStatusBar } from '@/components/ui/FocusedStatusBar';
 import { RADII, SPACING } from '@/constants/layout';
 import { useIsTablet } from '@/hooks/useIsTablet';
@@ -26,6 +27,7 @@ export function HomeScreen(): ReactElement {
         style={[styles.fill, !isTablet && styles.overlappingPage, { backgroundColor: colors.background }]}
       >
         <ScrollView contentContainerStyle={[styles.content, { paddingBottom: clearance + SPACING.page }]}>
+          <UnconfirmedCalls />
           <CountCards />
           <QuickActions />
           <View style={[styles.sections, isTablet && styles.columns]}>

@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { LedgerFormScreen } from '@/components/screens/stock/LedgerFormScreen';
+
+export default function ReceiveRoute(): ReactElement {
+  const { itemId } = useLocalSearchParams<{ itemId?: string }>();
+  return <LedgerFormScreen kind="receive" itemId={itemId} />;
+}

@@ -1,0 +1,1 @@
+export { StockTakesScreen as default } from '@/components/screens/stock/StockTakesScreen';

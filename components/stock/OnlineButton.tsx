@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, type ButtonProps } from '@/components/ui/Button';
+import { useIsOnline } from '@/hooks/useSyncStatus';
+
+/** A button for a call that is never queued. Offline, it is disabled and says why. */
+export function OnlineButton(props: ButtonProps): ReactElement {
+  const { t } = useTranslation();
+  if (useIsOnline()) return <Button {...props} />;
+  return <Button {...props} isDisabled icon="cloud-offline-outline" label={t('states.needsConnection')} />;
+}

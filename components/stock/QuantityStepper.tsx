@@ -1,0 +1,105 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { Field } from '@/components/ui/Field';
+import { IconButton } from '@/components/ui/IconButton';
+import { RADII, SPACING } from '@/constants/layout';
+import { TEXT_VARIANTS } from '@/constants/typography';
+import { useServices } from '@/context/ServicesContext';
+import { stepQuantity } from '@/domain/stock/quantity';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useTheme } from '@/hooks/useTheme';
+
+type QuantityStepperProps = {
+  readonly label: string;
+  readonly isLabelHidden?: boolean;
+  readonly text: string;
+  readonly error: string | null;
+  readonly onChangeText: (text: string) => void;
+  readonly onSubmitEditing?: () => void;
+};
+
+const BUTTON_SIZE = 56;
+const MAX_TEXT_LENGTH = 20;
+
+function getFontSize(text: string): number {
+  if (text.length <= 3) return TEXT_VARIANTS.largeNumber.fontSize;
+  return text.length <= 6 ? 32 : 18;
+}
+
+/** A large decimal input between a minus and a plus button. */
+export function QuantityStepper({
+  text,
+  onChangeText,
+  onSubmitEditing,
+  ...fieldProps
+}: QuantityStepperProps): ReactElement {
+  const { t } = useTranslation('stock');
+  const { colors, tones, isDark } = useTheme();
+  const { playHaptic } = useServices();
+  const language = useLanguage();
+
+  function applyStep(step: number): void {
+    playHaptic('selection');
+    onChangeText(stepQuantity(text, step).toLocaleString(language, { useGrouping: false }));
+  }
+
+  return (
+    <Field {...fieldProps}>
+      <View style={styles.row}>
+        <IconButton
+          icon="remove"
+          label={t('quantity.decrease')}
+          variant="fill"
+          size={BUTTON_SIZE}
+          onPress={() => applyStep(-1)}
+        />
+        <TextInput
+          aria-label={fieldProps.label}
+          accessibilityHint={fieldProps.error ?? undefined}
+          value={text}
+          onChangeText={onChangeText}
+          onSubmitEditing={onSubmitEditing}
+          inputMode="decimal"
+          returnKeyType="done"
+          selectTextOnFocus
+          maxLength={MAX_TEXT_LENGTH}
+          allowFontScaling={false}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          placeholder={t('quantity.placeholder')}
+          placeholderTextColor={colors.secondaryText}
+          style={[
+            styles.input,
+            text === ''
+              ? [styles.emptyInput, { borderColor: colors.strongBorder }]
+              : { fontSize: getFontSize(text) },
+            { color: fieldProps.error ? tones.danger.foreground : colors.text },
+          ]}
+        />
+        <IconButton
+          icon="add"
+          label={t('quantity.increase')}
+          variant="fill"
+          size={BUTTON_SIZE}
+          onPress={() => applyStep(1)}
+        />
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    height: 70,
+    padding: 0,
+    borderRadius: RADII.input,
+    textAlign: 'center',
+    fontFamily: TEXT_VARIANTS.largeNumber.fontFamily,
+    fontVariant: TEXT_VARIANTS.largeNumber.fontVariant,
+  },
+  emptyInput: { fontSize: TEXT_VARIANTS.headline.fontSize, borderWidth: 1, borderStyle: 'dashed' },
+});

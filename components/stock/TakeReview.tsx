@@ -1,0 +1,133 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TakeBanners } from '@/components/stock/TakeBanners';
+import { TakeDecisionButtons } from '@/components/stock/TakeDecisionButtons';
+import { TakeHeading } from '@/components/stock/TakeHeading';
+import { TakeLineList } from '@/components/stock/TakeLineList';
+import { ActionSheet } from '@/components/ui/ActionSheet';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { StackScreen } from '@/components/ui/StackScreen';
+import type { TakeLineGroup, TakeSummary } from '@/db/stock/stock-takes';
+import { getCountDraftKey } from '@/hooks/stock/useCountEntry';
+import { useTakeDecision } from '@/hooks/stock/useTakeDecision';
+import { useTakeRefusals } from '@/hooks/stock/useTakes';
+import { usePermission } from '@/hooks/useProfile';
+import { useQueueChanges } from '@/hooks/useQueueChanges';
+import { useToast } from '@/hooks/useToast';
+import { requestConfirmation } from '@/store/feedback-store';
+import { navigateBack } from '@/utils/navigate-back';
+
+/** A take's variances, with Submit while it is open and a supervisor's decision once it is submitted. */
+export function TakeReview({ take }: { readonly take: TakeSummary }): ReactElement {
+  const { t } = useTranslation(['stock', 'common']);
+  const { showSuccess } = useToast();
+  const { queueChanges, isSaving } = useQueueChanges();
+  const canSubmit = usePermission('manageStock') && take.status === 'open';
+  const canDecide = usePermission('approveTakes') && take.status === 'submitted';
+  const decision = useTakeDecision(take.id);
+  const { lateCounts, isDuplicate } = useTakeRefusals(take.id);
+  const [group, setGroup] = useState<TakeLineGroup>(take.variance_count > 0 ? 'variances' : 'matches');
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  async function endCounting(status: 'submitted' | 'rejected'): Promise<void> {
+    const isSaved = await queueChanges({
+      changes: [{ type: 'stock_takes.update', record_id: take.id, payload: { status } }],
+      draftKey: getCountDraftKey(take.id),
+    });
+    if (!isSaved) return;
+    showSuccess(t(status === 'submitted' ? 'review.submitted' : 'review.cancelled'));
+    navigateBack();
+  }
+
+  async function cancelTake(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('review.cancelTitle'),
+      message: t('review.cancelMessage'),
+      confirmLabel: t('review.cancel'),
+      cancelLabel: t('review.keepCounting'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await endCounting('rejected');
+  }
+
+  function renderFooter(): ReactNode {
+    if (canDecide) return <TakeDecisionButtons takeId={take.id} decision={decision} />;
+    if (!canSubmit) return null;
+    const isBlocked = take.counted_count === 0 || lateCounts.length > 0 || isDuplicate;
+    return (
+      <Button
+        label={t('review.submit')}
+        isDisabled={isBlocked}
+        isLoading={isSaving}
+        onPress={() => endCounting('submitted')}
+      />
+    );
+  }
+
+  function getNotice(): string | null {
+    if (canSubmit && take.counted_count === 0) return t('review.nothingCounted');
+    if (canSubmit && take.uncounted_count > 0)
+      return t('review.uncountedNotice', { count: take.uncounted_count });
+    if (canDecide && take.variance_count > 0)
+      return t('review.approvalNotice', { count: take.variance_count });
+    return take.status === 'submitted' && !canDecide ? t('review.readOnlyNotice') : null;
+  }
+
+  const notice = getNotice();
+  const recountNames = decision.recountItems.map(({ name }) => name).join(', ');
+  return (
+    <StackScreen
+      title={t(canSubmit ? 'review.title' : 'takes.single')}
+      actions={
+        canSubmit && (
+          <IconButton
+            icon="ellipsis-horizontal"
+            label={t('common:actions.more')}
+            onPress={() => setIsMenuOpen(true)}
+          />
+        )
+      }
+      footer={renderFooter()}
+    >
+      <TakeLineList
+        take={take}
+        groups={take.uncounted_count > 0 ? ['variances', 'matches', 'uncounted'] : ['variances', 'matches']}
+        group={group}
+        onGroupChange={setGroup}
+        onLinePress={({ item_id }) => router.push(`/stock-item/${item_id}`)}
+      >
+        <Card>
+          <TakeHeading take={take} />
+        </Card>
+        <TakeBanners take={take} />
+        {recountNames === '' ? (
+          notice !== null && <Banner tone="brand" message={notice} />
+        ) : (
+          <Banner
+            tone="danger"
+            title={t('review.recountTitle')}
+            message={t('review.recountMessage', { names: recountNames })}
+          />
+        )}
+      </TakeLineList>
+      <ActionSheet
+        isOpen={isMenuOpen}
+        title={t('takes.single')}
+        actions={[
+          {
+            label: t('review.cancel'),
+            icon: 'close-circle-outline',
+            isDestructive: true,
+            onPress: cancelTake,
+          },
+        ]}
+        onClose={() => setIsMenuOpen(false)}
+      />
+    </StackScreen>
+  );
+}
