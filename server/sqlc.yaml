@@ -66,3 +66,9 @@ sql:
   - <<: *domain
     queries: internal/verification/queries.sql
     gen: { go: { <<: *go, out: internal/verification/verificationdb } }
+  - <<: *domain
+    queries: internal/mailer/queries.sql
+    gen: { go: { <<: *go, out: internal/mailer/mailerdb } }
+  - <<: *domain
+    queries: internal/merge/queries.sql
+    gen: { go: { <<: *go, out: internal/merge/mergedb } }

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { DEMO_LOGINS } from '../demo/demo-logins';
 import { API_PORT, PREVIEW_PORT } from '../dev-ports';
 import { createDemoOrganisation } from '../server/create-demo-organisation';
+import { printMail, startMailCatcher } from '../server/mail-catcher';
 import {
   createDatabase,
   dropDatabase,
@@ -45,14 +46,19 @@ runScript(async () => {
   rmSync(SERVER_PATHS.logPath, { force: true });
   if (!isSeeded) await seedDatabase();
 
+  const mailCatcher = await startMailCatcher(printMail);
   const server = await launchServer({
     ...SERVER_PATHS,
     databaseUrl: getDatabaseUrl(DATABASE_NAME),
     // A phone connects over the local network.
     host: '0.0.0.0',
     port,
-    environment: { CORS_ORIGINS: `http://localhost:${PREVIEW_PORT},http://127.0.0.1:${PREVIEW_PORT}` },
+    environment: {
+      ...mailCatcher.environment,
+      CORS_ORIGINS: `http://localhost:${PREVIEW_PORT},http://127.0.0.1:${PREVIEW_PORT}`,
+    },
   });
+  console.log('Mail is printed here instead of being sent.');
   console.log(`The server is ready at ${server.url} and logs to ${SERVER_PATHS.logPath}. Sign in as:`);
   for (const [role, { email, password }] of Object.entries(DEMO_LOGINS)) {
     console.log(`  ${role.padEnd(11)} ${email}  ${password}`);
@@ -60,5 +66,6 @@ runScript(async () => {
 
   for (const signal of ['SIGINT', 'SIGTERM'] as const) process.once(signal, () => server.terminate(signal));
   await server.exited;
+  await mailCatcher.stop();
   console.log('The server has stopped.');
 });

@@ -15,7 +15,11 @@ export async function listSubtreeLevels(rows: RowReader, locationId: string): Pr
   return levels;
 }
 
-async function validateParent(rows: RowReader, locationId: string, parentId: string | null): Promise<void> {
+export async function validateLocationParent(
+  rows: RowReader,
+  locationId: string,
+  parentId: string | null,
+): Promise<void> {
   let depth = (await listSubtreeLevels(rows, locationId)).length;
   for (let ancestorId = parentId; ancestorId !== null; depth += 1) {
     if (ancestorId === locationId) throw new RuleError('location_cycle');
@@ -32,7 +36,7 @@ export const LOCATION_HANDLERS = {
     async validate(rows, { record_id, payload }) {
       await validateNewRecord(rows, 'locations', record_id);
       validateName('name', payload.name);
-      await validateParent(rows, record_id, payload.parent_id ?? null);
+      await validateLocationParent(rows, record_id, payload.parent_id ?? null);
     },
     apply: (rows, { record_id, payload }) =>
       insertRow(rows, 'locations', {
@@ -52,7 +56,7 @@ export const LOCATION_HANDLERS = {
     async validate(rows, { record_id, payload }) {
       await requireRow(rows, 'locations', record_id);
       validateName('name', payload.name);
-      if (payload.parent_id) await validateParent(rows, record_id, payload.parent_id);
+      if (payload.parent_id) await validateLocationParent(rows, record_id, payload.parent_id);
     },
     apply: (rows, { record_id, payload }) => updateRow(rows, 'locations', record_id, payload),
   },

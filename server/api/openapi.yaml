@@ -309,6 +309,8 @@ components:
         - location_cycle
         - location_too_deep
         - duplicate_staff_number
+        - store_not_empty
+        - account_not_mergeable
         # Tasks
         - invalid_assignee
         - signoff_required
@@ -385,17 +387,21 @@ components:
         email: { type: string, maxLength: 254 }
         role: { $ref: '#/components/schemas/Role' }
         person_id: { type: string, format: uuid }
+        language: { $ref: '#/components/schemas/Language' }
     Invitation:
+      description: is_mail_queued is false on a server without SMTP, where the supervisor passes on the code.
       type: object
-      required: [profile, one_time_code]
+      required: [profile, one_time_code, expires_at, is_mail_queued]
       properties:
         profile: { $ref: '#/components/schemas/UserProfile' }
         one_time_code: { type: string }
+        expires_at: { type: string, format: date-time }
+        is_mail_queued: { type: boolean }
     PasswordResetRequest:
       type: object
       required: [email]
       properties:
-        email: { type: string }
+        email: { type: string, maxLength: 254 }
     SetPasswordRequest:
       type: object
       required: [email, one_time_code, password]
@@ -654,13 +660,16 @@ components:
       type: string
       enum: [user_profiles, locations, categories]
     MergeRequest:
-      description: Moves what refers to source_id to target_id and retires the source.
+      description: >-
+        Moves what refers to source_id to target_id. Later changes that name the source apply to the target. With
+        is_archival, a location or category is archived instead: it keeps its identity and can be restored.
       type: object
       required: [table, source_id, target_id]
       properties:
         table: { $ref: '#/components/schemas/MergeableTable' }
         source_id: { type: string, format: uuid }
         target_id: { type: string, format: uuid }
+        is_archival: { type: boolean }
 
     # Assets and movements
 

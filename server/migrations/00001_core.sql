@@ -103,6 +103,12 @@ CREATE TABLE refresh_tokens (
     FOREIGN KEY (org_id, session_id) REFERENCES sessions ON DELETE CASCADE
 );
 
+-- The latest local day for which an organisation's digests were enqueued.
+CREATE TABLE digest_days (
+    org_id uuid PRIMARY KEY REFERENCES organisations,
+    day date NOT NULL
+);
+
 CREATE TABLE locations (
     org_id uuid NOT NULL REFERENCES organisations,
     id uuid NOT NULL,
@@ -169,5 +175,5 @@ CREATE TABLE cost_centres (
 CREATE INDEX cost_centres_pull ON cost_centres (org_id, revision, id);
 
 -- +goose Down
-DROP TABLE cost_centres, categories, form_templates, locations, refresh_tokens, sessions, one_time_codes, passwords,
-    tombstones, user_profiles, applied_changes, sync_counters, organisations;
+DROP TABLE cost_centres, categories, form_templates, locations, digest_days, refresh_tokens, sessions, one_time_codes,
+    passwords, tombstones, user_profiles, applied_changes, sync_counters, organisations;

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { addDays } from 'date-fns';
+
 import { RuleError } from '@/domain/changes/rule-error';
 import { requireRow, validateName } from '@/domain/changes/validation';
 import type { Schemas, UserProfile } from '@/domain/rows';
@@ -13,7 +15,13 @@ function issueOneTimeCode(account: FakeAccount): string {
 }
 
 function createInvitationResponse(profile: UserProfile, account: FakeAccount): Response {
-  return Response.json({ profile, one_time_code: issueOneTimeCode(account) }, { status: 201 });
+  const invitation: Schemas['Invitation'] = {
+    profile,
+    one_time_code: issueOneTimeCode(account),
+    expires_at: addDays(Date.now(), account.password === null ? 7 : 1).toISOString(),
+    is_mail_queued: false,
+  };
+  return Response.json(invitation, { status: 201 });
 }
 
 export const ACCOUNT_ROUTES: Routes = {
@@ -57,15 +65,23 @@ export const ACCOUNT_ROUTES: Routes = {
 
   'POST /users': async ({ accounts, readJson, requireCaller }) => {
     const { actor, store } = await requireCaller('manageOrganisation');
-    const { display_name, role, person_id, ...body } = await readJson<Schemas['CreateUserRequest']>();
+    const {
+      display_name,
+      role,
+      person_id,
+      language = 'en',
+      ...body
+    } = await readJson<Schemas['CreateUserRequest']>();
     const email = normaliseEmail(body.email);
     validateName('display_name', display_name);
     if (!email.includes('@')) throw new RuleError('invalid_value', { field: 'email' });
     if (accounts.accountsByEmail.has(email)) throw new RuleError('duplicate_email');
 
-    const profile = person_id
-      ? { ...(await requireRow(store, 'user_profiles', person_id)), display_name, email, role }
-      : buildUserProfile(actor.org_id, display_name, email, role);
+    const person = person_id ? await store.findRow('user_profiles', person_id) : undefined;
+    if (person === null || person?.email || person?.merged_into_id) throw new RuleError('unknown_reference');
+
+    const base = person ?? buildUserProfile(actor.org_id, display_name, email, role);
+    const profile = { ...base, display_name, email, role, language, active: true };
     await store.write(actor, new Date().toISOString(), (rows) => rows.putRows('user_profiles', [profile]));
     const account: FakeAccount = { userId: profile.id, store, password: null, oneTimeCode: null };
     accounts.accountsByEmail.set(email, account);
@@ -76,7 +92,7 @@ export const ACCOUNT_ROUTES: Routes = {
     const { store } = await requireCaller('manageOrganisation');
     const profile = await requireRow(store, 'user_profiles', id);
     const account = accounts.accountsByEmail.get(profile.email ?? '');
-    if (account === undefined) throw new RuleError('not_found');
+    if (account === undefined || !profile.active) throw new RuleError('not_found');
     return createInvitationResponse(profile, account);
   },
 };

@@ -11,6 +11,7 @@ import type { Asset, Problem, Schemas } from '@/domain/rows';
 import { isRunSubmission } from '@/domain/verification/apply-run-changes';
 
 import type { Caller } from '../accounts';
+import { redirectChange } from '../redirect-change';
 import { createProblemResponse, type Routes } from '../route';
 import { refreshCount } from '../stock-ledger';
 import { getAccess } from '../visibility';
@@ -43,10 +44,11 @@ function validateBaseVersion(caller: Caller, change: Change): void {
   throw new RuleError('edit_conflict', { current_row: entry.row, ...entry.editedBy });
 }
 
-function applyChange(caller: Caller, change: Change): Promise<void> {
+function applyChange(caller: Caller, pushedChange: Change): Promise<void> {
   const { actor, store } = caller;
-  return store.write(actor, change.occurred_at, async (rows) => {
-    if (store.appliedChangeIds.has(change.id)) return;
+  return store.write(actor, pushedChange.occurred_at, async (rows) => {
+    if (store.appliedChangeIds.has(pushedChange.id)) return;
+    const change = redirectChange(store, pushedChange);
     validatePermission(change, actor);
     const handler = getChangeHandler(change.type);
     // A cancelled task is a conflict for the assignee who finished it offline, before it is a broken rule.

@@ -52,6 +52,12 @@ func TestServeRequiresJWTSecret(t *testing.T) {
 	assert.ErrorContains(t, runCommand(t.Context(), []string{"serve"}), "JWT_SECRET")
 }
 
+func TestServeRefusesShortJWTSecret(t *testing.T) {
+	t.Setenv("JWT_SECRET", "one byte short of the 32 needed")
+
+	assert.ErrorContains(t, runCommand(t.Context(), []string{"serve"}), "JWT_SECRET has 31 bytes and needs at least 32")
+}
+
 func TestMigrateIsRepeatable(t *testing.T) {
 	configureDatabase(t)
 

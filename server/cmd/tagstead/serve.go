@@ -14,13 +14,11 @@ import (
 	"tagstead/server/internal/config"
 	"tagstead/server/internal/httpapi"
 	"tagstead/server/internal/live"
+	"tagstead/server/internal/mailer"
 	"tagstead/server/internal/photos"
 )
 
-const (
-	shutdownTimeout         = 20 * time.Second
-	recommendedSecretLength = 32
-)
+const shutdownTimeout = 20 * time.Second
 
 func runServe(ctx context.Context, args []string) error {
 	if err := parseFlags(flag.NewFlagSet("serve", flag.ContinueOnError), args); err != nil {
@@ -30,10 +28,10 @@ func runServe(ctx context.Context, args []string) error {
 	if err != nil {
 		return err
 	}
-	logger := slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel}))
-	if len(settings.JWTSecret) < recommendedSecretLength {
-		logger.WarnContext(ctx, "JWT_SECRET is short enough to be guessed", "recommended_length", recommendedSecretLength)
+	if err := settings.Validate(); err != nil {
+		return err
 	}
+	logger := slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel}))
 	photoStore, err := photos.OpenStore(settings.Photos)
 	if err != nil {
 		return err
@@ -44,6 +42,16 @@ func runServe(ctx context.Context, args []string) error {
 	}
 	defer pool.Close()
 
+	accountService, err := accounts.NewService(pool, settings.JWTSecret)
+	if err != nil {
+		return err
+	}
+	stopMailer, err := mailer.Start(ctx, mailer.Dependencies{Config: settings, Logger: logger, Pool: pool, Accounts: accountService})
+	if err != nil {
+		return err
+	}
+	defer stopMailer()
+
 	hub := live.NewHub()
 	go hub.Run(ctx, pool.Config().ConnConfig, logger)
 	photoService := photos.NewService(pool, photoStore)
@@ -53,7 +61,7 @@ func runServe(ctx context.Context, args []string) error {
 		Config:   settings,
 		Logger:   logger,
 		Pool:     pool,
-		Accounts: accounts.NewService(pool, settings.JWTSecret),
+		Accounts: accountService,
 		Hub:      hub,
 		Photos:   photoService,
 	})

@@ -4,17 +4,20 @@ FROM user_profiles
 LEFT JOIN passwords ON passwords.org_id = user_profiles.org_id AND passwords.user_id = user_profiles.id
 WHERE user_profiles.email = @email::text AND user_profiles.active;
 
--- name: GetProfile :one
-SELECT * FROM user_profiles WHERE org_id = @org_id AND id = @id;
+-- name: GetActiveAccountByID :one
+SELECT sqlc.embed(user_profiles), passwords.password_hash
+FROM user_profiles
+LEFT JOIN passwords ON passwords.org_id = user_profiles.org_id AND passwords.user_id = user_profiles.id
+WHERE user_profiles.org_id = @org_id AND user_profiles.id = @id AND user_profiles.email IS NOT NULL AND user_profiles.active;
 
 -- name: InsertUser :one
-INSERT INTO user_profiles (org_id, id, display_name, email, role, edited_by_user_id, revision)
-VALUES (@org_id, @id, @display_name, @email::text, @role, @edited_by_user_id, @revision)
+INSERT INTO user_profiles (org_id, id, display_name, email, role, language, edited_by_user_id, revision)
+VALUES (@org_id, @id, @display_name, @email::text, @role, @language, @edited_by_user_id, @revision)
 RETURNING *;
 
 -- name: ConvertPersonToUser :one
 UPDATE user_profiles
-SET display_name = @display_name, email = @email::text, role = @role, active = true,
+SET display_name = @display_name, email = @email::text, role = @role, language = @language, active = true,
     version = version + 1, edited_by_user_id = @edited_by_user_id, edited_at = now(), revision = @revision
 WHERE org_id = @org_id AND id = @id AND email IS NULL AND merged_into_id IS NULL
 RETURNING *;
@@ -25,6 +28,10 @@ ON CONFLICT (org_id, user_id) DO UPDATE SET password_hash = excluded.password_ha
 
 -- name: InsertOneTimeCode :exec
 INSERT INTO one_time_codes (org_id, user_id, code_hash, expires_at) VALUES (@org_id, @user_id, @code_hash, @expires_at);
+
+-- name: GetOneTimeCodeExpiry :one
+SELECT expires_at FROM one_time_codes
+WHERE org_id = @org_id AND user_id = @user_id AND code_hash = @code_hash AND expires_at > now();
 
 -- name: ConsumeOneTimeCode :one
 DELETE FROM one_time_codes USING user_profiles

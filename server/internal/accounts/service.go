@@ -3,6 +3,7 @@ package accounts
 
 import (
 	"context"
+	"crypto/cipher"
 	"errors"
 	"fmt"
 	"net/http"
@@ -17,21 +18,29 @@ import (
 
 // Service signs users in and authenticates their requests.
 type Service struct {
-	pool      *pgxpool.Pool
-	jwtSecret []byte
+	pool       *pgxpool.Pool
+	jwtSecret  []byte
+	codeCipher cipher.AEAD
 	// The limiters are separate so that failed sign-ins do not block the password reset that follows them.
 	passwordLimiter *failureLimiter
 	codeLimiter     *failureLimiter
+	resetLimiter    *failureLimiter
 }
 
 // NewService returns a Service that signs access tokens with jwtSecret.
-func NewService(pool *pgxpool.Pool, jwtSecret string) *Service {
+func NewService(pool *pgxpool.Pool, jwtSecret string) (*Service, error) {
+	codeCipher, err := newCodeCipher(jwtSecret)
+	if err != nil {
+		return nil, fmt.Errorf("derive the one-time code key: %w", err)
+	}
 	return &Service{
 		pool:            pool,
 		jwtSecret:       []byte(jwtSecret),
 		passwordLimiter: newFailureLimiter(),
 		codeLimiter:     newFailureLimiter(),
-	}
+		resetLimiter:    newFailureLimiter(),
+		codeCipher:      codeCipher,
+	}, nil
 }
 
 // Login starts a session. An unknown, inactive or invited account is refused like a wrong password.

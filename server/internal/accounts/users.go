@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"net/mail"
 	"strings"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -14,6 +15,7 @@ import (
 	"tagstead/server/internal/access"
 	"tagstead/server/internal/accounts/accountsdb"
 	"tagstead/server/internal/database"
+	"tagstead/server/internal/outbox"
 	"tagstead/server/internal/problem"
 )
 
@@ -23,14 +25,55 @@ func (s *Service) InviteUser(ctx context.Context, actor access.Actor, request ap
 		return api.Invitation{}, err
 	}
 	var invitation api.Invitation
-	err := database.Write(ctx, s.pool, actor.OrgID, func(tx *database.WriteTx) (err error) {
-		if invitation.Profile, err = CreateUser(ctx, tx, request, &actor.UserID); err != nil {
+	err := database.Write(ctx, s.pool, actor.OrgID, func(tx *database.WriteTx) error {
+		profile, err := CreateUser(ctx, tx, request, &actor.UserID)
+		if err != nil {
 			return err
 		}
-		invitation.OneTimeCode, err = IssueOneTimeCode(ctx, tx, tx.OrgID, invitation.Profile.ID, InvitationLifetime)
+		invitation, err = s.issueInvitation(ctx, tx, profile, invitationLifetime)
 		return err
 	})
 	return invitation, err
+}
+
+// ReplaceOneTimeCode revokes the codes of the account userID and issues a new one. Its password stays valid.
+func (s *Service) ReplaceOneTimeCode(ctx context.Context, actor access.Actor, userID uuid.UUID) (api.Invitation, error) {
+	if err := actor.RequireRole(access.Supervisors); err != nil {
+		return api.Invitation{}, err
+	}
+	var invitation api.Invitation
+	err := database.Write(ctx, s.pool, actor.OrgID, func(tx *database.WriteTx) error {
+		queries := accountsdb.New(tx)
+		account, err := queries.GetActiveAccountByID(ctx, accountsdb.GetActiveAccountByIDParams{OrgID: tx.OrgID, ID: userID})
+		if errors.Is(err, pgx.ErrNoRows) {
+			return problem.NotFound("user %s is not an active account", userID)
+		}
+		if err != nil {
+			return fmt.Errorf("read the account: %w", err)
+		}
+		if err := queries.DeleteOneTimeCodes(ctx, accountsdb.DeleteOneTimeCodesParams{OrgID: tx.OrgID, UserID: userID}); err != nil {
+			return fmt.Errorf("delete the one-time codes: %w", err)
+		}
+		lifetime := invitationLifetime
+		if account.PasswordHash != nil {
+			lifetime = supervisorResetLifetime
+		}
+		invitation, err = s.issueInvitation(ctx, tx, toProfile(account.UserProfile), lifetime)
+		return err
+	})
+	return invitation, err
+}
+
+// issueInvitation issues a code for profile and enqueues its mail.
+func (s *Service) issueInvitation(ctx context.Context, tx pgx.Tx, profile api.UserProfile, lifetime time.Duration) (api.Invitation, error) {
+	code, err := issueOneTimeCode(ctx, tx, profile.OrgID, profile.ID, lifetime)
+	if err != nil {
+		return api.Invitation{}, err
+	}
+	err = outbox.Enqueue(ctx, tx, outbox.OneTimeCodeMail{
+		OrgID: profile.OrgID, UserID: profile.ID, EncryptedCode: s.codeCipher.Seal(nil, nil, []byte(code.Text), profile.ID[:]),
+	})
+	return api.Invitation{Profile: profile, OneTimeCode: code.Text, ExpiresAt: code.ExpiresAt}, err
 }
 
 // CreateUser creates a profile with an e-mail address, or gives one to the person request.PersonID.
@@ -40,18 +83,23 @@ func CreateUser(ctx context.Context, tx *database.WriteTx, request api.CreateUse
 		return api.UserProfile{}, problem.InvalidValue("email", "must be an e-mail address")
 	}
 
+	language := api.LanguageEn
+	if request.Language != nil {
+		language = *request.Language
+	}
+
 	queries := accountsdb.New(tx)
 	var user accountsdb.UserProfile
 	var err error
 	if request.PersonID == nil {
 		user, err = queries.InsertUser(ctx, accountsdb.InsertUserParams{
 			OrgID: tx.OrgID, ID: uuid.New(), DisplayName: request.DisplayName, Email: email, Role: request.Role,
-			EditedByUserID: byUserID, Revision: tx.Revision,
+			Language: language, EditedByUserID: byUserID, Revision: tx.Revision,
 		})
 	} else {
 		user, err = queries.ConvertPersonToUser(ctx, accountsdb.ConvertPersonToUserParams{
 			OrgID: tx.OrgID, ID: *request.PersonID, DisplayName: request.DisplayName, Email: email, Role: request.Role,
-			EditedByUserID: byUserID, Revision: tx.Revision,
+			Language: language, EditedByUserID: byUserID, Revision: tx.Revision,
 		})
 	}
 	switch {

@@ -20,15 +20,19 @@ const (
 	changesPerTransaction = 32
 )
 
+// RewriteFunc returns the change to apply in place of a pushed one.
+type RewriteFunc func(ctx context.Context, tx *database.WriteTx, change Change) (Change, error)
+
 // Pusher applies pushed changes with a fixed set of handlers.
 type Pusher struct {
 	pool     *pgxpool.Pool
 	handlers []Handler
+	rewrite  RewriteFunc
 }
 
 // NewPusher returns a Pusher that refuses every table and operation outside handlers.
-func NewPusher(pool *pgxpool.Pool, handlers []Handler) *Pusher {
-	return &Pusher{pool: pool, handlers: handlers}
+func NewPusher(pool *pgxpool.Pool, handlers []Handler, rewrite RewriteFunc) *Pusher {
+	return &Pusher{pool: pool, handlers: handlers, rewrite: rewrite}
 }
 
 // Push applies rawChanges in order and returns their ids. It stops at the first change that fails: the changes
@@ -114,7 +118,11 @@ func (p *Pusher) dispatchChange(ctx context.Context, tx *database.WriteTx, actor
 			if err := actor.RequireRole(handler.roles); err != nil {
 				return err
 			}
-			return handler.apply(ctx, tx, change)
+			rewritten, err := p.rewrite(ctx, tx, change)
+			if err != nil {
+				return err
+			}
+			return handler.apply(ctx, tx, rewritten)
 		}
 	}
 	return problem.InvalidValue("table", fmt.Sprintf("%.64q does not accept op %s", change.Table, change.Op))

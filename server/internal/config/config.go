@@ -2,6 +2,7 @@
 package config
 
 import (
+	"fmt"
 	"log/slog"
 	"net/netip"
 	"net/url"
@@ -17,11 +18,40 @@ type Database struct {
 // Server is what the serve command needs.
 type Server struct {
 	JWTSecret      string         `env:"JWT_SECRET,notEmpty"`
+	PublicURL      string         `env:"PUBLIC_URL"`
 	ListenAddress  string         `env:"LISTEN_ADDRESS" envDefault:":8080"`
 	CORSOrigins    []string       `env:"CORS_ORIGINS"`
 	TrustedProxies []netip.Prefix `env:"TRUSTED_PROXIES"`
 	Photos         Photos
+	SMTP           SMTP       `envPrefix:"SMTP_"`
 	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"info"`
+}
+
+const minJWTSecretBytes = 32
+
+// Validate refuses settings that are unsafe to serve with.
+func (s Server) Validate() error {
+	if len(s.JWTSecret) < minJWTSecretBytes {
+		return fmt.Errorf("JWT_SECRET has %d bytes and needs at least %d; create one with: openssl rand -hex 32",
+			len(s.JWTSecret), minJWTSecretBytes)
+	}
+	return nil
+}
+
+// SMTP locates the server that delivers mail.
+type SMTP struct {
+	Host string `env:"HOST"`
+	Port int    `env:"PORT" envDefault:"587"`
+	// TLS is starttls, implicit or none.
+	TLS      string `env:"TLS" envDefault:"starttls"`
+	Username string `env:"USERNAME"`
+	Password string `env:"PASSWORD"`
+	From     string `env:"FROM"`
+}
+
+// IsEnabled reports whether mail is sent.
+func (s SMTP) IsEnabled() bool {
+	return s.Host != ""
 }
 
 // Photos selects the photo store: a directory for a single instance, or an S3 bucket.

@@ -29,7 +29,23 @@ func (s *server) SetPassword(ctx context.Context, request api.SetPasswordRequest
 
 func (s *server) CreateUser(ctx context.Context, request api.CreateUserRequestObject) (api.CreateUserResponseObject, error) {
 	invitation, err := s.Accounts.InviteUser(ctx, getActor(ctx), *request.Body)
+	invitation.IsMailQueued = s.Config.SMTP.IsEnabled()
 	return api.CreateUser201JSONResponse(invitation), err
+}
+
+func (s *server) CreateOneTimeCode(ctx context.Context, request api.CreateOneTimeCodeRequestObject) (api.CreateOneTimeCodeResponseObject, error) {
+	invitation, err := s.Accounts.ReplaceOneTimeCode(ctx, getActor(ctx), request.ID)
+	invitation.IsMailQueued = s.Config.SMTP.IsEnabled()
+	return api.CreateOneTimeCode201JSONResponse(invitation), err
+}
+
+func (s *server) RequestPasswordReset(ctx context.Context, request api.RequestPasswordResetRequestObject) (api.RequestPasswordResetResponseObject, error) {
+	return api.RequestPasswordReset202Response{}, s.Accounts.RequestPasswordReset(ctx, request.Body.Email, getClientAddress(ctx))
+}
+
+func (s *server) ChangePassword(ctx context.Context, request api.ChangePasswordRequestObject) (api.ChangePasswordResponseObject, error) {
+	session, err := s.Accounts.ChangePassword(ctx, getActor(ctx), *request.Body, getClientAddress(ctx))
+	return api.ChangePassword200JSONResponse(session), err
 }
 
 // getClientAddress returns the rate limit key of the client: its IPv4 address or its IPv6 /64 prefix.

@@ -16,6 +16,7 @@ import (
 	"tagstead/server/internal/changes"
 	"tagstead/server/internal/config"
 	"tagstead/server/internal/live"
+	"tagstead/server/internal/merge"
 	"tagstead/server/internal/photos"
 	"tagstead/server/internal/problem"
 )
@@ -41,7 +42,7 @@ type server struct {
 
 // NewHandler returns the handler of every route.
 func NewHandler(dependencies Dependencies) http.Handler {
-	s := &server{Dependencies: dependencies, pusher: changes.NewPusher(dependencies.Pool, listChangeHandlers())}
+	s := &server{Dependencies: dependencies, pusher: changes.NewPusher(dependencies.Pool, listChangeHandlers(), merge.RedirectChange)}
 
 	router := chi.NewRouter()
 	router.Use(middleware.RequestID, resolveClientIP(s.Config.TrustedProxies), s.logRequest, s.recoverPanic)

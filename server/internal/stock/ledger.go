@@ -48,6 +48,11 @@ func (l ledger) appendEntry(ctx context.Context, row entry) error {
 	if err != nil {
 		return err
 	}
+	if row.QtyChange.IsPositive() {
+		if err := l.refuseMergedStore(ctx, row.LocationID); err != nil {
+			return err
+		}
+	}
 	row.OrgID, row.Revision = l.tx.OrgID, l.tx.Revision
 	// A new row follows every stored count, even one of the same millisecond or from an instance with a faster clock.
 	row.At, err = l.queries.GetTimeAfterCounts(ctx, stockdb.GetTimeAfterCountsParams{
@@ -75,6 +80,18 @@ func (l ledger) appendEntry(ctx context.Context, row entry) error {
 	return l.queries.SetBalance(ctx, stockdb.SetBalanceParams{
 		OrgID: l.tx.OrgID, Revision: l.tx.Revision, ItemID: row.ItemID, LocationID: row.LocationID, Quantity: balance,
 	})
+}
+
+// refuseMergedStore keeps stock out of a location that no screen offers any more.
+func (l ledger) refuseMergedStore(ctx context.Context, locationID uuid.UUID) error {
+	isMerged, err := l.queries.IsLocationMerged(ctx, stockdb.IsLocationMergedParams{OrgID: l.tx.OrgID, ID: locationID})
+	if err != nil {
+		return fmt.Errorf("read location %s: %w", locationID, err)
+	}
+	if isMerged {
+		return problem.UnknownReference("location_id")
+	}
+	return nil
 }
 
 // isRepeated reports whether row is already in the ledger. An id that another operation used is duplicate_record.

@@ -71,3 +71,6 @@ UPDATE stock_takes SET
     status = @status, rejection_reason = @rejection_reason, submitted_at = @submitted_at, approved_at = @approved_at,
     version = @version, edited_by_user_id = @edited_by_user_id, edited_at = now(), revision = @revision
 WHERE org_id = @org_id AND id = @id;
+
+-- name: IsLocationMerged :one
+SELECT EXISTS (SELECT FROM locations WHERE org_id = @org_id AND id = @id AND merged_into_id IS NOT NULL);

@@ -10,6 +10,7 @@ import (
 	"tagstead/server/internal/access"
 	"tagstead/server/internal/changes"
 	"tagstead/server/internal/database"
+	"tagstead/server/internal/outbox"
 	"tagstead/server/internal/problem"
 	"tagstead/server/internal/synctable"
 	"tagstead/server/internal/tasks/tasksdb"
@@ -47,6 +48,12 @@ func recordAssignment(ctx context.Context, tx *database.WriteTx, change changes.
 	})
 	if err != nil {
 		return fmt.Errorf("record the assignee of task %s: %w", change.RecordID, err)
+	}
+	if assigneeID != change.Actor.UserID {
+		mail := outbox.TaskAssignmentMail{OrgID: tx.OrgID, TaskID: change.RecordID, UserID: assigneeID, AssignerID: change.Actor.UserID}
+		if err := outbox.Enqueue(ctx, tx, mail); err != nil {
+			return err
+		}
 	}
 	return insertEntry(ctx, tx, change, api.TaskNoteKindAssignment, synctable.Values{"assignee_id": assigneeID})
 }

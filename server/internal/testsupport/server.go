@@ -39,11 +39,13 @@ func NewServerOnPool(t testing.TB, pool *pgxpool.Pool, options ...func(*httpapi.
 	t.Helper()
 	photoStore, err := photos.OpenStore(config.Photos{Directory: t.TempDir()})
 	require.NoError(t, err)
+	accountService, err := accounts.NewService(pool, JWTSecret)
+	require.NoError(t, err)
 	dependencies := httpapi.Dependencies{
 		Config:   config.Server{JWTSecret: JWTSecret},
 		Logger:   slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelError})),
 		Pool:     pool,
-		Accounts: accounts.NewService(pool, JWTSecret),
+		Accounts: accountService,
 		Hub:      live.NewHub(),
 		Photos:   photos.NewService(pool, photoStore),
 	}
