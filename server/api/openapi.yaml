@@ -249,6 +249,56 @@ paths:
           description: Success
           content: { application/json: { schema: { $ref: '#/components/schemas/StockTake' } } }
         default: { $ref: '#/components/responses/Problem' }
+  /imports/preview:
+    post:
+      operationId: previewImport
+      summary: Report what importing a file would do, and write nothing (supervisor)
+      requestBody:
+        required: true
+        content: { multipart/form-data: { schema: { $ref: '#/components/schemas/ImportUpload' } } }
+      responses:
+        '200':
+          description: Success
+          content: { application/json: { schema: { $ref: '#/components/schemas/ImportReport' } } }
+        default: { $ref: '#/components/responses/Problem' }
+  /imports:
+    post:
+      operationId: applyImport
+      summary: Write all accepted rows of a file in one transaction (supervisor)
+      requestBody:
+        required: true
+        content: { multipart/form-data: { schema: { $ref: '#/components/schemas/ImportUpload' } } }
+      responses:
+        '200':
+          description: One event per line. The last one has report or problem.
+          content: { application/x-ndjson: { schema: { $ref: '#/components/schemas/ImportEvent' } } }
+        default: { $ref: '#/components/responses/Problem' }
+  /exports/{type}:
+    get:
+      operationId: getExport
+      summary: Download a spreadsheet (supervisor)
+      parameters:
+        - { name: type, in: path, required: true, schema: { $ref: '#/components/schemas/ExportType' } }
+        - { name: format, in: query, required: true, schema: { $ref: '#/components/schemas/ExportFormat' } }
+        - { name: id, in: query, description: The run or the take, schema: { type: string, format: uuid } }
+        - { name: language, in: query, schema: { $ref: '#/components/schemas/Language' } }
+      responses:
+        '200':
+          description: Success
+          content: { '*/*': { schema: { type: string, format: binary } } }
+        default: { $ref: '#/components/responses/Problem' }
+  /labels:
+    post:
+      operationId: createLabels
+      summary: Download a PDF of QR labels
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/LabelRequest' } } }
+      responses:
+        '200':
+          description: Success
+          content: { application/pdf: { schema: { type: string, format: binary } } }
+        default: { $ref: '#/components/responses/Problem' }
 
 components:
   securitySchemes:
@@ -325,6 +375,17 @@ components:
         - take_not_submitted
         - recount_required
         - not_reversible
+        # Import and labels
+        - unreadable_file
+        - unclosed_quote
+        - empty_file
+        - encoding_required
+        - file_too_large
+        - too_many_rows
+        - too_many_columns
+        - import_options_required
+        - no_labels
+        - too_many_labels
     Problem:
       description: 'RFC 9457 problem. field and limit name what was invalid. A refused change adds applied_ids and change_id; a conflict adds current_row (the asset, for a custody conflict), changed_by_user_id and changed_at.'
       type: object
@@ -337,6 +398,7 @@ components:
         request_id: { type: string }
         field: { type: string }
         limit: { type: integer }
+        row: { type: integer }
         applied_ids: { type: array, items: { type: string, format: uuid } }
         change_id: { type: string, format: uuid }
         existing_asset: { $ref: '#/components/schemas/ExistingAsset' }
@@ -1258,3 +1320,204 @@ components:
       required: [reason]
       properties:
         reason: { type: string, maxLength: 10000, pattern: '\S' }
+
+    # Import, export and labels
+
+    ImportType:
+      type: string
+      enum: [assets, people, locations, stock_items]
+    ImportField:
+      description: What a column holds. custom is the asset's custom field whose label is the column's header.
+      type: string
+      enum:
+        - ignored
+        - custom
+        - code
+        - description
+        - category
+        - site
+        - building
+        - location
+        - condition
+        - status
+        - serial_number
+        - alternate_codes
+        - holder
+        - due_date
+        - name
+        - first_name
+        - last_name
+        - staff_number
+        - email
+        - parent
+        - kind
+        - latitude
+        - longitude
+        - unit
+        - reorder_level
+        - quantity
+        - store
+    DateOrder:
+      type: string
+      enum: [day_first, month_first]
+    DecimalSeparator:
+      type: string
+      enum: [point, comma]
+    ImportOptions:
+      type: object
+      required: [type]
+      properties:
+        type: { $ref: '#/components/schemas/ImportType' }
+        sheet: { type: string, description: The default is the first visible sheet that has rows. }
+        encoding:
+          { type: string, description: A WHATWG label for a CSV file that is not UTF-8 and has no BOM. }
+        fields:
+          description: The field of each column. Without it, columns are matched by header.
+          type: array
+          maxItems: 200
+          items: { $ref: '#/components/schemas/ImportField' }
+        date_order: { $ref: '#/components/schemas/DateOrder' }
+        decimal_separator: { $ref: '#/components/schemas/DecimalSeparator' }
+        language: { $ref: '#/components/schemas/Language' }
+    ImportUpload:
+      type: object
+      required: [options, file]
+      properties:
+        options: { $ref: '#/components/schemas/ImportOptions' }
+        file: { type: string, format: binary, description: CSV or XLSX of at most 50 MB }
+    ImportColumn:
+      type: object
+      required: [header, sample, field]
+      properties:
+        header: { type: string }
+        sample: { type: string }
+        field: { $ref: '#/components/schemas/ImportField' }
+    ImportCell:
+      description: row counts from 1, as a spreadsheet shows it. column is a header, or empty for the whole row.
+      type: object
+      required: [row, column, value]
+      properties:
+        row: { type: integer }
+        column: { type: string }
+        value: { type: string }
+    RefusalReason:
+      type: string
+      enum:
+        - missing_value
+        - too_long
+        - damaged_code
+        - duplicate_row
+        - extra_cells
+        - invalid_date
+        - invalid_number
+        - invalid_quantity
+        - invalid_coordinate
+        - invalid_choice
+        - invalid_email
+        - ambiguous_location
+        - ambiguous_person
+        - unknown_person
+        - location_too_deep
+        - not_a_store
+        - too_many_values
+        - asset_disposed
+    ImportRefusal:
+      type: object
+      required: [cell, field, reason]
+      properties:
+        cell: { $ref: '#/components/schemas/ImportCell' }
+        field: { $ref: '#/components/schemas/ImportField' }
+        reason: { $ref: '#/components/schemas/RefusalReason' }
+        limit: { type: integer }
+    ImportExample:
+      type: object
+      required: [row, code, name]
+      properties:
+        row: { type: integer }
+        code: { type: string }
+        name: { type: string }
+    ImportCounts:
+      description: >-
+        Each row is created, updated, unchanged or refused. kept counts the accepted rows whose custody or balance
+        differs from the file and stays as recorded. The rest count the records that rows refer to and that are added.
+      type: object
+      required: [created, updated, unchanged, refused, kept, locations, categories, people, custom_fields]
+      properties:
+        created: { type: integer }
+        updated: { type: integer }
+        unchanged: { type: integer }
+        refused: { type: integer }
+        kept: { type: integer }
+        locations: { type: integer }
+        categories: { type: integer }
+        people: { type: integer }
+        custom_fields: { type: integer }
+    ImportReport:
+      description: Rows are counted only when no field is missing and the options settle ambiguous_date and ambiguous_number.
+      type: object
+      required:
+        [
+          sheet,
+          sheet_names,
+          row_count,
+          columns,
+          available_fields,
+          counts,
+          created_examples,
+          updated_examples,
+          refusals,
+        ]
+      properties:
+        sheet: { type: string }
+        sheet_names: { type: array, items: { type: string } }
+        row_count: { type: integer }
+        columns: { type: array, items: { $ref: '#/components/schemas/ImportColumn' } }
+        available_fields: { type: array, items: { $ref: '#/components/schemas/ImportField' } }
+        missing_field: { $ref: '#/components/schemas/ImportField' }
+        encoding_sample: { $ref: '#/components/schemas/ImportCell' }
+        ambiguous_date: { $ref: '#/components/schemas/ImportCell' }
+        ambiguous_number: { $ref: '#/components/schemas/ImportCell' }
+        counts: { $ref: '#/components/schemas/ImportCounts' }
+        created_examples: { type: array, items: { $ref: '#/components/schemas/ImportExample' } }
+        updated_examples: { type: array, items: { $ref: '#/components/schemas/ImportExample' } }
+        refusals:
+          description: The first 1,000.
+          type: array
+          items: { $ref: '#/components/schemas/ImportRefusal' }
+    ImportEvent:
+      type: object
+      properties:
+        progress_ratio: { type: number, format: double }
+        report: { $ref: '#/components/schemas/ImportReport' }
+        problem: { $ref: '#/components/schemas/Problem' }
+    ExportType:
+      type: string
+      enum: [assets, movements, run, take, stock_ledger]
+    ExportFormat:
+      type: string
+      enum: [xlsx, csv]
+    LabelKind:
+      type: string
+      enum: [assets, rooms, unused_codes]
+    LabelLayout:
+      description: The paper size and the number of labels on a sheet.
+      type: string
+      enum: [a4_21, a4_14, a4_65, letter_30, letter_10]
+    LabelRequest:
+      description: ids and location_id narrow assets and rooms. location_id includes its descendants.
+      type: object
+      required: [kind, layout]
+      properties:
+        kind: { $ref: '#/components/schemas/LabelKind' }
+        layout: { $ref: '#/components/schemas/LabelLayout' }
+        ids: { type: array, minItems: 1, maxItems: 5000, items: { type: string, format: uuid } }
+        location_id: { type: string, format: uuid }
+        count:
+          {
+            type: integer,
+            minimum: 1,
+            maximum: 5000,
+            description: Of unused codes. The default is one sheet.,
+          }
+        skip_count:
+          { type: integer, minimum: 0, maximum: 64, description: Labels already peeled off the first sheet. }

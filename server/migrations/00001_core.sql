@@ -53,6 +53,15 @@ CREATE TABLE user_profiles (
 CREATE INDEX user_profiles_pull ON user_profiles (org_id, revision, id);
 CREATE UNIQUE INDEX user_profiles_staff_number ON user_profiles (org_id, staff_number) WHERE merged_into_id IS NULL;
 
+-- The addresses by which imported files identify people. They are not on the profile, where one allows signing in.
+CREATE TABLE imported_emails (
+    org_id uuid NOT NULL,
+    email text NOT NULL,
+    user_id uuid NOT NULL,
+    PRIMARY KEY (org_id, email),
+    FOREIGN KEY (org_id, user_id) REFERENCES user_profiles
+);
+
 -- Feeds removed_ids. A row with a user_id removes the record from that user's devices only.
 CREATE TABLE tombstones (
     org_id uuid NOT NULL REFERENCES organisations,
@@ -176,4 +185,4 @@ CREATE INDEX cost_centres_pull ON cost_centres (org_id, revision, id);
 
 -- +goose Down
 DROP TABLE cost_centres, categories, form_templates, locations, digest_days, refresh_tokens, sessions, one_time_codes,
-    passwords, tombstones, user_profiles, applied_changes, sync_counters, organisations;
+    passwords, tombstones, imported_emails, user_profiles, applied_changes, sync_counters, organisations;
