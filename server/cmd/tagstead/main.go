@@ -27,6 +27,8 @@ var commands = []command{
 	{"serve", "Apply pending migrations and serve the API", runServe},
 	{"migrate", "Apply pending migrations", runMigrate},
 	{"create-organisation", "Create an organisation and its first supervisor", runCreateOrganisation},
+	{"import", "Load assets, people, locations or stock items from CSV or XLSX", runImport},
+	{"export", "Write the register, its history or the stock ledger as CSV or XLSX", runExport},
 	{"increment-sync-epoch", "Make every device download again after a database restore", runIncrementSyncEpoch},
 }
 
@@ -34,10 +36,14 @@ func main() {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	err := runCommand(ctx, os.Args[1:])
 	stop()
-	if err != nil && !errors.Is(err, flag.ErrHelp) {
-		fmt.Fprintln(os.Stderr, "tagstead:", err)
-		os.Exit(1)
+	if err == nil || errors.Is(err, flag.ErrHelp) {
+		return
 	}
+	fmt.Fprintln(os.Stderr, "tagstead:", err)
+	if errors.Is(err, errRowsRefused) {
+		os.Exit(2)
+	}
+	os.Exit(1)
 }
 
 func runCommand(ctx context.Context, args []string) error {

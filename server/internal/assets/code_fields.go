@@ -15,6 +15,9 @@ import (
 	"tagstead/server/internal/problem"
 )
 
+// AlternateCodeSeparator joins an asset's alternate codes in a spreadsheet cell.
+const AlternateCodeSeparator = "; "
+
 // validateCode refuses a blank code, and one that an asset other than assetID uses. The write lock rules out a race.
 func validateCode(ctx context.Context, tx *database.WriteTx, assetID uuid.UUID, code string) error {
 	key := codes.ToKey(code)

@@ -28,6 +28,11 @@ func ToKey(code string) string {
 	return cases.Lower(language.Und).String(Normalise(code))
 }
 
+// ToNameKey returns the form in which the names in a spreadsheet are compared, which also ignores spacing.
+func ToNameKey(name string) string {
+	return ToKey(strings.Join(strings.Fields(name), " "))
+}
+
 // ToAlternateKeys returns the distinct, non-empty keys of serialNumber and then alternateCodes.
 func ToAlternateKeys(serialNumber *string, alternateCodes []string) []string {
 	if serialNumber != nil {

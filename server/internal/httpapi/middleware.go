@@ -1,7 +1,9 @@
 package httpapi
 
 import (
+	"cmp"
 	"context"
+	"errors"
 	"fmt"
 	"net/http"
 	"net/netip"
@@ -37,9 +39,24 @@ func compressResponse(next http.Handler) http.Handler {
 	return gzhttp.GzipHandler(next)
 }
 
-func limitDuration(next http.Handler) http.Handler {
+// routeTimeouts replaces RequestTimeout for the routes that transfer a whole register.
+var routeTimeouts = map[string]time.Duration{
+	"/imports":         15 * time.Minute,
+	"/imports/preview": 15 * time.Minute,
+	"/exports/{type}":  15 * time.Minute,
+}
+
+func (s *server) limitDuration(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
-		ctx, cancel := context.WithTimeout(r.Context(), RequestTimeout)
+		timeout, ok := routeTimeouts[getRoutePattern(r)]
+		if ok {
+			connection, deadline := http.NewResponseController(w), time.Now().Add(timeout)
+			if err := errors.Join(connection.SetReadDeadline(deadline), connection.SetWriteDeadline(deadline)); err != nil {
+				s.writeProblem(w, r, fmt.Errorf("extend the connection's deadlines: %w", err))
+				return
+			}
+		}
+		ctx, cancel := context.WithTimeout(r.Context(), cmp.Or(timeout, RequestTimeout))
 		defer cancel()
 		next.ServeHTTP(w, r.WithContext(ctx))
 	})

@@ -18,7 +18,9 @@ const defaultBodyLimit = 5 << 20
 
 // bodyLimits holds the limit in bytes of each route that accepts a file, with 1 MB for its other form fields.
 var bodyLimits = map[string]int64{
-	"/photos": 11 << 20,
+	"/photos":          11 << 20,
+	"/imports":         51 << 20,
+	"/imports/preview": 51 << 20,
 }
 
 type actorKey struct{}

@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"context"
 	"encoding/json"
 	"maps"
 	"net/http"
@@ -10,9 +11,8 @@ import (
 	"tagstead/server/internal/problem"
 )
 
-// writeProblem is the only function that turns an error into a response.
-func (s *server) writeProblem(w http.ResponseWriter, r *http.Request, err error) {
-	ctx := r.Context()
+// describeProblem is the only function that turns an error into the Problem schema. It logs the error's cause.
+func (s *server) describeProblem(ctx context.Context, err error) map[string]any {
 	coded := problem.From(err)
 	requestID := middleware.GetReqID(ctx)
 	if coded.Cause != nil {
@@ -26,14 +26,18 @@ func (s *server) writeProblem(w http.ResponseWriter, r *http.Request, err error)
 		"request_id": requestID,
 	}
 	maps.Copy(body, coded.Members)
+	return body
+}
 
-	if coded.Status == http.StatusUnauthorized {
+func (s *server) writeProblem(w http.ResponseWriter, r *http.Request, err error) {
+	ctx, status := r.Context(), problem.From(err).Status
+	if status == http.StatusUnauthorized {
 		w.Header().Set("WWW-Authenticate", "Bearer")
 	}
 	w.Header().Set("Content-Type", "application/problem+json")
-	w.WriteHeader(coded.Status)
-	if err := json.NewEncoder(w).Encode(body); err != nil {
-		s.Logger.WarnContext(ctx, "problem response not written", "request_id", requestID, "error", err)
+	w.WriteHeader(status)
+	if err := json.NewEncoder(w).Encode(s.describeProblem(ctx, err)); err != nil {
+		s.Logger.WarnContext(ctx, "problem response not written", "request_id", middleware.GetReqID(ctx), "error", err)
 	}
 }
 

@@ -62,7 +62,7 @@ func NewHandler(dependencies Dependencies) http.Handler {
 		ResponseErrorHandlerFunc: s.writeProblem,
 	})
 	api.HandlerWithOptions(strictHandler, api.ChiServerOptions{
-		BaseRouter:       router.With(limitDuration, compressResponse, s.authenticateRequest, limitBody, s.validateBody),
+		BaseRouter:       router.With(s.limitDuration, compressResponse, s.authenticateRequest, limitBody, s.validateBody),
 		ErrorHandlerFunc: s.writeMalformedRequest,
 	})
 	return router

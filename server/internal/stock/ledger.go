@@ -30,19 +30,8 @@ func newLedger(tx *database.WriteTx) ledger {
 	return ledger{tx: tx, queries: stockdb.New(tx)}
 }
 
-// AddOpeningBalance records quantity, which comes from ParseQuantity, as an adjustment outside any take. byUserID is
-// nil for the command line. It adds to any existing balance, and writes nothing for zero.
-func AddOpeningBalance(ctx context.Context, tx *database.WriteTx, itemID, locationID uuid.UUID, quantity decimal.Decimal, byUserID *uuid.UUID) error {
-	if quantity.IsZero() {
-		return nil
-	}
-	return newLedger(tx).appendEntry(ctx, entry{
-		ID: uuid.New(), Kind: api.StockTransactionKindAdjustment,
-		ItemID: itemID, LocationID: locationID, QtyChange: quantity, ByUserID: byUserID,
-	})
-}
-
-// appendEntry is the only writer of transactions and balances, so each balance equals the sum of its transactions.
+// appendEntry writes a transaction with its balance, so each balance equals the sum of its transactions. The only other
+// writer is the importer, for the first transaction of an item in a store.
 func (l ledger) appendEntry(ctx context.Context, row entry) error {
 	available, err := l.getBalance(ctx, row.ItemID, row.LocationID)
 	if err != nil {
