@@ -1,9 +1,56 @@
+import type { Page } from '@playwright/test';
+
+import {
+  causeCustodyConflict,
+  causeDuplicateCode,
+  causeEditConflict,
+  checkOutToSelf,
+  editCondition,
+  prepareOfflineAsset,
+} from '@/tests/e2e/support/refused-changes';
 import { openSettings } from '@/tests/e2e/support/settings';
 
 import type { Scene } from '../scene';
 
+async function addPhoto(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Add photo' }).first().click();
+  await page.getByRole('button', { name: 'Take a photo' }).click();
+  await page.getByRole('status').waitFor();
+}
+
 export const scenes: Scene[] = [
   { name: 'synced', role: 'supervisor', steps: ({ page }) => openSettings(page) },
+  {
+    name: 'waiting',
+    role: 'officer',
+    organisation: 'empty',
+    async steps({ page, device, api }) {
+      const asset = await prepareOfflineAsset({ device, api });
+      await addPhoto(page);
+      await editCondition(device, asset, 'Poor');
+      await checkOutToSelf(device, asset);
+      await device.restart('/settings');
+      await page.getByText('Photo for A-0142').waitFor();
+    },
+  },
+  { name: 'edit-conflict', role: 'officer', organisation: 'empty', steps: causeEditConflict },
+  { name: 'custody-conflict', role: 'officer', organisation: 'empty', steps: causeCustodyConflict },
+  { name: 'duplicate-code', role: 'officer', organisation: 'empty', steps: causeDuplicateCode },
+  {
+    name: 'photo-refused',
+    role: 'officer',
+    organisation: 'empty',
+    async steps({ page, device, api }) {
+      await prepareOfflineAsset({ device, api });
+      await addPhoto(page);
+      await page.route('**/photos', (route) =>
+        route.fulfill({ status: 422, json: { status: 422, title: '', error_code: 'photo_limit_reached' } }),
+      );
+      await device.restart('/settings');
+      await device.setOffline(false);
+      await page.getByRole('button', { name: 'Retry' }).waitFor();
+    },
+  },
   {
     name: 'language',
     role: 'officer',
