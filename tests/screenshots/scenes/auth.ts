@@ -30,7 +30,7 @@ export const scenes: Scene[] = [
   {
     name: 'sign-in-refused',
     role: 'signed-out',
-    async steps({ page, logins }) {
+    steps: async ({ page, logins }) => {
       await submitSignIn(page, { email: logins.officer.email, password: 'not the password' });
       await page.getByText('Incorrect e-mail or password').waitFor();
     },
@@ -38,7 +38,7 @@ export const scenes: Scene[] = [
   {
     name: 'server-address',
     role: 'signed-out',
-    async steps({ page }) {
+    steps: async ({ page }) => {
       await page.getByRole('button', { name: /^Change server/ }).click();
       await page.getByLabel('Server address').fill('not an address');
       await page.getByRole('button', { name: 'Use this server' }).click();
@@ -48,7 +48,7 @@ export const scenes: Scene[] = [
   {
     name: 'download',
     role: 'signed-out',
-    async steps({ page, logins }) {
+    steps: async ({ page, logins }) => {
       await interruptDownload(page, null);
       await submitSignIn(page, logins.officer);
       await page.getByText('62%').waitFor();
@@ -57,7 +57,7 @@ export const scenes: Scene[] = [
   {
     name: 'download-failed',
     role: 'signed-out',
-    async steps({ page, logins }) {
+    steps: async ({ page, logins }) => {
       await interruptDownload(page, 503);
       await submitSignIn(page, logins.officer);
       await page.getByText('Download paused').waitFor();
@@ -66,7 +66,7 @@ export const scenes: Scene[] = [
   {
     name: 'download-offline',
     role: 'signed-out',
-    async steps({ page, device, logins }) {
+    steps: async ({ page, device, logins }) => {
       await interruptDownload(page, null);
       await submitSignIn(page, logins.officer);
       await page.getByText('62%').waitFor();
@@ -77,7 +77,7 @@ export const scenes: Scene[] = [
   {
     name: 'unknown-link',
     role: 'officer',
-    async steps({ page, device }) {
+    steps: async ({ page, device }) => {
       await device.restart('/no-such-screen');
       await page.getByText('Not found').waitFor();
     },

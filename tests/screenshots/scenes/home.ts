@@ -14,7 +14,7 @@ export const scenes: Scene[] = [
   {
     name: 'offline',
     role: 'officer',
-    async steps({ page, device }) {
+    steps: async ({ page, device }) => {
       await device.setOffline(true);
       await page.getByRole('button', { name: 'Offline' }).waitFor();
     },
@@ -22,7 +22,7 @@ export const scenes: Scene[] = [
   {
     name: 'attention',
     role: 'supervisor',
-    async steps({ page, device }) {
+    steps: async ({ page, device }) => {
       await device.restart('/attention');
       await page.getByRole('heading', { name: 'Needs attention' }).last().waitFor();
     },

@@ -24,7 +24,7 @@ export const scenes: Scene[] = [
     name: 'waiting',
     role: 'officer',
     organisation: 'empty',
-    async steps({ page, device, api }) {
+    steps: async ({ page, device, api }) => {
       const asset = await prepareOfflineAsset({ device, api });
       await addPhoto(page);
       await editCondition(device, asset, 'Poor');
@@ -40,7 +40,7 @@ export const scenes: Scene[] = [
     name: 'photo-refused',
     role: 'officer',
     organisation: 'empty',
-    async steps({ page, device, api }) {
+    steps: async ({ page, device, api }) => {
       await prepareOfflineAsset({ device, api });
       await addPhoto(page);
       await page.route('**/photos', (route) =>
@@ -54,7 +54,7 @@ export const scenes: Scene[] = [
   {
     name: 'language',
     role: 'officer',
-    async steps({ page }) {
+    steps: async ({ page }) => {
       await openSettings(page);
       await page.getByRole('button', { name: 'Language' }).click();
       await page.getByRole('radio', { name: 'Français' }).waitFor();
@@ -63,7 +63,7 @@ export const scenes: Scene[] = [
   {
     name: 'sign-out',
     role: 'officer',
-    async steps({ page }) {
+    steps: async ({ page }) => {
       await openSettings(page);
       await page.getByRole('button', { name: 'Sign out' }).click();
       await page.getByRole('dialog').waitFor();
@@ -72,7 +72,7 @@ export const scenes: Scene[] = [
   {
     name: 'server-down',
     role: 'officer',
-    async steps({ page, device }) {
+    steps: async ({ page, device }) => {
       await openSettings(page);
       await device.updateSettings({ networkMode: 'refusing' });
       await page.getByRole('button', { name: 'Sync now' }).click();
