@@ -1,0 +1,85 @@
+import { TestStock } from '@/tests/support/test-stock';
+
+import { expect, test } from './support/fixtures';
+import { fillDisburseForm, loseDisbursementResponses, openDisburseForm, openStockItem } from './support/stock';
+
+test('a double tap whose response is lost disburses once, and the app says so after a restart', async ({ api, openDevice }) => {
+  const stock = await TestStock.create(api, 5);
+  const device = await openDevice('officer');
+  const { page } = device;
+  await openDisburseForm(page);
+  await fillDisburseForm(page, '2');
+  await loseDisbursementResponses(page);
+
+  await page.getByRole('button', { name: 'Disburse 2 each' }).dblclick();
+  await expect.poll(() => stock.pullBalance()).toBe(3);
+  await device.restart();
+
+  await expect(page.getByText('It went through')).toBeVisible();
+  expect(await stock.pullChanges('disburse')).toEqual([-2]);
+});
+
+test('after a 409 the form shows the new balance, and a retry keeps the recipient for another item', async ({ api, openDevice }) => {
+  const stock = await TestStock.create(api, 5);
+  const { page } = await openDevice('officer');
+  await openDisburseForm(page);
+  await fillDisburseForm(page, '4');
+  await page.route('**/stock/disburse', (route) => stock.disburse(3).then(() => route.continue()), { times: 1 });
+
+  await page.getByRole('button', { name: 'Disburse 4 each' }).click();
+  await expect(page.getByText('This store now has 2 each. Change the quantity and try again.')).toBeVisible();
+  await page.getByRole('textbox', { name: 'Quantity' }).fill('1,5');
+  await page.getByRole('button', { name: 'Disburse 1.5 each' }).click();
+  await page.getByRole('button', { name: 'Disburse another item' }).click();
+
+  await expect(page.getByRole('button', { name: 'Recipient: Sofia Brandt' })).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Reason' })).toHaveValue('Pump repair');
+  expect(await stock.pullBalance()).toBe(0.5);
+});
+
+test('a disbursement elsewhere shows live, and a controller reverses it', async ({ api, openDevice }) => {
+  const stock = await TestStock.create(api, 5);
+  const { page } = await openDevice('controller');
+  await openStockItem(page, 'Shaft seal');
+
+  await stock.disburse(2);
+  await page.getByRole('button', { name: 'To Priya Nair' }).click();
+  await page.getByRole('button', { name: 'Reverse this entry' }).click();
+  await page.getByRole('button', { name: 'Confirm reversal' }).click();
+
+  await expect(page.getByText('Reversed', { exact: true })).toBeVisible();
+  expect(await stock.pullBalance()).toBe(5);
+});
+
+test('a controller adds an item, receives it and transfers a part', async ({ api, openDevice }) => {
+  await api.insertRow('locations', { name: 'Depot store', kind: 'store' });
+  await api.insertRow('locations', { name: 'Annex store', kind: 'store' });
+  const { page } = await openDevice('controller');
+  async function fillQuantityAndStore(quantityText: string, store: string): Promise<void> {
+    await page.getByRole('textbox', { name: 'Quantity' }).fill(quantityText);
+    await page.getByRole('button', { name: 'To store' }).click();
+    await page.getByRole('dialog').getByText(store).click();
+    await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  }
+
+  await page.getByRole('tab', { name: 'Stock' }).click();
+  await page.getByText('No stock items yet').waitFor();
+  await page.getByRole('button', { name: 'Add stock item' }).click();
+  await page.getByRole('textbox', { name: 'Code', exact: true }).fill('S-1210');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Hydraulic oil');
+  await page.getByRole('radio', { name: 'litres' }).click();
+  await page.getByRole('button', { name: 'Save item' }).click();
+  await page.getByRole('heading', { name: 'Hydraulic oil' }).waitFor();
+  await page.getByRole('button', { name: 'Receive' }).last().click();
+  await fillQuantityAndStore('60', 'Depot store');
+  await page.getByRole('textbox', { name: 'Delivery reference' }).fill('DN-4810');
+  await page.getByRole('button', { name: 'Receive 60 litres' }).click();
+  await page.getByRole('button', { name: 'Done' }).click();
+  await page.getByRole('button', { name: 'Transfer', exact: true }).click();
+  await fillQuantityAndStore('2.5', 'Annex store');
+  await page.getByRole('button', { name: 'Transfer 2.5 litres' }).click();
+  await page.getByRole('button', { name: 'Done' }).click();
+
+  await expect(page.getByText('57.5 litres')).toBeVisible();
+  await expect(page.getByText('2.5 litres', { exact: true })).toBeVisible();
+});
