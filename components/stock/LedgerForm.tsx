@@ -20,7 +20,7 @@ import { useIsOnline } from '@/hooks/useSyncStatus';
 
 /** Disburse, Receive or Transfer, followed by its result. */
 export function LedgerForm(options: LedgerFormOptions): ReactElement {
-  const { t } = useTranslation('stock');
+  const { t } = useTranslation(['stock', 'common']);
   const getQuantityText = useQuantityText();
   const isOnline = useIsOnline();
   const state = useLedgerForm(options);
@@ -34,13 +34,14 @@ export function LedgerForm(options: LedgerFormOptions): ReactElement {
     quantity === null || item === null
       ? t(`form.${kind}.title`)
       : t(`form.${kind}.submit`, { quantity: getQuantityText(quantity, item.unit) });
-  const showError = (isInvalid: boolean, message: string): string | null =>
+  const getSubmittedError = (isInvalid: boolean, message: string): string | null =>
     isInvalid && submitCount > 0 ? message : null;
 
   return (
     <FormScreen
       title={t(`form.${kind}.title`)}
       submitCount={submitCount}
+      onBack={state.closeForm}
       footer={<OnlineButton label={submitLabel} isLoading={state.isSending} onPress={state.submitForm} />}
     >
       {!isOnline && <Banner tone="neutral" icon="cloud-offline-outline" message={t('form.offline')} />}
@@ -59,7 +60,7 @@ export function LedgerForm(options: LedgerFormOptions): ReactElement {
         <RecipientField
           recipientId={form.recipientId}
           recipientName={form.recipientName}
-          error={showError(errors.isRecipientMissing, t('form.recipientRequired'))}
+          error={getSubmittedError(errors.isRecipientMissing, t('form.recipientRequired'))}
           onChange={(recipientId) => updateValues({ recipientId })}
         />
       ) : (
@@ -68,7 +69,7 @@ export function LedgerForm(options: LedgerFormOptions): ReactElement {
           isStoresOnly
           excludedId={form.sourceId}
           locationId={form.destinationId}
-          error={showError(errors.isDestinationMissing, t('form.storeRequired'))}
+          error={getSubmittedError(errors.isDestinationMissing, t('form.storeRequired'))}
           onChange={(destinationId) => updateValues({ destinationId })}
         />
       )}
@@ -78,7 +79,7 @@ export function LedgerForm(options: LedgerFormOptions): ReactElement {
         value={form.reason}
         maxLength={LIMITS.nameLength}
         returnKeyType="done"
-        error={showError(errors.isReasonMissing, t('form.reasonRequired'))}
+        error={getSubmittedError(errors.isReasonMissing, t('common:form.required'))}
         onChangeText={(reason) => updateValues({ reason })}
       />
       {form.reason === '' && state.recentReasons.length > 0 && (

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { RADII, SPACING } from '@/constants/layout';
 import { TEXT_VARIANTS } from '@/constants/typography';
 import { useServices } from '@/context/ServicesContext';
-import { stepQuantity } from '@/domain/stock/quantity';
+import { formatQuantityInput, stepQuantity } from '@/domain/stock/quantity';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -42,7 +42,7 @@ export function QuantityStepper({
 
   function applyStep(step: number): void {
     playHaptic('selection');
-    onChangeText(stepQuantity(text, step).toLocaleString(language, { useGrouping: false }));
+    onChangeText(formatQuantityInput(stepQuantity(text, step), language));
   }
 
   return (

@@ -1,4 +1,3 @@
-import { useForm, useStore } from '@tanstack/react-form';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,140 +12,124 @@ import { useServices } from '@/context/ServicesContext';
 import { LIMITS } from '@/domain/limits';
 import type { StockItem } from '@/domain/rows';
 import { findGs1Gtin } from '@/domain/scan/match-code';
-import { buildItemChanges, parseReorderLevel, type ItemFormValues } from '@/domain/stock/item-form';
+import { buildItemChanges, findItemFormErrors, type ItemFormValues } from '@/domain/stock/item-form';
+import { formatQuantityInput } from '@/domain/stock/quantity';
+import type { Draft } from '@/hooks/useDraft';
+import { useDraftForm } from '@/hooks/useDraftForm';
+import { useLanguage } from '@/hooks/useLanguage';
 import { useQueueChanges } from '@/hooks/useQueueChanges';
 import { useToast } from '@/hooks/useToast';
 import { navigateBack } from '@/utils/navigate-back';
 
-/** `baseItem` is the row as it was when the edit began, and null for a new item. */
-export type ItemFormDraft = { baseItem: StockItem | null; values: ItemFormValues };
-
 type StockItemFormProps = {
-  readonly initialDraft: ItemFormDraft;
+  /** Null adds an item. */
+  readonly item: StockItem | null;
+  readonly draft: Draft<ItemFormValues>;
   readonly draftKey: string;
-  readonly saveDraft: (draft: ItemFormDraft) => void;
 };
 
 const SUGGESTED_UNITS = ['each', 'boxes', 'pairs', 'litres', 'metres', 'kilograms'] as const;
 
-export function StockItemForm({ initialDraft, draftKey, saveDraft }: StockItemFormProps): ReactElement {
+export function StockItemForm({ item, draft, draftKey }: StockItemFormProps): ReactElement {
   const { t } = useTranslation(['stock', 'common']);
+  const language = useLanguage();
   const { showSuccess } = useToast();
-  const [{ baseItem, values: defaultValues }] = useState(initialDraft);
   const [newItemId] = useState(useServices().createUuid);
   const [isScanning, setIsScanning] = useState(false);
   const [isCodeTaken, setIsCodeTaken] = useState(false);
-  const { queueChanges, isSaving } = useQueueChanges({
+  const { queueChanges } = useQueueChanges({
     onFailure({ error_code }) {
       setIsCodeTaken(error_code === 'duplicate_code');
       return error_code === 'duplicate_code';
     },
   });
 
-  const form = useForm({
-    defaultValues,
-    canSubmitWhenInvalid: true,
-    listeners: { onChange: ({ formApi }) => saveDraft({ baseItem, values: formApi.state.values }) },
-    async onSubmit({ value }) {
-      if (!(await queueChanges({ changes: buildItemChanges(baseItem, newItemId, value), draftKey }))) return;
+  const form = useDraftForm({
+    draft,
+    createValues: () => ({
+      baseItem: item,
+      code: item?.code ?? '',
+      name: item?.name ?? '',
+      unit: item?.unit ?? t('itemForm.units.each'),
+      reorderLevelText: item?.reorder_level ? formatQuantityInput(item.reorder_level, language) : '',
+    }),
+    findErrors: findItemFormErrors,
+    async onSubmit(submittedValues) {
+      if (!(await queueChanges({ changes: buildItemChanges(submittedValues, newItemId), draftKey }))) return;
       showSuccess(t('itemForm.saved'));
-      if (baseItem === null) router.replace(`/stock-item/${newItemId}`);
+      if (item === null) router.replace(`/stock-item/${newItemId}`);
       else navigateBack();
     },
   });
-  const submitCount = useStore(form.store, (state) => state.submissionAttempts);
-  const requiredValidators = {
-    onSubmit: ({ value }: { value: string }) => (value.trim() === '' ? t('common:form.required') : undefined),
-  };
+  const { values, errors, setValues } = form;
+  const getRequiredError = (isMissing = false): string | null =>
+    isMissing ? t('common:form.required') : null;
 
-  function findReorderLevelError({ value }: { value: string }): string | undefined {
-    const { error } = parseReorderLevel(value);
-    return error === null ? undefined : t(`quantity.errors.${error}`);
+  function setCode(code: string): void {
+    setIsCodeTaken(false);
+    setValues({ code });
   }
 
   return (
     <FormScreen
-      title={t(baseItem === null ? 'itemForm.newTitle' : 'itemForm.editTitle')}
-      submitCount={submitCount}
-      footer={<Button label={t('itemForm.save')} isLoading={isSaving} onPress={form.handleSubmit} />}
+      title={t(item === null ? 'itemForm.newTitle' : 'itemForm.editTitle')}
+      submitCount={form.submitCount}
+      footer={<Button label={t('itemForm.save')} isLoading={form.isSubmitting} onPress={form.submit} />}
+      onBack={form.close}
     >
-      <form.Field
-        name="code"
-        validators={requiredValidators}
-        listeners={{ onChange: () => setIsCodeTaken(false) }}
-      >
-        {(field) => (
-          <>
-            <TextField
-              label={t('itemForm.code')}
-              isMono
-              value={field.state.value}
-              maxLength={LIMITS.codeLength}
-              error={isCodeTaken ? t('itemForm.duplicateCode') : field.state.meta.errors[0]}
-              action={{
-                icon: 'barcode-outline',
-                label: t('itemForm.scanCode'),
-                onPress: () => setIsScanning(true),
-              }}
-              onChangeText={field.handleChange}
-            />
-            <ScanSheet
-              isOpen={isScanning}
-              onScan={(code) => field.handleChange(findGs1Gtin(code) ?? code)}
-              onClose={() => setIsScanning(false)}
-            />
-          </>
-        )}
-      </form.Field>
-      <form.Field name="name" validators={requiredValidators}>
-        {(field) => (
-          <TextField
-            label={t('itemForm.name')}
-            value={field.state.value}
-            maxLength={LIMITS.nameLength}
-            error={field.state.meta.errors[0]}
-            onChangeText={field.handleChange}
+      <TextField
+        label={t('itemForm.code')}
+        isMono
+        value={values.code}
+        maxLength={LIMITS.codeLength}
+        error={isCodeTaken ? t('itemForm.duplicateCode') : getRequiredError(errors.isCodeMissing)}
+        action={{
+          icon: 'barcode-outline',
+          label: t('itemForm.scanCode'),
+          onPress: () => setIsScanning(true),
+        }}
+        onChangeText={setCode}
+      />
+      <TextField
+        label={t('itemForm.name')}
+        value={values.name}
+        maxLength={LIMITS.nameLength}
+        error={getRequiredError(errors.isNameMissing)}
+        onChangeText={(name) => setValues({ name })}
+      />
+      <TextField
+        label={t('itemForm.unit')}
+        autoCapitalize="none"
+        value={values.unit}
+        maxLength={LIMITS.nameLength}
+        error={getRequiredError(errors.isUnitMissing)}
+        warning={item !== null && item.unit !== values.unit ? t('itemForm.unitWarning') : null}
+        onChangeText={(unit) => setValues({ unit })}
+      />
+      <ChipRow isScrollable>
+        {SUGGESTED_UNITS.map((key) => t(`itemForm.units.${key}`)).map((unit) => (
+          <Chip
+            key={unit}
+            role="radio"
+            label={unit}
+            isSelected={unit === values.unit}
+            onPress={() => setValues({ unit })}
           />
-        )}
-      </form.Field>
-      <form.Field name="unit" validators={requiredValidators}>
-        {(field) => (
-          <>
-            <TextField
-              label={t('itemForm.unit')}
-              autoCapitalize="none"
-              value={field.state.value}
-              maxLength={LIMITS.nameLength}
-              error={field.state.meta.errors[0]}
-              warning={baseItem && baseItem.unit !== field.state.value ? t('itemForm.unitWarning') : null}
-              onChangeText={field.handleChange}
-            />
-            <ChipRow isScrollable>
-              {SUGGESTED_UNITS.map((key) => t(`itemForm.units.${key}`)).map((unit) => (
-                <Chip
-                  key={unit}
-                  role="radio"
-                  label={unit}
-                  isSelected={unit === field.state.value}
-                  onPress={() => field.handleChange(unit)}
-                />
-              ))}
-            </ChipRow>
-          </>
-        )}
-      </form.Field>
-      <form.Field name="reorderLevelText" validators={{ onChange: findReorderLevelError }}>
-        {(field) => (
-          <TextField
-            label={t('itemForm.reorderLevel')}
-            hint={t('itemForm.reorderLevelHint')}
-            inputMode="decimal"
-            value={field.state.value}
-            error={field.state.meta.errors[0]}
-            onChangeText={field.handleChange}
-          />
-        )}
-      </form.Field>
+        ))}
+      </ChipRow>
+      <TextField
+        label={t('itemForm.reorderLevel')}
+        hint={t('itemForm.reorderLevelHint')}
+        inputMode="decimal"
+        value={values.reorderLevelText}
+        error={errors.reorderLevelError && t(`quantity.errors.${errors.reorderLevelError}`)}
+        onChangeText={(reorderLevelText) => setValues({ reorderLevelText })}
+      />
+      <ScanSheet
+        isOpen={isScanning}
+        onScan={(code) => setCode(findGs1Gtin(code) ?? code)}
+        onClose={() => setIsScanning(false)}
+      />
     </FormScreen>
   );
 }

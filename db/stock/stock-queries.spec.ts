@@ -58,7 +58,10 @@ describe('listStockItems', () => {
   it('finds a renamed item by its new name only', async () => {
     await storeRows('stock_items', [buildItem('seal', 'S-1044', 'Gasket')]);
 
-    expect([await listIds({ searchText: 'gasket' }), await listIds({ searchText: 'shaft' })]).toEqual([['seal'], []]);
+    expect([await listIds({ searchText: 'gasket' }), await listIds({ searchText: 'shaft' })]).toEqual([
+      ['seal'],
+      [],
+    ]);
   });
 
   it('lists the items of a store with their quantity there', async () => {
@@ -73,7 +76,17 @@ describe('listStockItems', () => {
 describe('the ledger', () => {
   function buildEntry(id: string, values: Partial<StockTransaction> = {}): Partial<StockTransaction> {
     const at = '2027-01-04T08:00:00.000Z';
-    return { id, item_id: 'seal', location_id: 'depot', qty_change: -1, kind: 'disburse', recipient: '', reason: '', at, ...values };
+    return {
+      id,
+      item_id: 'seal',
+      location_id: 'depot',
+      qty_change: -1,
+      kind: 'disburse',
+      recipient: '',
+      reason: '',
+      at,
+      ...values,
+    };
   }
 
   it('continues a page among entries with the same time', async () => {
@@ -93,16 +106,24 @@ describe('the ledger', () => {
       buildEntry('b', { task_id: 'job', kind: 'reversal', qty_change: 1, reversed_transaction_id: 'a' }),
     ]);
 
-    expect(await account.database.read((reader) => listTaskParts(reader, 'job'))).toMatchObject([{ id: 'a', is_reversed: true }]);
+    expect(await account.database.read((reader) => listTaskParts(reader, 'job'))).toMatchObject([
+      { id: 'a', is_reversed: true },
+    ]);
   });
 });
 
 describe('a take', () => {
   const queueCount = (item_id: string, system_qty: number, counted_qty: number) =>
-    account.queueChanges({ changes: [buildCountInsert({ take_id: TAKE_ID, item_id, system_qty, counted_qty })] });
+    account.queueChanges({
+      changes: [buildCountInsert({ take_id: TAKE_ID, item_id, system_qty, counted_qty })],
+    });
   const getSummary = () => account.database.read((reader) => findTakeSummary(reader, TAKE_ID));
 
-  beforeEach(() => account.queueChanges({ changes: [{ type: 'stock_takes.insert', record_id: TAKE_ID, payload: { location_id: 'depot' } }] }));
+  beforeEach(() =>
+    account.queueChanges({
+      changes: [{ type: 'stock_takes.insert', record_id: TAKE_ID, payload: { location_id: 'depot' } }],
+    }),
+  );
 
   it('counts an unexpected item without reducing what is uncounted', async () => {
     await queueCount('tape', 0, 4);
@@ -114,19 +135,25 @@ describe('a take', () => {
     await queueCount('seal', 20, 17);
     await queueCount('seal', 20, 20);
 
-    expect(await account.database.read((reader) => findTakeLine(reader, TAKE_ID, 'seal'))).toMatchObject({ counted_qty: 20 });
+    expect(await account.database.read((reader) => findTakeLine(reader, TAKE_ID, 'seal'))).toMatchObject({
+      counted_qty: 20,
+    });
   });
 
   it('continues with the first uncounted item after the last one', async () => {
     await queueCount('seal', 20, 17);
 
-    const line = await account.database.read((reader) => findNextUncountedLine(reader, TAKE_ID, 'Shaft seal'));
+    const line = await account.database.read((reader) =>
+      findNextUncountedLine(reader, TAKE_ID, 'Shaft seal'),
+    );
 
     expect(line?.item_id).toBe('oil');
   });
 
   it('refuses a count once it is submitted', async () => {
-    await account.queueChanges({ changes: [{ type: 'stock_takes.update', record_id: TAKE_ID, payload: { status: 'submitted' } }] });
+    await account.queueChanges({
+      changes: [{ type: 'stock_takes.update', record_id: TAKE_ID, payload: { status: 'submitted' } }],
+    });
 
     await expect(queueCount('seal', 20, 17)).rejects.toMatchObject({ errorCode: 'take_not_open' });
   });

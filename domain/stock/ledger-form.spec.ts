@@ -1,4 +1,9 @@
-import { buildStockCall, findLedgerFormErrors, selectSource, type LedgerForm } from '@/domain/stock/ledger-form';
+import {
+  buildStockCall,
+  findLedgerFormErrors,
+  selectSource,
+  type LedgerForm,
+} from '@/domain/stock/ledger-form';
 
 const DISBURSEMENT: LedgerForm = {
   kind: 'disburse',
@@ -18,16 +23,26 @@ describe('buildStockCall', () => {
   it('builds a disbursement with the id of the form', () => {
     expect(buildStockCall(DISBURSEMENT)).toEqual({
       kind: 'disburse',
-      body: { id: 'call', item_id: 'seal', location_id: 'depot', qty: 1.5, recipient: 'Priya Nair', reason: 'Repair', task_id: null },
+      body: {
+        id: 'call',
+        item_id: 'seal',
+        location_id: 'depot',
+        qty: 1.5,
+        recipient: 'Priya Nair',
+        reason: 'Repair',
+        task_id: null,
+      },
     });
   });
 
-  it.each<Partial<LedgerForm>>([{ quantityText: '5.001' }, { recipientName: null }, { reason: ' ' }, { kind: 'transfer' }])(
-    'builds nothing with %j',
-    (values) => {
-      expect(buildStockCall({ ...DISBURSEMENT, ...values })).toBeNull();
-    },
-  );
+  it.each<Partial<LedgerForm>>([
+    { quantityText: '5.001' },
+    { recipientName: null },
+    { reason: ' ' },
+    { kind: 'transfer' },
+  ])('builds nothing with %j', (values) => {
+    expect(buildStockCall({ ...DISBURSEMENT, ...values })).toBeNull();
+  });
 });
 
 describe('findLedgerFormErrors', () => {
@@ -36,7 +51,9 @@ describe('findLedgerFormErrors', () => {
   });
 
   it('does not limit a receipt to the available quantity', () => {
-    expect(findLedgerFormErrors({ ...DISBURSEMENT, kind: 'receive', quantityText: '6' }).quantityError).toBeNull();
+    expect(
+      findLedgerFormErrors({ ...DISBURSEMENT, kind: 'receive', quantityText: '6' }).quantityError,
+    ).toBeNull();
   });
 });
 

@@ -28,6 +28,14 @@ export function parseQuantity(text: string, options: QuantityOptions = {}): Pars
   return error === null ? { quantity: Number(decimal), error } : { quantity: null, error };
 }
 
+/** The text that `parseQuantity` reads as `quantity`, with the decimal separator of `language`. */
+export function formatQuantityInput(quantity: number, language: string): string {
+  return quantity.toLocaleString(language, {
+    useGrouping: false,
+    maximumFractionDigits: DECIMAL_PLACE_COUNT,
+  });
+}
+
 /** Throws the `RuleError` with which the server refuses `quantity`. */
 export function validateQuantity(field: string, quantity: number, options: QuantityOptions = {}): void {
   if (!Number.isFinite(quantity) || findQuantityError(new Big(quantity), options) !== null) {

@@ -21,13 +21,15 @@ import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useRecentIds } from '@/hooks/useRecentIds';
 import { useRow } from '@/hooks/useRow';
 import { sendStockCall } from '@/services/stock/send-stock-call';
+import { confirmDiscard } from '@/store/confirm-discard';
+import { navigateBack } from '@/utils/navigate-back';
 
 export type LedgerFormOptions = {
   readonly kind: LedgerFormKind;
   readonly taskId: string | null;
   readonly initialValues: LedgerFormValues;
   readonly draftKey: string;
-  readonly saveDraft: (values: LedgerFormValues) => void;
+  readonly saveDraft: (values: LedgerFormValues | null) => void;
 };
 
 /** `balance` is null when the call got no response. */
@@ -47,8 +49,10 @@ export type LedgerFormState = {
   updateValues(values: Partial<LedgerFormValues>): void;
   /** Sends the form, or repeats the unconfirmed call with the same id and content. */
   submitForm(): void;
-  /** Keeps the stores, the recipient and the reason. */
+  /** Keeps the destination, the recipient and the reason. */
   startAnotherItem(): void;
+  /** Leaves the screen, after asking whether to discard a typed quantity. */
+  closeForm(): Promise<void>;
 };
 
 /** The state of the Disburse, Receive and Transfer forms. */
@@ -105,6 +109,7 @@ export function useLedgerForm(options: LedgerFormOptions): LedgerFormState {
   const sendAction = useAction(sendCall, {
     onFailure({ available }) {
       setSentCall(null);
+      saveDraft(values);
       if (available === undefined) return false;
       playHaptic('error');
       setServerAvailable(available);
@@ -133,6 +138,11 @@ export function useLedgerForm(options: LedgerFormOptions): LedgerFormState {
       setCallId(createUuid());
       setSubmitCount(0);
       setSentCall(null);
+    },
+    async closeForm() {
+      if (values.quantityText !== '' && !(await confirmDiscard())) return;
+      saveDraft(null);
+      navigateBack();
     },
   };
 }

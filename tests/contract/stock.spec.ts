@@ -53,7 +53,13 @@ describeContract('stock', (createOrganisation) => {
 
   it('reverses a transfer in both stores', async () => {
     const to_location_id = await supervisor.insertRow('locations', { name: 'Annex', kind: 'store' });
-    const body = { id: randomUUID(), item_id: stock.itemId, from_location_id: stock.storeId, to_location_id, qty: 5 };
+    const body = {
+      id: randomUUID(),
+      item_id: stock.itemId,
+      from_location_id: stock.storeId,
+      to_location_id,
+      qty: 5,
+    };
     await supervisor.client.POST('/stock/transfer', { body });
 
     await postReversal(body.id);
@@ -89,7 +95,11 @@ describeContract('stock', (createOrganisation) => {
     const takeId = await stock.countInNewTake(20, 17);
     await stock.disburse(19);
 
-    expect(await submitAndApprove(takeId)).toMatchObject({ status: 409, error_code: 'recount_required', item_ids: [stock.itemId] });
+    expect(await submitAndApprove(takeId)).toMatchObject({
+      status: 409,
+      error_code: 'recount_required',
+      item_ids: [stock.itemId],
+    });
   });
 
   it('balance 20, disburse 5 by mistake, count 20, reverse, approve: variance 0, balance 20', async () => {
@@ -106,7 +116,10 @@ describeContract('stock', (createOrganisation) => {
     const takeId = await stock.countInNewTake(20, 17);
     await stock.submitTake(takeId);
 
-    expect(await Promise.all([stock.approveTake(takeId), stock.approveTake(takeId)])).toEqual([undefined, undefined]);
+    expect(await Promise.all([stock.approveTake(takeId), stock.approveTake(takeId)])).toEqual([
+      undefined,
+      undefined,
+    ]);
     expect(await stock.pullChanges('adjustment')).toEqual([-3]);
   });
 
@@ -131,7 +144,12 @@ describeContract('stock', (createOrganisation) => {
     await stock.openTake();
     const payload = { location_id: stock.storeId };
 
-    const problem = await pushRefused(supervisor, { table: 'stock_takes', op: 'insert', record_id: randomUUID(), payload });
+    const problem = await pushRefused(supervisor, {
+      table: 'stock_takes',
+      op: 'insert',
+      record_id: randomUUID(),
+      payload,
+    });
 
     expect(problem).toMatchObject({ status: 422, error_code: 'take_already_open' });
   });

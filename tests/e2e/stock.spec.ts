@@ -1,9 +1,17 @@
 import { TestStock } from '@/tests/support/test-stock';
 
 import { expect, test } from './support/fixtures';
-import { fillDisburseForm, loseDisbursementResponses, openDisburseForm, openStockItem } from './support/stock';
+import {
+  fillDisburseForm,
+  loseDisbursementResponses,
+  openDisburseForm,
+  openStockItem,
+} from './support/stock';
 
-test('a double tap whose response is lost disburses once, and the app says so after a restart', async ({ api, openDevice }) => {
+test('a double tap whose response is lost disburses once, and the app says so after a restart', async ({
+  api,
+  openDevice,
+}) => {
   const stock = await TestStock.create(api, 5);
   const device = await openDevice('officer');
   const { page } = device;
@@ -19,12 +27,17 @@ test('a double tap whose response is lost disburses once, and the app says so af
   expect(await stock.pullChanges('disburse')).toEqual([-2]);
 });
 
-test('after a 409 the form shows the new balance, and a retry keeps the recipient for another item', async ({ api, openDevice }) => {
+test('after a 409 the form shows the new balance, and a retry keeps the recipient for another item', async ({
+  api,
+  openDevice,
+}) => {
   const stock = await TestStock.create(api, 5);
   const { page } = await openDevice('officer');
   await openDisburseForm(page);
   await fillDisburseForm(page, '4');
-  await page.route('**/stock/disburse', (route) => stock.disburse(3).then(() => route.continue()), { times: 1 });
+  await page.route('**/stock/disburse', (route) => stock.disburse(3).then(() => route.continue()), {
+    times: 1,
+  });
 
   await page.getByRole('button', { name: 'Disburse 4 each' }).click();
   await expect(page.getByText('This store now has 2 each. Change the quantity and try again.')).toBeVisible();

@@ -30,7 +30,8 @@ async function arrangeStock(onHand: number): Promise<void> {
 
 describe('a disbursement without a response', () => {
   let call: StockCall;
-  const listOutcomes = async () => (await device.account.database.read(listUnconfirmedCalls)).map(({ outcome }) => outcome);
+  const listOutcomes = async () =>
+    (await device.account.database.read(listUnconfirmedCalls)).map(({ outcome }) => outcome);
 
   beforeEach(async () => {
     await arrangeStock(5);
@@ -99,7 +100,8 @@ describe('an offline count', () => {
     await device.sync();
   });
 
-  const queueCount = (countedQuantity: number) => device.queueChanges(buildCountInsert(stock.buildCount(takeId, 20, countedQuantity)));
+  const queueCount = (countedQuantity: number) =>
+    device.queueChanges(buildCountInsert(stock.buildCount(takeId, 20, countedQuantity)));
 
   it('gets the system quantity of the server when a colleague disbursed a minute before it', async () => {
     await stock.disburse(5);
@@ -108,7 +110,9 @@ describe('an offline count', () => {
 
     await device.sync();
 
-    expect(await device.findRows('stock_counts', { take_id: takeId })).toMatchObject([{ system_qty: 15, seen_qty: 20 }]);
+    expect(await device.findRows('stock_counts', { take_id: takeId })).toMatchObject([
+      { system_qty: 15, seen_qty: 20 },
+    ]);
   });
 
   it('is not affected by stock that is issued before it syncs', async () => {
@@ -129,7 +133,9 @@ describe('an offline count', () => {
     await device.sync();
 
     const { lateCounts } = await device.account.database.read((reader) => getTakeRefusals(reader, takeId));
-    expect(lateCounts).toMatchObject([{ payload: { counted_qty: 17 }, problem: { error_code: 'take_not_open' } }]);
+    expect(lateCounts).toMatchObject([
+      { payload: { counted_qty: 17 }, problem: { error_code: 'take_not_open' } },
+    ]);
     expect(await device.findRows('stock_counts', { take_id: takeId })).toEqual([]);
   });
 
@@ -162,6 +168,8 @@ it('moves the counts of a take that a colleague started first', async () => {
   await device.sync();
 
   expect(await stock.pullCounts()).toMatchObject([{ take_id: takeId, counted_qty: 17 }]);
-  expect(await device.findRows('stock_takes', { location_id: stock.storeId })).toMatchObject([{ id: takeId }]);
+  expect(await device.findRows('stock_takes', { location_id: stock.storeId })).toMatchObject([
+    { id: takeId },
+  ]);
   expect(await device.listPendingChanges()).toEqual([]);
 });

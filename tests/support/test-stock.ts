@@ -22,7 +22,14 @@ export class TestStock {
   }
 
   buildDisbursement(qty: number): Schemas['DisburseRequest'] & { id: string } {
-    return { id: randomUUID(), item_id: this.itemId, location_id: this.storeId, qty, recipient: 'Priya Nair', reason: 'Repair' };
+    return {
+      id: randomUUID(),
+      item_id: this.itemId,
+      location_id: this.storeId,
+      qty,
+      recipient: 'Priya Nair',
+      reason: 'Repair',
+    };
   }
 
   /** Resolves to the id of the transaction. */
@@ -44,33 +51,46 @@ export class TestStock {
   async countInNewTake(seenQuantity: number, countedQuantity: number): Promise<string> {
     const takeId = await this.openTake();
     const payload = this.buildCount(takeId, seenQuantity, countedQuantity);
-    await this.api.pushChanges([{ table: 'stock_counts', op: 'insert', record_id: getCountId(takeId, this.itemId), payload }]);
+    await this.api.pushChanges([
+      { table: 'stock_counts', op: 'insert', record_id: getCountId(takeId, this.itemId), payload },
+    ]);
     return takeId;
   }
 
   submitTake(takeId: string): Promise<void> {
     const base = { base_version: 1, base_values: { status: 'open' } };
-    return this.api.pushChanges([{ table: 'stock_takes', op: 'update', record_id: takeId, ...base, payload: { status: 'submitted' } }]);
+    return this.api.pushChanges([
+      { table: 'stock_takes', op: 'update', record_id: takeId, ...base, payload: { status: 'submitted' } },
+    ]);
   }
 
   /** Resolves to the problem when the server refuses. */
   async approveTake(takeId: string): Promise<Schemas['Problem'] | undefined> {
-    return (await this.api.client.POST('/stock-takes/{id}/approve', { params: { path: { id: takeId } } })).error;
+    return (await this.api.client.POST('/stock-takes/{id}/approve', { params: { path: { id: takeId } } }))
+      .error;
   }
 
   async rejectTake(takeId: string, reason: string): Promise<void> {
-    await requireData(this.api.client.POST('/stock-takes/{id}/reject', { params: { path: { id: takeId } }, body: { reason } }));
+    await requireData(
+      this.api.client.POST('/stock-takes/{id}/reject', {
+        params: { path: { id: takeId } },
+        body: { reason },
+      }),
+    );
   }
 
   async pullBalance(storeId = this.storeId): Promise<number | undefined> {
     const balances = await this.api.pullRows('stock_balances');
-    return balances.find(({ item_id, location_id }) => item_id === this.itemId && location_id === storeId)?.quantity;
+    return balances.find(({ item_id, location_id }) => item_id === this.itemId && location_id === storeId)
+      ?.quantity;
   }
 
   /** The `qty_change` of each of the item's transactions of `kind`. */
   async pullChanges(kind: Schemas['StockTransactionKind']): Promise<number[]> {
     const transactions = await this.api.pullRows('stock_transactions');
-    return transactions.filter((row) => row.item_id === this.itemId && row.kind === kind).map(({ qty_change }) => qty_change);
+    return transactions
+      .filter((row) => row.item_id === this.itemId && row.kind === kind)
+      .map(({ qty_change }) => qty_change);
   }
 
   async pullCounts(): Promise<Schemas['StockCount'][]> {

@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LedgerForm } from '@/components/stock/LedgerForm';
-import { StockDeniedScreen } from '@/components/stock/StockDeniedScreen';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { SkeletonList } from '@/components/ui/Skeleton';
 import type { LedgerFormKind, LedgerFormValues } from '@/domain/stock/ledger-form';
 import { useDraft } from '@/hooks/useDraft';
-import { usePermission, useProfile } from '@/hooks/useProfile';
+import { useProfile } from '@/hooks/useProfile';
 import { useRow } from '@/hooks/useRow';
 
 type LedgerFormScreenProps = {
@@ -20,12 +19,10 @@ type LedgerFormScreenProps = {
 export function LedgerFormScreen({ kind, itemId, taskId }: LedgerFormScreenProps): ReactElement {
   const { t } = useTranslation('stock');
   const profile = useProfile();
-  const isAllowed = usePermission('manageStock') || kind === 'disburse';
   const draftKey = `${kind}:${itemId ?? ''}:${taskId ?? ''}`;
   const draft = useDraft<LedgerFormValues>(draftKey);
   const taskQuery = useRow('tasks', taskId ?? null);
 
-  if (!isAllowed) return <StockDeniedScreen />;
   if (!draft.isLoaded || taskQuery.isPending) {
     return (
       <FormScreen title={t(`form.${kind}.title`)}>

@@ -12,7 +12,11 @@ export async function openDisburseForm(page: Page, name = 'Shaft seal'): Promise
   await page.getByRole('textbox', { name: 'Quantity' }).waitFor();
 }
 
-export async function fillDisburseForm(page: Page, quantityText: string, recipient = 'Sofia Brandt'): Promise<void> {
+export async function fillDisburseForm(
+  page: Page,
+  quantityText: string,
+  recipient = 'Sofia Brandt',
+): Promise<void> {
   await page.getByRole('textbox', { name: 'Quantity' }).fill(quantityText);
   await page.getByRole('button', { name: 'Recipient' }).click();
   await page.getByRole('dialog').getByText(recipient).click();
@@ -22,7 +26,10 @@ export async function fillDisburseForm(page: Page, quantityText: string, recipie
 
 export async function openStockTakes(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Stock' }).click();
-  await page.getByRole('button', { name: /^Stock takes/ }).last().click();
+  await page
+    .getByRole('button', { name: /^Stock takes/ })
+    .last()
+    .click();
 }
 
 /** Lets each disbursement reach the server, and drops its response. */
