@@ -17,8 +17,10 @@ import { lookUpCode } from '@/db/scan/look-up-code';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { ScanFeedback } from '@/hooks/useScanner';
 
+type LinkedAssetCardProps = { readonly assetId: string; readonly isScanOffered: boolean };
+
 /** A task's asset. Scanning a label tells the user whether they are standing at the right one. */
-export function LinkedAssetCard({ assetId }: { readonly assetId: string }): ReactElement | null {
+export function LinkedAssetCard({ assetId, isScanOffered }: LinkedAssetCardProps): ReactElement | null {
   const { t } = useTranslation('tasks');
   const { database } = useAccount();
   const { data: asset } = useDatabaseQuery(['assetSummary', assetId], (reader) =>
@@ -43,12 +45,14 @@ export function LinkedAssetCard({ assetId }: { readonly assetId: string }): Reac
     <>
       <ListGroup>
         <AssetRow asset={asset} onPress={() => router.push(`/asset/${asset.id}`)} />
-        <Touchable onPress={() => setIsScanning(true)} style={styles.scanButton}>
-          <Icon name={isConfirmed ? 'checkmark-circle' : 'scan-outline'} size={17} tone={tone} />
-          <Text variant="labelStrong" tone={tone} style={styles.scanLabel}>
-            {t(isConfirmed ? 'asset.confirmed' : 'asset.scanToConfirm')}
-          </Text>
-        </Touchable>
+        {isScanOffered && (
+          <Touchable onPress={() => setIsScanning(true)} style={styles.scanButton}>
+            <Icon name={isConfirmed ? 'checkmark-circle' : 'scan-outline'} size={17} tone={tone} />
+            <Text variant="labelStrong" tone={tone} style={styles.scanLabel}>
+              {t(isConfirmed ? 'asset.confirmed' : 'asset.scanToConfirm')}
+            </Text>
+          </Touchable>
+        )}
       </ListGroup>
       <ScanSheet
         isOpen={isScanning}

@@ -19,7 +19,12 @@ type TaskAssetFieldProps = FieldProps & {
 };
 
 /** Links an asset by search or by scan. */
-export function TaskAssetField({ assetId, onChange, ...fieldProps }: TaskAssetFieldProps): ReactElement {
+export function TaskAssetField({
+  assetId,
+  error,
+  onChange,
+  ...fieldProps
+}: TaskAssetFieldProps): ReactElement {
   const { t } = useTranslation('tasks');
   const { database } = useAccount();
   const asset = useRow('assets', assetId).data;
@@ -40,6 +45,7 @@ export function TaskAssetField({ assetId, onChange, ...fieldProps }: TaskAssetFi
         <SelectField
           label={fieldProps.label}
           isLabelHidden
+          error={error}
           icon="pricetag-outline"
           value={asset && `${asset.code} · ${asset.description}`}
           onPress={() => setOpenSheet('search')}
@@ -72,6 +78,6 @@ export function TaskAssetField({ assetId, onChange, ...fieldProps }: TaskAssetFi
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
   select: { flex: 1 },
 });

@@ -37,12 +37,12 @@ export function TaskCard({
   const { tones } = useTheme();
   const isCompact = useIsCompact();
   const details = [
-    task.asset_id === null ? t('card.noAsset') : task.asset_code,
+    task.asset_id === null && !isAssigneeShown ? t('card.noAsset') : task.asset_code,
     task.holder_name === null ? task.location_name : t('card.withHolder', { name: task.holder_name }),
     isTypeShown && task.type === 'service' && t('types.service'),
     task.note_count > 0 && t('card.noteCount', { count: task.note_count }),
     task.photo_count > 0 && t('card.photoCount', { count: task.photo_count }),
-  ];
+  ].filter(Boolean);
 
   return (
     <Card isSelected={isSelected} onPress={onPress} style={styles.card}>
@@ -61,7 +61,7 @@ export function TaskCard({
         </View>
         <TaskDuePill task={task} />
       </View>
-      <DetailLine icon={getTaskIcon(task, isTypeShown)} text={details.filter(Boolean).join(' · ')} />
+      {details.length > 0 && <DetailLine icon={getTaskIcon(task, isTypeShown)} text={details.join(' · ')} />}
       {isAssigneeShown && <DetailLine icon="person-outline" text={task.assignee_name ?? t('someone')} />}
       <SyncStatePill recordId={task.id} />
     </Card>

@@ -72,7 +72,7 @@ function WorkloadCard({ workload, onSelect }: TeamListProps & { readonly workloa
             onPress={() => onSelect(assignee_id, status)}
             style={[styles.cell, { backgroundColor: colors.background }]}
           >
-            <Text variant="heading" tone={taskCount === 0 ? 'secondary' : 'default'}>
+            <Text variant="number" tone={taskCount === 0 ? 'secondary' : 'default'}>
               {formatNumber(taskCount)}
             </Text>
             <Text variant="caption" tone="secondary">
@@ -90,5 +90,11 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 10 },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
   cells: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  cell: { flexGrow: 1, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm, borderRadius: RADII.tile },
+  cell: {
+    flexGrow: 1,
+    minWidth: '27%',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.tile,
+  },
 });

@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
     borderRadius: 24,
   },
   segment: { flexGrow: 1, maxWidth: '100%', minHeight: SIZES.touchTarget, paddingVertical: SPACING.xs },
-  thumb: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.sm, borderRadius: RADII.full },
+  thumb: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 5, borderRadius: RADII.full },
 });

@@ -45,7 +45,14 @@ export function TabScreen({
             <IconButton icon="chevron-back" label={t('actions.back')} onPress={navigateBack} />
           )}
           <View style={styles.titles}>
-            <Text role="heading" variant="largeTitle" maxFontSizeMultiplier={1.4} style={styles.title}>
+            <Text
+              role="heading"
+              variant="largeTitle"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.4}
+              style={styles.title}
+            >
               {title}
             </Text>
             {detail !== undefined && (
@@ -74,5 +81,5 @@ const styles = StyleSheet.create({
     marginBottom: SPACING.xs,
   },
   titles: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 10 },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, maxWidth: '100%' },
 });

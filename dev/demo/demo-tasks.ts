@@ -24,7 +24,7 @@ export type DemoTask = {
 export const DEMO_TASKS: readonly DemoTask[] = [
   {
     title: 'Replace the projector lamp',
-    description: 'The picture is dim and flickers. The council meets in the hall this week.',
+    description: 'The picture is dim and flickers. It is needed for the budget meeting.',
     assetCode: 'A-0004',
     assignee: 'officer',
     dueDay: -1,

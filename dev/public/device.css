@@ -122,3 +122,8 @@ body::after {
     17px system-ui,
     sans-serif;
 }
+
+/* A multiline input on a phone starts at one line and grows with its text. */
+textarea {
+  field-sizing: content;
+}

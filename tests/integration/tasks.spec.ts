@@ -6,30 +6,28 @@ import { readPicture } from '@/dev/demo/upload-demo-photo';
 import type { DraftPhoto } from '@/domain/photos/draft-photo';
 import { buildNoteAction } from '@/domain/tasks/build-note-action';
 import { MAX_UPLOAD_FAILURES } from '@/services/sync/upload-photos';
+import { signInDevice, syncDevices } from '@/tests/integration/support/devices';
 import { buildNoteInsert, buildTaskInsert, buildTaskUpdate } from '@/tests/support/build-task-changes';
-import { createOrganisation, type TestOrganisation } from '@/tests/support/go-server';
+import { createOrganisation } from '@/tests/support/go-server';
 import { createNodeServices } from '@/tests/support/node-services';
-import { TestDevice } from '@/tests/support/test-device';
+import type { TestDevice } from '@/tests/support/test-device';
 import { createProblemResponse } from '@/tests/support/test-network';
 
 const MAX_BACKOFF_MS = 60_000;
 
-let organisation: TestOrganisation;
 let supervisor: TestDevice;
 let officer: TestDevice;
 let controller: TestDevice;
 let taskId: string;
-let officerClockOffsetMs: number;
+let officerClockOffsetMs = 0;
 
 beforeAll(async () => {
-  organisation = await createOrganisation();
-  const { serverUrl, logins } = organisation;
+  const organisation = await createOrganisation();
   const officerServices = createNodeServices({ getCurrentTime: () => Date.now() + officerClockOffsetMs });
-  officerClockOffsetMs = 0;
   [supervisor, officer, controller] = await Promise.all([
-    TestDevice.signIn({ serverUrl, ...logins.supervisor }),
-    TestDevice.signIn({ serverUrl, ...logins.officer }, officerServices),
-    TestDevice.signIn({ serverUrl, ...logins.controller }),
+    signInDevice(organisation, 'supervisor'),
+    signInDevice(organisation, 'officer', officerServices),
+    signInDevice(organisation, 'controller'),
   ]);
 });
 
@@ -37,14 +35,10 @@ beforeEach(async () => {
   const insert = buildTaskInsert(officer.account.userId);
   taskId = insert.record_id;
   await supervisor.queueChanges(insert);
-  await syncInOrder(supervisor, officer, controller);
+  await syncDevices(supervisor, officer, controller);
 });
 
 afterAll(() => Promise.all([supervisor, officer, controller].map(({ account }) => account.close())));
-
-async function syncInOrder(...devices: TestDevice[]): Promise<void> {
-  for (const device of devices) await device.sync();
-}
 
 async function writeNote({ account }: TestDevice, text: string, photoCount: number): Promise<DraftPhoto[]> {
   const photos = Array.from({ length: photoCount }, () => ({
@@ -71,7 +65,7 @@ it('shows the offline notes of two users in time order, without a conflict', asy
   officerClockOffsetMs += 1000;
   await officer.queueChanges(buildNoteInsert(taskId, 'Second'));
 
-  await syncInOrder(officer, supervisor, officer);
+  await syncDevices(officer, supervisor, officer);
 
   for (const device of [officer, supervisor]) {
     expect((await listNotes(device)).map(({ text }) => text)).toEqual(['First', 'Second']);
@@ -93,7 +87,7 @@ it('logs a status change once on the device that made it', async () => {
 describe('reassignment', () => {
   it('removes the task with its notes and photos from the old assignee’s device', async () => {
     const [photo] = await writeNote(officer, 'Needs a ladder', 1);
-    await syncInOrder(officer, officer);
+    await syncDevices(officer, officer);
 
     await reassignToController();
     await officer.sync();
@@ -105,7 +99,7 @@ describe('reassignment', () => {
 
   it('gives the new assignee the earlier notes and photos', async () => {
     const photos = await writeNote(officer, 'Needs a ladder', 1);
-    await syncInOrder(officer, controller);
+    await syncDevices(officer, controller);
 
     await reassignToController();
     await controller.sync();
@@ -120,7 +114,7 @@ describe('reassignment', () => {
     const photos = await writeNote(officer, 'Written in the basement', 1);
     await reassignToController();
 
-    await syncInOrder(officer, controller);
+    await syncDevices(officer, controller);
 
     expect(await listNotes(controller)).toMatchObject([{ text: 'Written in the basement', photos }]);
     expect(await officer.findRows('task_notes', { task_id: taskId })).toEqual([]);
@@ -130,7 +124,7 @@ describe('reassignment', () => {
     await officer.queueChanges(buildTaskUpdate(taskId, { status: 'done' }));
     await reassignToController();
 
-    await syncInOrder(officer, controller);
+    await syncDevices(officer, controller);
 
     expect(await controller.getRow('tasks', taskId)).toMatchObject({ status: 'open' });
     expect(await listNotes(controller)).toMatchObject([{ status: 'done' }]);
@@ -170,7 +164,7 @@ describe('a note with 10 photos of which one fails 5 times', () => {
   it('delivers the tenth photo after a retry', async () => {
     await officer.account.retryPhotos();
 
-    await syncInOrder(officer, supervisor);
+    await syncDevices(officer, supervisor);
 
     expect((await listNotes(supervisor))[0]?.photos).toHaveLength(10);
   });
@@ -181,7 +175,7 @@ describe('a cancelled task that the officer finished offline', () => {
     await officer.queueChanges(buildTaskUpdate(taskId, { status: 'done' }));
     await officer.queueChanges(buildNoteInsert(taskId, 'Lamp replaced'));
     await supervisor.queueChanges(buildTaskUpdate(taskId, { status: 'cancelled' }));
-    await syncInOrder(supervisor, officer, supervisor);
+    await syncDevices(supervisor, officer, supervisor);
   });
 
   afterEach(async () => {

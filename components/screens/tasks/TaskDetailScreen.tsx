@@ -16,6 +16,7 @@ import type { ScreenHeaderProps } from '@/components/ui/ScreenHeader';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { findTaskSummary, type TaskSummary } from '@/db/tasks/list-tasks';
+import { isActiveStatus } from '@/domain/tasks/task-rules';
 import { useMarkTaskRead } from '@/hooks/tasks/useUnreadTasks';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { usePermission } from '@/hooks/useProfile';
@@ -56,7 +57,13 @@ function TaskDetail({ task, navigation }: TaskDetailProps): ReactElement {
       >
         <TaskOverview task={task} />
         <RefusedChangeList subjectId={task.id} />
-        {task.asset_id !== null && <LinkedAssetCard key={task.asset_id} assetId={task.asset_id} />}
+        {task.asset_id !== null && (
+          <LinkedAssetCard
+            key={task.asset_id}
+            assetId={task.asset_id}
+            isScanOffered={isActiveStatus(task.status)}
+          />
+        )}
         <TaskStatusControl task={task} />
         {task.type === 'service' && <ServiceJobSection task={task} />}
         <ActivityLog taskId={task.id} />
