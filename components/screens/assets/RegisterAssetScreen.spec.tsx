@@ -1,0 +1,101 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { REGISTER_DRAFT_KEY } from '@/components/assets/RegisterAssetForm';
+import { RegisterAssetScreen } from '@/components/screens/assets/RegisterAssetScreen';
+import { findLocalValue, saveLocalValue } from '@/db/local-values';
+import { EMPTY_ASSET_FORM } from '@/domain/assets/asset-form';
+import type { FormField } from '@/domain/rows';
+import { i18n } from '@/locales/i18n';
+import {
+  advanceTimers,
+  enterText,
+  LAPTOP,
+  listQueuedChanges,
+  pressControl,
+  storeRegister,
+} from '@/tests/support/asset-screens';
+import { renderScreen, type RenderedScreen } from '@/tests/support/render-screen';
+import { scanCode } from '@/tests/support/screen-services';
+
+const WEIGHT: FormField = { key: 'weight', label: 'Weight', type: 'number', required: true, options: [] };
+
+function renderDuplicate(fields: FormField[] = []): Promise<RenderedScreen> {
+  return renderScreen(<RegisterAssetScreen duplicateOf={LAPTOP.id} />, {
+    arrange: (account) => storeRegister(account, fields),
+  });
+}
+
+function renderWithDraft(code?: string): Promise<RenderedScreen> {
+  const draft = { ...EMPTY_ASSET_FORM, code: 'D-1', description: 'Desk' };
+  return renderScreen(<RegisterAssetScreen code={code} />, {
+    arrange: ({ database }) =>
+      database.write((transaction) => saveLocalValue(transaction, 'drafts', REGISTER_DRAFT_KEY, draft)),
+  });
+}
+
+afterEach(() => act(() => i18n.changeLanguage('en')));
+
+it('names the owner of a code as it is typed', async () => {
+  await renderDuplicate();
+  await enterText('Code', ' a-0001 ');
+  expect(await screen.findByText('Code already in use by asset Dell Latitude')).toBeOnTheScreen();
+});
+
+it('warns about a repeated serial number and still saves', async () => {
+  const { account } = await renderDuplicate();
+  await enterText('Code', 'A-0002');
+  await enterText('Serial number', 'pf4k29xa');
+  expect(await screen.findByText('Dell Latitude (A-0001) has the same serial number')).toBeOnTheScreen();
+
+  await pressControl('Save');
+  expect(await listQueuedChanges(account)).toHaveLength(1);
+});
+
+it('saves only once a required field is filled in', async () => {
+  const { account } = await renderDuplicate([WEIGHT]);
+  await pressControl('Generate code');
+  await pressControl('Save');
+  expect(screen.getByText('Fill in this field')).toBeOnTheScreen();
+  expect(await listQueuedChanges(account)).toEqual([]);
+
+  await enterText('Weight', '2');
+  await pressControl('Save');
+  expect(await listQueuedChanges(account)).toHaveLength(1);
+});
+
+it('saves 1,5 as 1.5 in French', async () => {
+  await i18n.changeLanguage('fr');
+  const { account } = await renderDuplicate([WEIGHT]);
+  await enterText('Code', 'A-0002');
+  await enterText('Weight', '1,5');
+  await pressControl('Enregistrer');
+  expect(await listQueuedChanges(account)).toMatchObject([{ payload: { custom: { weight: 1.5 } } }]);
+});
+
+it('keeps scanning when the camera still sees the label that was just saved', async () => {
+  await renderDuplicate();
+  await enterText('Code', 'A-0002');
+  await pressControl('Save and add next');
+  await screen.findByTestId('barcode-camera');
+
+  await scanCode('A-0002');
+  await advanceTimers();
+  await scanCode('A-0003');
+
+  expect(await screen.findByDisplayValue('A-0003')).toBeOnTheScreen();
+});
+
+it('asks before a scanned code replaces an unfinished asset', async () => {
+  await renderWithDraft('Z-999');
+  await pressControl('Discard it and start a new one');
+  expect(await screen.findByDisplayValue('Z-999')).toBeOnTheScreen();
+});
+
+it('deletes the draft when the user closes the form and confirms', async () => {
+  const { account } = await renderWithDraft();
+  await pressControl('Close');
+  await pressControl('Discard');
+  expect(
+    await account.database.read((reader) => findLocalValue(reader, 'drafts', REGISTER_DRAFT_KEY)),
+  ).toBeNull();
+});
