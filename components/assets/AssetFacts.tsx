@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Text, type TextTone } from '@/components/ui/Text';
@@ -11,7 +11,6 @@ import type { AssetSummary } from '@/db/assets/asset-summaries';
 import { isAssetEditable } from '@/domain/assets/is-asset-editable';
 import type { Condition } from '@/domain/rows';
 import { useFormat } from '@/hooks/useFormat';
-import { useIsCompact } from '@/hooks/useIsCompact';
 import { useTheme } from '@/hooks/useTheme';
 
 type AssetFactsProps = { readonly asset: AssetSummary; readonly onVerify: () => void };
@@ -25,7 +24,6 @@ export function AssetFacts({ asset, onVerify }: AssetFactsProps): ReactElement {
   const { t } = useTranslation(['assets', 'common']);
   const { formatDate } = useFormat();
   const { colors } = useTheme();
-  const isCompact = useIsCompact();
   const isEditable = isAssetEditable(asset);
   const facts: Fact[] = [
     {
@@ -47,34 +45,40 @@ export function AssetFacts({ asset, onVerify }: AssetFactsProps): ReactElement {
   ];
 
   return (
-    <Card style={[styles.card, isCompact && styles.stackedCard]}>
-      {facts.map(({ label, value, tone, onPress }, index) => (
-        <Touchable
-          key={label}
-          role={onPress ? 'button' : 'group'}
-          aria-label={t('common:form.labelWithValue', { label, value })}
-          onPress={onPress}
-          style={[
-            styles.fact,
-            !isCompact && styles.column,
-            !isCompact && index > 0 && { borderLeftWidth: 1, borderColor: colors.border },
-          ]}
-        >
-          <Text variant="caption" tone="secondary">
-            {label}
-          </Text>
-          <Text variant="bodyStrong" tone={tone} numberOfLines={3}>
-            {value}
-          </Text>
-        </Touchable>
-      ))}
+    <Card style={styles.card}>
+      <View style={styles.facts}>
+        {facts.map(({ label, value, tone, onPress }) => (
+          <Touchable
+            key={label}
+            role={onPress ? 'button' : 'group'}
+            aria-label={t('common:form.labelWithValue', { label, value })}
+            onPress={onPress}
+            style={[styles.fact, { borderColor: colors.border }]}
+          >
+            <Text variant="caption" tone="secondary">
+              {label}
+            </Text>
+            <Text variant="bodyStrong" tone={tone} numberOfLines={3}>
+              {value}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: 0, paddingHorizontal: SPACING.xs, paddingVertical: SPACING.md },
-  stackedCard: { flexDirection: 'column', gap: SPACING.sm },
-  fact: { minHeight: SIZES.touchTarget, justifyContent: 'center', paddingHorizontal: SPACING.md },
-  column: { flexGrow: 1, flexShrink: 1 },
+  card: { paddingHorizontal: SPACING.xs, paddingVertical: SPACING.md },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm, overflow: 'hidden' },
+  fact: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    minHeight: SIZES.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.md,
+    // The first fact of each line has its separator clipped.
+    borderLeftWidth: 1,
+    marginLeft: -1,
+  },
 });

@@ -6,6 +6,7 @@ import { CategoryPickerSheet } from '@/components/assets/CategoryPickerSheet';
 import { LocationPickerSheet } from '@/components/pickers/LocationPickerSheet';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
+import { IconButton } from '@/components/ui/IconButton';
 import { PickerSheet } from '@/components/ui/PickerSheet';
 import { useAccount } from '@/context/AccountContext';
 import { hasFilters, NO_FILTERS, type AssetFilters, type ListedStatus } from '@/domain/assets/asset-query';
@@ -72,10 +73,10 @@ export function AssetFilterChips({ filters, onChange }: AssetFilterChipsProps): 
     <>
       <ChipRow isScrollable>
         {hasFilters(filters) && (
-          <Chip
+          <IconButton
             icon="close"
-            label={t('common:actions.clear')}
-            accessibilityLabel={t('filters.clear')}
+            variant="plain"
+            label={t('filters.clear')}
             onPress={() => onChange(NO_FILTERS)}
           />
         )}

@@ -5,8 +5,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { getCategoryIcon } from '@/components/assets/category-icons';
 import { PhotoImage } from '@/components/photos/PhotoImage';
 import { PhotoViewer } from '@/components/photos/PhotoViewer';
-import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { Pill } from '@/components/ui/Pill';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADII, SPACING } from '@/constants/layout';
@@ -46,13 +46,7 @@ export function AssetGallery({ asset, height, pageWidth, onAddPhoto }: AssetGall
         <Icon name={getCategoryIcon(asset.category_icon)} size={76} tone="brand" />
         {isEditable && (
           <View style={cornerStyle}>
-            <Button
-              variant="secondary"
-              size="small"
-              icon="camera-outline"
-              label={t('add')}
-              onPress={onAddPhoto}
-            />
+            <IconButton icon="camera-outline" label={t('add')} onPress={onAddPhoto} />
           </View>
         )}
       </View>
