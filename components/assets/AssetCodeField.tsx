@@ -82,5 +82,6 @@ export function AssetCodeField({
 }
 
 const styles = StyleSheet.create({
-  generateButton: { alignSelf: 'flex-end', marginBottom: -SPACING.lg },
+  // On the label's line, so that the form does not shift when the button goes.
+  generateButton: { position: 'absolute', top: -SPACING.md, right: 0 },
 });

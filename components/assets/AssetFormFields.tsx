@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,6 +13,7 @@ import { LocationField } from '@/components/pickers/LocationField';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { TextField } from '@/components/ui/TextField';
 import { SPACING } from '@/constants/layout';
+import { FieldErrorContext } from '@/context/FieldErrorContext';
 import type { AssetFormErrors, AssetFormValues } from '@/domain/assets/asset-form';
 import type { CategoryForms } from '@/domain/assets/custom-inputs';
 import type { DraftPhoto } from '@/domain/photos/draft-photo';
@@ -30,13 +31,15 @@ type AssetFormFieldsProps = {
 /** The fields that Register and Edit share. */
 export function AssetFormFields({
   assetId,
-  form: { values, errors, setValues },
+  form: { values, errors, submitCount, setValues },
   categoryForms,
   isScannerInitiallyOpen = false,
 }: AssetFormFieldsProps): ReactElement {
   const { t } = useTranslation('assets');
   const getErrorMessage = useInputErrorMessage();
-  const isCompact = useIsCompact();
+  const columnStyle = useIsCompact() ? styles.fullColumn : styles.column;
+  // A code can be a duplicate half-way through typing, which must not scroll the form.
+  const registerInvalidField = useContext(FieldErrorContext);
   const category = categoryForms[values.category_id ?? ''];
 
   function setPhotos(photos: DraftPhoto[]): void {
@@ -45,7 +48,7 @@ export function AssetFormFields({
   }
 
   return (
-    <>
+    <FieldErrorContext value={submitCount > 0 ? registerInvalidField : null}>
       <PhotoField
         isLabelHidden
         photos={values.photos}
@@ -66,20 +69,20 @@ export function AssetFormFields({
         error={getErrorMessage(errors.description)}
         onChangeText={(description) => setValues({ description })}
       />
-      <View style={[styles.columns, isCompact && styles.stackedColumns]}>
+      <View style={styles.columns}>
         <CategoryField
           label={t('fields.category_id')}
           categoryId={values.category_id}
           error={getErrorMessage(errors.category_id)}
           onChange={(categoryId) => setValues({ category_id: categoryId })}
-          style={!isCompact && styles.column}
+          style={columnStyle}
         />
         <LocationField
           label={t('fields.location_id')}
           locationId={values.location_id}
           error={getErrorMessage(errors.location_id)}
           onChange={(locationId) => setValues({ location_id: locationId })}
-          style={!isCompact && styles.column}
+          style={columnStyle}
         />
       </View>
       <ConditionField
@@ -109,12 +112,12 @@ export function AssetFormFields({
         codes={values.alternate_codes}
         onChange={(codes) => setValues({ alternate_codes: codes })}
       />
-    </>
+    </FieldErrorContext>
   );
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', gap: SPACING.md },
-  stackedColumns: { flexDirection: 'column' },
-  column: { flex: 1 },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  column: { flexGrow: 1, flexBasis: 150 },
+  fullColumn: { width: '100%' },
 });
