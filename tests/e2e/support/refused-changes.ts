@@ -78,6 +78,8 @@ export async function causeCustodyConflict({ device, api }: Participants): Promi
     to_user_id: await api.insertRow('user_profiles', { display_name: 'Priya Nair' }),
   });
   await reconnectOnSettings(device);
+  // The holder's name arrives with the pull that follows the refusal.
+  await device.page.getByRole('group', { name: 'On the server' }).getByText('Priya Nair').waitFor();
 }
 
 /** The device and the colleague both register A-0200. Ends on Sync & settings. */

@@ -44,11 +44,15 @@ export const scenes: Scene[] = [
       await prepareOfflineAsset({ device, api });
       await addPhoto(page);
       await page.route('**/photos', (route) =>
-        route.fulfill({ status: 422, json: { status: 422, title: '', error_code: 'photo_limit_reached' } }),
+        route.fulfill({
+          status: 422,
+          contentType: 'application/problem+json',
+          json: { status: 422, title: '', error_code: 'photo_limit_reached' },
+        }),
       );
       await device.restart('/settings');
       await device.setOffline(false);
-      await page.getByRole('button', { name: 'Retry' }).waitFor();
+      await page.getByText('The limit of 10 photos').waitFor();
     },
   },
   {
