@@ -4,7 +4,7 @@
 
 header:
   code:
-    [Code, Code, Código, Asset code, Asset tag, Tag, Tag number, Tag no, Asset number, Asset no, Asset ID, Asset #,
+    [Code, Code, Código, Asset code, Asset tag, Tag, Tag number, Tag no, Asset number, Asset no, Asset ID, 'Asset #',
      Asset ref, Item code, Stock code, SKU, Item number, Item no, Part number, Part no, Inventory number, Inventory no,
      Numéro d'inventaire, N° d'inventaire, N° inventaire, Code article, Code immobilisation, Número de inventario,
      N.º de inventario, Código de activo, Código de artículo, Barcode, Code-barres, Code-barre, Código de barras,
