@@ -1,9 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
-import { StackScreen } from '@/components/ui/StackScreen';
+import { DeniedScreen } from '@/components/ui/DeniedScreen';
 import type { Permission } from '@/domain/has-permission';
 import { usePermission } from '@/hooks/useProfile';
 
@@ -11,18 +8,5 @@ type PermissionGateProps = { readonly permission: Permission; readonly children:
 
 /** Replaces a screen that the user's role does not allow, as after a deep link or a change of role. */
 export function PermissionGate({ permission, children }: PermissionGateProps): ReactElement {
-  const { t } = useTranslation();
-  if (usePermission(permission)) return <>{children}</>;
-  return (
-    <StackScreen>
-      <ScreenScrollView>
-        <EmptyState
-          icon="lock-closed-outline"
-          tone="neutral"
-          title={t('states.deniedTitle')}
-          message={t('states.deniedMessage')}
-        />
-      </ScreenScrollView>
-    </StackScreen>
-  );
+  return usePermission(permission) ? <>{children}</> : <DeniedScreen />;
 }

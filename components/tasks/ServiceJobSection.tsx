@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SignatureImage } from '@/components/signature/SignatureImage';
+import { TaskParts } from '@/components/stock/TaskParts';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -47,6 +48,7 @@ export function ServiceJobSection({ task }: { readonly task: Task }): ReactEleme
           onPress={openReport}
         />
       )}
+      <TaskParts taskId={task.id} isReadOnly={!isActiveStatus(task.status)} />
     </>
   );
 }
