@@ -21,7 +21,7 @@ export const scenes: Scene[] = [
     async steps({ page, device }) {
       await openScanner(page);
       await device.scan('A-001');
-      await page.getByText('Dell Latitude 5440 laptop').waitFor();
+      await page.getByRole('button', { name: /^Dell Latitude.*A-0001/ }).waitFor();
     },
   },
   {
