@@ -94,6 +94,7 @@ export const FIXED_COLORS = {
   viewfinder: '#00D0E8',
   lightScrim: 'rgba(0, 0, 0, 0.24)',
   scrim: 'rgba(12, 13, 15, 0.66)',
+  clearScrim: 'rgba(12, 13, 15, 0)',
   transparent: 'transparent',
 } as const;
 

@@ -55,9 +55,10 @@ export function useRunScanning(run: VerificationRun, fix: PositionFix): RunScann
     showLastScan(itemId);
 
     if (isRepeated) return { outcome: 'repeated', message: t('scanner.repeated', { code }) };
-    if (!item?.is_expected) return { outcome: 'found', message: t('scanner.unexpected', { code }) };
-    const isMisplaced = roomId !== null && roomId !== location_id;
-    return { outcome: 'found', message: t(isMisplaced ? 'scanner.misplaced' : 'scanner.found', { code }) };
+    if (!item?.is_expected) return { outcome: 'flagged', message: t('scanner.unexpected', { code }) };
+    if (roomId !== null && roomId !== location_id)
+      return { outcome: 'flagged', message: t('scanner.misplaced', { code }) };
+    return { outcome: 'found', message: t('scanner.found', { code }) };
   }
 
   async function enterRoom({ id, name }: Location): Promise<ScanFeedback> {
@@ -79,7 +80,7 @@ export function useRunScanning(run: VerificationRun, fix: PositionFix): RunScann
     showLastScan(null, lookup);
     return match === undefined
       ? { outcome: 'unknown', message: t('scan:result.unknownCode', { code }) }
-      : { outcome: 'repeated', message: t('scan:result.matchCount', { count: lookup.matches.length }) };
+      : { outcome: 'flagged', message: t('scan:result.matchCount', { count: lookup.matches.length }) };
   }
 
   const isFocused = useIsFocused();

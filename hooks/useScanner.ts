@@ -11,8 +11,8 @@ import { useFailureMessage } from '@/hooks/useFailureMessage';
 import { describeFailure } from '@/services/api/errors';
 import type { HapticPattern } from '@/services/services';
 
-/** `unknown` also covers a code that was refused. */
-export type ScanOutcome = 'found' | 'repeated' | 'unknown';
+/** `flagged` is a find that asks the user for a decision. `unknown` also covers a code that was refused. */
+export type ScanOutcome = 'found' | 'flagged' | 'repeated' | 'unknown';
 
 export type ScanFeedback = { outcome: ScanOutcome; message: string };
 
@@ -32,6 +32,7 @@ export type ScannerState = {
 
 const HAPTIC_PATTERNS: Record<ScanOutcome, HapticPattern> = {
   found: 'success',
+  flagged: 'warning',
   repeated: 'warning',
   unknown: 'error',
 };

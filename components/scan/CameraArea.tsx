@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -23,7 +24,12 @@ type CameraAreaProps = {
   readonly children: ReactNode;
 };
 
-const OUTCOME_TONES: Record<ScanOutcome, Tone> = { found: 'success', repeated: 'warning', unknown: 'danger' };
+const OUTCOME_TONES: Record<ScanOutcome, Tone> = {
+  found: 'success',
+  flagged: 'warning',
+  repeated: 'warning',
+  unknown: 'danger',
+};
 
 function PermissionNotice({ access }: { readonly access: CameraAccess }): ReactElement {
   const { t } = useTranslation(['scan', 'common']);
@@ -69,6 +75,12 @@ export function CameraArea({ scanner, hint, style, children }: CameraAreaProps):
           style={StyleSheet.absoluteFill}
         />
       )}
+      <LinearGradient
+        pointerEvents="none"
+        colors={[FIXED_COLORS.scrim, FIXED_COLORS.clearScrim]}
+        locations={[0.5, 1]}
+        style={styles.topScrim}
+      />
       {children}
       {isRefused && <PermissionNotice access={access} />}
       <View style={[styles.centre, !isRefused && styles.fill]}>
@@ -88,6 +100,7 @@ export function CameraArea({ scanner, hint, style, children }: CameraAreaProps):
 
 const styles = StyleSheet.create({
   area: { overflow: 'hidden', backgroundColor: DARK_THEME.colors.surface },
+  topScrim: { position: 'absolute', top: 0, right: 0, left: 0, height: 160 },
   fill: { flex: 1 },
   centre: {
     alignItems: 'center',
@@ -120,5 +133,11 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     padding: SPACING.page,
   },
-  noticeActions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm },
+  noticeActions: {
+    marginTop: SPACING.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+  },
 });

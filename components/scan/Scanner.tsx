@@ -10,7 +10,7 @@ import { FocusedStatusBar } from '@/components/ui/FocusedStatusBar';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { RADII, SIZES, SPACING } from '@/constants/layout';
-import { DARK_THEME, FIXED_COLORS } from '@/constants/theme';
+import { DARK_THEME } from '@/constants/theme';
 import { isCameraRefused } from '@/hooks/useCameraAccess';
 import { useScanner, type ScanHandler } from '@/hooks/useScanner';
 import { useTheme } from '@/hooks/useTheme';
@@ -125,9 +125,9 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   controls: { gap: SPACING.sm, paddingHorizontal: SPACING.page },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  side: { width: 2 * SIZES.touchTarget + SPACING.sm, flexDirection: 'row', gap: SPACING.sm },
-  actions: { justifyContent: 'flex-end' },
-  title: { flex: 1, textShadowColor: FIXED_COLORS.black, textShadowRadius: 6 },
+  side: { flex: 1, minWidth: SIZES.touchTarget, flexDirection: 'row', gap: SPACING.sm },
+  actions: { minWidth: 2 * SIZES.touchTarget + SPACING.sm, justifyContent: 'flex-end' },
+  title: { flexShrink: 1 },
   bottomPanel: {
     maxHeight: '58%',
     marginTop: -RADII.sheet,

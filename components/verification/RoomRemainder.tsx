@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { RunItemRow } from '@/components/verification/RunItemRow';
-import { listRemainingItems } from '@/db/verification/run-items';
+import { listRemainingItems, MAX_REMAINING_COUNT } from '@/db/verification/run-items';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
 type RoomRemainderProps = {
@@ -27,7 +27,12 @@ export function RoomRemainder({ runId, roomId, onOpenItem }: RoomRemainderProps)
     return <SectionHeader size="small" tone="success" title={t('scanner.roomDone')} />;
   return (
     <>
-      <SectionHeader size="small" title={t('scanner.leftInRoom', { count: data.itemCount })} />
+      <SectionHeader
+        size="small"
+        title={t(data.itemCount < MAX_REMAINING_COUNT ? 'scanner.leftInRoom' : 'scanner.manyLeftInRoom', {
+          count: data.itemCount,
+        })}
+      />
       <ListGroup>
         {data.items.map((item) => (
           <RunItemRow key={item.id} item={item} onPress={() => onOpenItem(item.id)} />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { ProgressRing } from '@/components/ui/ProgressRing';
@@ -9,7 +9,6 @@ import { RunPills } from '@/components/verification/RunPills';
 import { SPACING } from '@/constants/layout';
 import type { RunWithProgress } from '@/db/verification/runs';
 import { getProgressRatio } from '@/domain/verification/get-progress-ratio';
-import { useIsCompact } from '@/hooks/useIsCompact';
 
 type RunCardProps = {
   readonly run: RunWithProgress;
@@ -18,9 +17,12 @@ type RunCardProps = {
   readonly isSelected?: boolean;
 };
 
+const LARGE_RING_MIN_WIDTH = 360;
+
 export function RunCard({ run, onPress, isSelected }: RunCardProps): ReactElement {
   const { t } = useTranslation('verification');
-  const isCompact = useIsCompact();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < LARGE_RING_MIN_WIDTH;
   const isListEntry = onPress !== undefined;
   const progress = t('run.progress', { found: run.found_count, expected: run.expected_count });
   const details = [run.location_name !== run.name && run.location_name, run.assignee_names].filter(Boolean);
@@ -30,7 +32,7 @@ export function RunCard({ run, onPress, isSelected }: RunCardProps): ReactElemen
       <ProgressRing
         ratio={getProgressRatio(run)}
         label={progress}
-        size={isListEntry || isCompact ? 64 : 100}
+        size={isListEntry || isNarrow ? 64 : 100}
       />
       <View style={styles.text}>
         <Text

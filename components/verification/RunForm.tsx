@@ -1,4 +1,3 @@
-import { useForm, useStore } from '@tanstack/react-form';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,10 +19,10 @@ import { LIMITS } from '@/domain/limits';
 import type { VerificationRun } from '@/domain/rows';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { Draft } from '@/hooks/useDraft';
+import { useDraftForm } from '@/hooks/useDraftForm';
 import { useQueueChanges } from '@/hooks/useQueueChanges';
 import { useRow } from '@/hooks/useRow';
 import { useToast } from '@/hooks/useToast';
-import { requestConfirmation } from '@/store/feedback-store';
 import { navigateBack } from '@/utils/navigate-back';
 
 export type RunFormValues = Pick<
@@ -75,14 +74,12 @@ export function RunForm({ title, run, draft, draftKey }: RunFormProps): ReactEle
   const { queueChanges, isSaving } = useQueueChanges();
   const [newRunId] = useState(createUuid);
   const [baseRun] = useState(run);
-  const [defaultValues] = useState(draft.initialValue ?? baseRun ?? NEW_RUN_VALUES);
-
-  const form = useForm({
-    defaultValues,
-    listeners: { onChange: ({ formApi }) => draft.saveDraft(formApi.state.values) },
-    onSubmit: ({ value }) => saveRun(value),
+  const { values, errors, submitCount, setValues, submit, close } = useDraftForm({
+    draft,
+    createValues: (): RunFormValues => baseRun ?? NEW_RUN_VALUES,
+    findErrors: ({ location_id }) => ({ location: location_id === null ? t('form.locationRequired') : null }),
+    onSubmit: saveRun,
   });
-  const { values, submissionAttempts, isDirty } = useStore(form.store, (state) => state);
   const locationName = useRow('locations', values.location_id).data?.name ?? '';
 
   function buildChange({
@@ -109,86 +106,57 @@ export function RunForm({ title, run, draft, draftKey }: RunFormProps): ReactEle
     else router.replace(`/run/${newRunId}`);
   }
 
-  async function closeForm(): Promise<void> {
-    const isConfirmed =
-      (!isDirty && draft.initialValue === null) ||
-      (await requestConfirmation({
-        title: t('common:form.discardTitle'),
-        message: t('common:form.discardMessage'),
-        confirmLabel: t('common:actions.discard'),
-        cancelLabel: t('common:actions.keepEditing'),
-        isDestructive: true,
-      }));
-    if (!isConfirmed) return;
-    draft.saveDraft(null);
-    navigateBack();
-  }
-
   return (
     <FormScreen
       title={title}
-      submitCount={submissionAttempts}
-      onBack={closeForm}
+      submitCount={submitCount}
+      onBack={close}
       footer={
         <Button
           label={t(baseRun ? 'common:actions.save' : 'form.create')}
           isLoading={isSaving}
-          onPress={form.handleSubmit}
+          onPress={submit}
         />
       }
     >
-      <form.Field
-        name="location_id"
-        validators={{ onChange: ({ value }) => (value === null ? t('form.locationRequired') : undefined) }}
-      >
-        {(field) => (
-          <LocationField
-            label={t('form.location')}
-            hint={t('form.locationHint')}
-            isRequired
-            isAddHidden
-            isDisabled={baseRun !== null}
-            error={field.state.meta.errors[0]}
-            locationId={field.state.value}
-            onChange={field.handleChange}
-          />
-        )}
-      </form.Field>
+      <LocationField
+        label={t('form.location')}
+        hint={t('form.locationHint')}
+        isRequired
+        isAddHidden
+        isDisabled={baseRun !== null}
+        error={errors.location}
+        locationId={values.location_id}
+        onChange={(location_id) => setValues({ location_id })}
+      />
       {baseRun === null && (
         <>
-          <form.Field name="includes_checked_out">
-            {(field) => (
-              <ListGroup>
-                <SwitchRow
-                  label={t('form.includeCheckedOut')}
-                  isOn={field.state.value}
-                  onChange={field.handleChange}
-                />
-              </ListGroup>
-            )}
-          </form.Field>
+          <ListGroup>
+            <SwitchRow
+              label={t('form.includeCheckedOut')}
+              isOn={values.includes_checked_out}
+              onChange={(includes_checked_out) => setValues({ includes_checked_out })}
+            />
+          </ListGroup>
           <ExpectedCount values={values} />
         </>
       )}
-      <form.Field name="name">
-        {(field) => (
-          <TextField
-            label={t('form.name')}
-            placeholder={locationName}
-            maxLength={LIMITS.nameLength}
-            value={field.state.value}
-            onChangeText={field.handleChange}
-          />
-        )}
-      </form.Field>
-      <form.Field name="assignee_ids">
-        {(field) => <AssigneesField userIds={field.state.value} onChange={field.handleChange} />}
-      </form.Field>
-      <form.Field name="due_at">
-        {(field) => (
-          <DueDateField label={t('form.dueDate')} dueAt={field.state.value} onChange={field.handleChange} />
-        )}
-      </form.Field>
+      <TextField
+        label={t('form.name')}
+        placeholder={locationName}
+        maxLength={LIMITS.nameLength}
+        value={values.name}
+        onChangeText={(name) => setValues({ name })}
+      />
+      <AssigneesField
+        userIds={values.assignee_ids}
+        onChange={(assignee_ids) => setValues({ assignee_ids })}
+      />
+      <DueDateField
+        label={t('form.dueDate')}
+        dueAt={values.due_at}
+        onChange={(due_at) => setValues({ due_at })}
+      />
     </FormScreen>
   );
 }

@@ -8,7 +8,12 @@ import { Text } from '@/components/ui/Text';
 import type { RunItem } from '@/db/verification/run-items';
 import { isMisplaced } from '@/domain/verification/verification-item';
 
-type RunItemRowProps = { readonly item: RunItem; readonly onPress?: () => void };
+type RunItemRowProps = {
+  readonly item: RunItem;
+  /** Keeps the row's height when the scan syncs, so that the controls below it do not move under a finger. */
+  readonly isSyncStateHidden?: boolean;
+  readonly onPress?: () => void;
+};
 
 function ResultPill({ item }: { readonly item: RunItem }): ReactElement {
   const { t } = useTranslation('verification');
@@ -25,7 +30,7 @@ function ResultPill({ item }: { readonly item: RunItem }): ReactElement {
   );
 }
 
-export function RunItemRow({ item, onPress }: RunItemRowProps): ReactElement {
+export function RunItemRow({ item, isSyncStateHidden = false, onPress }: RunItemRowProps): ReactElement {
   const { t } = useTranslation(['verification', 'common']);
   const condition = t(`common:conditions.${item.condition ?? item.asset.condition}`);
   const conditionText =
@@ -39,7 +44,7 @@ export function RunItemRow({ item, onPress }: RunItemRowProps): ReactElement {
   return (
     <AssetRow
       asset={item.asset}
-      subtitle={conditionText}
+      subtitle={item.is_accounted ? (item.asset.holder_name ?? item.asset.location_name) : conditionText}
       badge={<ResultPill item={item} />}
       onPress={onPress}
     >
@@ -48,7 +53,7 @@ export function RunItemRow({ item, onPress }: RunItemRowProps): ReactElement {
           {annotations}
         </Text>
       )}
-      <SyncStatePill recordId={item.id} />
+      {!isSyncStateHidden && <SyncStatePill recordId={item.id} />}
     </AssetRow>
   );
 }

@@ -8,6 +8,7 @@ import { KeyValueRow } from '@/components/ui/KeyValueRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { MoveOffer } from '@/components/verification/MoveOffer';
 import { RunItemRow } from '@/components/verification/RunItemRow';
 import { ScanEditor } from '@/components/verification/ScanEditor';
 import type { RunItem } from '@/db/verification/run-items';
@@ -17,6 +18,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useItemActions } from '@/hooks/useItemActions';
 import { usePhotos } from '@/hooks/usePhotos';
 import { usePositionLabel } from '@/hooks/usePositionLabel';
+import { usePermission, useProfile } from '@/hooks/useProfile';
 import { useRunItem } from '@/hooks/useRun';
 import { useToast } from '@/hooks/useToast';
 import { useWatchedPosition } from '@/hooks/useWatchedPosition';
@@ -71,7 +73,9 @@ function ItemControls({
   const { t } = useTranslation('verification');
   const toast = useToast();
   const fix = useWatchedPosition();
-  const { saveValues } = useItemActions(item, fix);
+  const isOwnScan = useProfile().id === item.by_user_id;
+  const isManager = usePermission('manageRuns');
+  const { saveValues, moveAsset, undoScan } = useItemActions(item, fix);
 
   async function markFound(): Promise<void> {
     if (await saveValues({ found_location_id: roomId ?? item.asset.location_id })) {
@@ -79,7 +83,24 @@ function ItemControls({
     }
   }
 
-  if (item.at !== null) return <ScanEditor key={item.id} item={item} fix={fix} onUndone={onClose} />;
+  if (isOwnScan) return <ScanEditor key={item.id} item={item} fix={fix} onUndone={onClose} />;
+  // Amending a colleague's record would name the reader as the one who found the asset.
+  if (item.at !== null) {
+    return (
+      <>
+        <MoveOffer item={item} onMove={moveAsset} />
+        {isManager && (
+          <Button
+            variant="secondary"
+            size="medium"
+            icon="arrow-undo-outline"
+            label={t('item.undo')}
+            onPress={async () => (await undoScan()) && onClose()}
+          />
+        )}
+      </>
+    );
+  }
   return (
     <>
       <Text variant="caption" tone="secondary" isCentered>

@@ -4,15 +4,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { ConditionField } from '@/components/assets/ConditionField';
 import { PhotoSourceSheet } from '@/components/photos/PhotoSourceSheet';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { isMoveOffered, MoveOffer } from '@/components/verification/MoveOffer';
 import { ScanNoteSheet } from '@/components/verification/ScanNoteSheet';
 import { SPACING } from '@/constants/layout';
 import type { RunItem } from '@/db/verification/run-items';
 import { LIMITS } from '@/domain/limits';
 import { useItemActions } from '@/hooks/useItemActions';
 import type { PositionFix } from '@/hooks/usePositionFix';
-import { usePermission, useProfile } from '@/hooks/useProfile';
+import { useProfile } from '@/hooks/useProfile';
 
 type ScanEditorProps = {
   readonly item: RunItem;
@@ -35,11 +35,9 @@ export function ScanEditor({
   const { t } = useTranslation(['verification', 'common']);
   const actions = useItemActions(item, fix);
   const isOwnScan = useProfile().id === item.by_user_id;
-  const isUndoAllowed = usePermission('manageRuns') || isOwnScan;
   const [openSheet, setOpenSheet] = useState<'photo' | 'note' | null>(null);
   const { asset } = item;
   const room = asset.location_name ?? t('item.unknownRoom');
-  const isMoveOffered = item.found_location_id !== null && item.found_location_id !== asset.location_id;
 
   useEffect(() => {
     onSheetToggle?.(openSheet !== null);
@@ -53,14 +51,7 @@ export function ScanEditor({
 
   return (
     <>
-      {isMoveOffered && (
-        <Banner
-          tone="warning"
-          icon="location"
-          message={t('item.belongsIn', { room })}
-          action={{ label: t('item.moveHere'), onPress: actions.moveAsset }}
-        />
-      )}
+      <MoveOffer item={item} onMove={actions.moveAsset} />
       <ConditionField
         label={t('item.condition')}
         isLabelHidden
@@ -82,7 +73,7 @@ export function ScanEditor({
           accessibilityLabel={t(item.note === '' ? 'item.addNote' : 'item.editNote')}
           onPress={() => setOpenSheet('note')}
         />
-        {isUndoAllowed && (
+        {isOwnScan && (
           <Button
             {...ACTION_PROPS}
             icon="arrow-undo-outline"
@@ -92,7 +83,7 @@ export function ScanEditor({
           />
         )}
       </View>
-      {isMoveOffered && item.is_expected && onRoomCorrected && (
+      {isMoveOffered(item) && item.is_expected && onRoomCorrected && (
         <Button variant="text" size="small" label={t('scanner.switchRoom', { room })} onPress={correctRoom} />
       )}
       <PhotoSourceSheet

@@ -15,7 +15,7 @@ type ScanNoteSheetProps = {
   readonly onClose: () => void;
 };
 
-/** A typed note is still there when the sheet is opened again. */
+/** Closing the sheet saves too, because the next scan would discard a typed note. */
 export function ScanNoteSheet({ item, isOpen, onSave, onClose }: ScanNoteSheetProps): ReactElement {
   const { t } = useTranslation(['verification', 'common']);
   const toast = useToast();
@@ -23,10 +23,7 @@ export function ScanNoteSheet({ item, isOpen, onSave, onClose }: ScanNoteSheetPr
   const note = typedNote ?? item.note;
 
   async function saveNote(): Promise<void> {
-    if (note.trim() !== item.note) {
-      if (!(await onSave(note.trim()))) return;
-      toast.showSuccess(t('item.noteSaved'));
-    }
+    if (note.trim() !== item.note && (await onSave(note.trim()))) toast.showSuccess(t('item.noteSaved'));
     onClose();
   }
 
@@ -36,7 +33,7 @@ export function ScanNoteSheet({ item, isOpen, onSave, onClose }: ScanNoteSheetPr
       title={t(item.note === '' ? 'item.addNote' : 'item.editNote')}
       subtitle={item.asset.description}
       footer={<Button label={t('common:actions.save')} onPress={saveNote} />}
-      onClose={onClose}
+      onClose={saveNote}
     >
       <NoteField note={note} autoFocus onChange={setTypedNote} />
     </Sheet>

@@ -2,14 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
-import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import type { GroupCounts, ItemGroup } from '@/db/verification/item-groups';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsCompact } from '@/hooks/useIsCompact';
 
 export type SummaryGroup = Exclude<ItemGroup, 'missing'>;
 
@@ -33,6 +34,7 @@ const REVIEW_GROUPS = ['conditionChanged', 'misplaced', 'foundByHand', 'annotate
 export function SummaryTiles({ counts, selectedGroup, getLabel, onSelect }: SummaryTilesProps): ReactElement {
   const { t } = useTranslation('verification');
   const { formatNumber } = useFormat();
+  const isCompact = useIsCompact();
   const reviewGroups = REVIEW_GROUPS.filter((group) => counts[group] > 0);
 
   return (
@@ -44,7 +46,7 @@ export function SummaryTiles({ counts, selectedGroup, getLabel, onSelect }: Summ
             accessibilityLabel={t('summary.tile', { label: getLabel(group), count: counts[group] })}
             isSelected={group === selectedGroup}
             onPress={() => onSelect(group)}
-            style={styles.tile}
+            style={[styles.tile, isCompact && styles.wideTile]}
           >
             <View style={styles.figure}>
               <Text variant="number">{formatNumber(counts[group])}</Text>
@@ -76,5 +78,6 @@ export function SummaryTiles({ counts, selectedGroup, getLabel, onSelect }: Summ
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   tile: { flexGrow: 1, flexBasis: '40%', paddingVertical: SPACING.md },
+  wideTile: { flexBasis: '100%' },
   figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
 });

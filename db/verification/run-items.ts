@@ -57,12 +57,16 @@ async function attachAssets(reader: Reader, rows: readonly ItemRow[]): Promise<R
   });
 }
 
-export async function findRunItem(reader: Reader, itemId: string): Promise<RunItem | null> {
+async function listItemsByIds(reader: Reader, itemIds: readonly string[]): Promise<RunItem[]> {
   const rows = await reader.selectRows<ItemRow>(
-    `SELECT ${ITEM_COLUMNS} FROM ${ITEM_SOURCE} WHERE items.id = ?`,
-    [itemId],
+    `SELECT ${ITEM_COLUMNS} FROM ${ITEM_SOURCE} WHERE items.id IN ${JSON_ARRAY} ORDER BY ${ITEM_CODE_KEY}`,
+    [JSON.stringify(itemIds)],
   );
-  return (await attachAssets(reader, rows))[0] ?? null;
+  return attachAssets(reader, rows);
+}
+
+export async function findRunItem(reader: Reader, itemId: string): Promise<RunItem | null> {
+  return (await listItemsByIds(reader, [itemId]))[0] ?? null;
 }
 
 function buildFilter({ runId, group, searchText }: ItemQuery): Filter {
@@ -130,24 +134,27 @@ export async function listRunItems(
   }));
 }
 
-/** The assets that the run still expects in a room: how many there are, and the first `limit` of them. */
+/** This query follows every scan, so it reads no more of a large room than this. */
+export const MAX_REMAINING_COUNT = 200;
+
+/** The assets that the run still expects in a room: how many, up to `MAX_REMAINING_COUNT`, and the first `limit`. */
 export async function listRemainingItems(
   reader: Reader,
   runId: string,
   roomId: string,
   limit: number,
 ): Promise<{ itemCount: number; items: RunItem[] }> {
-  const source = `FROM ${ITEM_SOURCE} WHERE items.run_id = ? AND ${GROUP_CONDITIONS.missing} AND ${ITEM_ROOM_ID} = ?`;
-  const count = await reader.selectRow<{ item_count: number }>(`SELECT count(*) AS item_count ${source}`, [
-    runId,
-    roomId,
-  ]);
-  const rows = await reader.selectRows<ItemRow>(`SELECT ${ITEM_COLUMNS} ${source} LIMIT ?`, [
-    runId,
-    roomId,
-    limit,
-  ]);
-  return { itemCount: count?.item_count ?? 0, items: await attachAssets(reader, rows) };
+  const remainingItems = await reader.selectRows<{ id: string }>(
+    `SELECT id FROM (
+       SELECT id, ${ITEM_CODE_KEY} AS code_key FROM verification_items AS items
+       WHERE run_id = ? AND ${GROUP_CONDITIONS.missing} AND ${ITEM_ROOM_ID} = ?
+       LIMIT ${MAX_REMAINING_COUNT}
+     )
+     ORDER BY code_key`,
+    [runId, roomId],
+  );
+  const itemIds = remainingItems.slice(0, limit).map(({ id }) => id);
+  return { itemCount: remainingItems.length, items: await listItemsByIds(reader, itemIds) };
 }
 
 /** The photos that go when the scan of `userId` is undone: that user's, and those that this device has yet to upload. */

@@ -75,17 +75,17 @@ body::after {
   position: absolute;
   inset: 0;
   overflow: hidden;
-  background: radial-gradient(circle at 50% 32%, #5b626b, #23262b 75%);
+  background: radial-gradient(circle at 50% 55%, #5b626b, #23262b 75%);
   text-size-adjust: 100%;
 }
 
 .camera-view[data-torch='true'] {
-  background: radial-gradient(circle at 50% 32%, #b4b6b3, #2c2f34 75%);
+  background: radial-gradient(circle at 50% 55%, #b4b6b3, #2c2f34 75%);
 }
 
 .camera-label {
   position: absolute;
-  top: 32%;
+  top: 55%;
   left: 50%;
   display: flex;
   width: 152px;

@@ -21,7 +21,10 @@ function recordPreviousValues(item: VerificationItem, asset: Asset): Verificatio
   };
 }
 
-/** A scan that arrives after a later one only fills what that one left empty. */
+/**
+ * A scan that arrives after a later one only fills what that one left empty. An amendment, which has `is_scanned`
+ * false and may be made anywhere, keeps the recorded position.
+ */
 function mergeScan(
   item: VerificationItem,
   { found_location_id, note, is_scanned = true }: Schemas['VerificationItemInsert'],
@@ -34,7 +37,7 @@ function mergeScan(
     is_scanned: item.is_scanned || is_scanned,
     ...(found_location_id && (isLatest || item.found_location_id === null) && { found_location_id }),
     ...(note !== undefined && (isLatest || item.note === '') && { note }),
-    ...(lat !== null && (isLatest || item.lat === null) && { lat, lng, accuracy_m }),
+    ...(lat !== null && ((isLatest && is_scanned) || item.lat === null) && { lat, lng, accuracy_m }),
     ...(isLatest && { by_user_id, at }),
   };
 }

@@ -136,6 +136,23 @@ describe('scans', () => {
     });
   });
 
+  it('keeps the position of a scan that is amended elsewhere', async () => {
+    const { officer, laptopId } = scenario;
+    const runId = await scenario.createRun(scenario.id);
+
+    await officer.device.queueChanges(
+      buildScanChange(runId, laptopId, { lat: 1, lng: 1 }),
+      buildScanChange(runId, laptopId, { is_scanned: false, note: 'No charger', lat: 2, lng: 2 }),
+    );
+    await officer.syncUnchanged();
+
+    expect(await officer.getItem(runId, laptopId)).toMatchObject({
+      is_scanned: true,
+      note: 'No charger',
+      lat: 1,
+    });
+  });
+
   it('finds an asset by its serial number', async () => {
     const { officer, laptopId, serialNumber } = scenario;
     const runId = await scenario.createRun(scenario.id);

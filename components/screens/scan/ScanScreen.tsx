@@ -37,7 +37,7 @@ export function ScanScreen(): ReactElement {
     setLookup(result);
     return match === undefined
       ? { outcome: 'unknown', message: t('result.unknownCode', { code }) }
-      : { outcome: 'repeated', message: t('result.matchCount', { count: result.matches.length }) };
+      : { outcome: 'flagged', message: t('result.matchCount', { count: result.matches.length }) };
   }
 
   return (

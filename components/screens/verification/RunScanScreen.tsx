@@ -80,7 +80,7 @@ function RunScanner({ run }: { readonly run: RunWithProgress }): ReactElement {
         {lastItem?.at && (
           <>
             <ListGroup>
-              <RunItemRow item={lastItem} onPress={() => setOpenItemId(lastItem.id)} />
+              <RunItemRow item={lastItem} isSyncStateHidden onPress={() => setOpenItemId(lastItem.id)} />
             </ListGroup>
             <ScanEditor
               key={lastItem.id}

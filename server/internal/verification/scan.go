@@ -62,14 +62,16 @@ func recordPreviousValues(item *verificationdb.VerificationItem, asset verificat
 }
 
 // mergeScan adds scan to item. A scan that arrives after a later one only fills what that one left empty.
+// An amendment, which has is_scanned false and may be made anywhere, keeps the recorded position.
 func mergeScan(item *verificationdb.VerificationItem, asset verificationdb.Asset, change changes.Change, scan api.VerificationItemInsert) {
 	isLatest := item.At == nil || !change.OccurredAt.Before(*item.At)
+	isScanned := scan.IsScanned == nil || *scan.IsScanned
 
 	item.Result = api.VerificationResultUnexpected
 	if item.IsExpected {
 		item.Result = api.VerificationResultFound
 	}
-	item.IsScanned = item.IsScanned || scan.IsScanned == nil || *scan.IsScanned
+	item.IsScanned = item.IsScanned || isScanned
 	item.Condition = &asset.Condition
 	if !change.OccurredAt.Before(asset.ConditionAt) {
 		item.Condition = cmp.Or(scan.Condition, item.Condition)
@@ -80,7 +82,7 @@ func mergeScan(item *verificationdb.VerificationItem, asset verificationdb.Asset
 	if scan.Note != nil && (isLatest || item.Note == "") {
 		item.Note = *scan.Note
 	}
-	if scan.Lat != nil && (isLatest || item.Lat == nil) {
+	if scan.Lat != nil && ((isLatest && isScanned) || item.Lat == nil) {
 		item.Lat, item.Lng, item.AccuracyM = scan.Lat, scan.Lng, scan.AccuracyM
 	}
 	if isLatest {
