@@ -1,4 +1,3 @@
-import { indexNextAssets } from '@/db/assets/asset-index';
 import { findRow } from '@/db/rows';
 import { countItemGroups, type ItemGroup } from '@/db/verification/item-groups';
 import { listRunItems } from '@/db/verification/run-items';
@@ -14,6 +13,7 @@ import {
   buildMovementInsert,
 } from '@/tests/support/build-changes';
 import { buildRunInsert, buildRunStatusUpdate } from '@/tests/support/build-run-changes';
+import { completeAssetIndex } from '@/tests/support/complete-asset-index';
 import { openOfflineAccount } from '@/tests/support/offline-account';
 
 const category = buildCategoryInsert();
@@ -77,7 +77,7 @@ it('lists a misplaced asset in the room where it was found', async () => {
 });
 
 it('searches without regard to accents', async () => {
-  await account.database.write(indexNextAssets);
+  await account.database.write(completeAssetIndex);
 
   expect(await listLabels('missing', { searchText: 'etagere' })).toEqual(['Room 10: A-1']);
 });
