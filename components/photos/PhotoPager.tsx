@@ -36,7 +36,7 @@ export function PhotoPager({ photos, ...gestureOptions }: PhotoPagerProps): Reac
         collapsable={false}
         style={styles.clipped}
       >
-        <Animated.View style={[styles.fill, pagerStyle]}>
+        <Animated.View pointerEvents="none" style={[styles.fill, pagerStyle]}>
           {photos.map(
             ({ id }, index) =>
               Math.abs(index - pageIndex) <= 1 && (

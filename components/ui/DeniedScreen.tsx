@@ -6,7 +6,7 @@ import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { StackScreen } from '@/components/ui/StackScreen';
 
 /** Replaces a screen that the user's role does not allow, as after a deep link or a role change. */
-export function DeniedScreen({ title }: { readonly title: string }): ReactElement {
+export function DeniedScreen({ title }: { readonly title?: string }): ReactElement {
   const { t } = useTranslation();
   return (
     <StackScreen title={title}>
