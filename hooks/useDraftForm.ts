@@ -7,13 +7,13 @@ import { confirmDiscard } from '@/store/confirm-discard';
 import { navigateBack } from '@/utils/navigate-back';
 
 type DraftFormOptions<Values, Errors> = {
-  /** Must be loaded. */
-  draft: Pick<Draft<Values>, 'initialValue' | 'saveDraft'>;
+  /** Must be loaded. Without it nothing is stored, as a password needs. */
+  draft?: Pick<Draft<Values>, 'initialValue' | 'saveDraft'>;
   /** Called once, when there is no stored draft. */
   createValues(): Values;
   /** A truthy property blocks the submission. */
   findErrors(values: Values): Errors;
-  onSubmit(values: Values): Promise<void>;
+  onSubmit(values: Values): Promise<unknown>;
 };
 
 export type DraftForm<Values, Errors> = {
@@ -28,9 +28,11 @@ export type DraftForm<Values, Errors> = {
   close(): void;
 };
 
+const NO_DRAFT = { initialValue: null, saveDraft: () => undefined };
+
 /** A form that stores each edit in `draft`, and resumes from it. */
 export function useDraftForm<Values extends object, Errors extends object>({
-  draft,
+  draft = NO_DRAFT,
   createValues,
   findErrors,
   onSubmit,

@@ -142,5 +142,7 @@ export type Services = CoreServices & {
   photoPicker: PhotoPickerService;
   datePicker: DatePickerService;
   documents: DocumentService;
+  /** Opens the system's share sheet. */
+  shareText(message: string): Promise<void>;
   playHaptic(pattern: HapticPattern): void;
 };

@@ -13,6 +13,14 @@ type AssetEditEntryProps = { readonly edit: AssetEdit; readonly isLast: boolean 
 
 type ValueChange = { label: string; before: string | null | undefined; after: string | null | undefined };
 
+/** An edit has these fields when a location or a person was merged or archived. */
+function useCustodyNames({ location_id, holder_user_id }: Partial<Asset>) {
+  return {
+    location_id: useRow('locations', location_id ?? null).data?.name,
+    holder_user_id: useRow('user_profiles', holder_user_id ?? null).data?.display_name,
+  };
+}
+
 /** Who changed what, from what. */
 export function AssetEditEntry({ edit, isLast }: AssetEditEntryProps): ReactElement {
   const { t } = useTranslation(['assets', 'common']);
@@ -22,6 +30,8 @@ export function AssetEditEntry({ edit, isLast }: AssetEditEntryProps): ReactElem
   const author = useRow('user_profiles', edit.by_user_id).data;
   const before = edit.previous_values as Partial<Asset>;
   const after = edit.new_values as Partial<Asset>;
+  const beforeCustody = useCustodyNames(before);
+  const afterCustody = useCustodyNames(after);
   const itemProps = {
     subtitle: [formatDateTime(edit.at), author?.display_name].filter(Boolean).join(' · '),
     isLast,
@@ -41,8 +51,8 @@ export function AssetEditEntry({ edit, isLast }: AssetEditEntryProps): ReactElem
     };
   }
 
-  const beforeTexts = describeValues(before);
-  const afterTexts = describeValues(after);
+  const beforeTexts = { ...describeValues(before), ...beforeCustody };
+  const afterTexts = { ...describeValues(after), ...afterCustody };
   const allFields = Object.values(categoryForms).flatMap((form) => form?.fields ?? []);
   const changes: ValueChange[] = [
     ...(Object.keys(afterTexts) as (keyof typeof afterTexts)[])

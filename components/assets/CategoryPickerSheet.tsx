@@ -11,6 +11,7 @@ import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 type CategoryPickerSheetProps = RecordPickerProps & {
   /** Hides the "Add …" row, as a filter needs. */
   readonly isAddHidden?: boolean;
+  readonly excludedId?: string | null;
 };
 
 function buildCategoryInsert(id: string, name: string): ChangeInput {
@@ -19,10 +20,15 @@ function buildCategoryInsert(id: string, name: string): ChangeInput {
 
 export function CategoryPickerSheet({
   isAddHidden = false,
+  excludedId = null,
   ...pickerProps
 }: CategoryPickerSheetProps): ReactElement {
   const { t } = useTranslation('assets');
-  const query = useDatabaseQuery(['categoryOptions'], listCategoryOptions, { isEnabled: pickerProps.isOpen });
+  const query = useDatabaseQuery(
+    ['categoryOptions', excludedId],
+    async (reader) => (await listCategoryOptions(reader)).filter(({ id }) => id !== excludedId),
+    { isEnabled: pickerProps.isOpen },
+  );
 
   return (
     <RecordPickerSheet

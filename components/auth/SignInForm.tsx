@@ -4,6 +4,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View, type TextInput } from 'react-native';
 
+import { EmailField } from '@/components/auth/EmailField';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -53,16 +54,11 @@ export function SignInForm({ onServerRequired }: SignInFormProps): ReactElement 
         validators={{ onSubmit: ({ value }) => (value.trim() ? undefined : t('signIn.emailRequired')) }}
       >
         {(field) => (
-          <TextField
-            label={t('signIn.email')}
+          <EmailField
             value={field.state.value}
             error={field.state.meta.errors[0]}
             onChangeText={field.handleChange}
             onSubmitEditing={() => passwordRef.current?.focus()}
-            inputMode="email"
-            autoComplete="username"
-            autoCapitalize="none"
-            autoCorrect={false}
             returnKeyType="next"
             submitBehavior="submit"
           />

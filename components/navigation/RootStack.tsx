@@ -25,6 +25,8 @@ export function RootStack(): ReactElement | null {
       </Stack.Protected>
       <Stack.Protected guard={status === 'signed_out'}>
         <Stack.Screen name="sign-in" options={{ animation: 'fade' }} />
+        <Stack.Screen name="forgot-password" />
+        <Stack.Screen name="set-password" />
       </Stack.Protected>
     </Stack>
   );

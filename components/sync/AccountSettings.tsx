@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DigestRow } from '@/components/admin/DigestRow';
 import { LanguageRow } from '@/components/sync/LanguageRow';
 import { Avatar } from '@/components/ui/Avatar';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -39,6 +40,7 @@ export function AccountSettings(): ReactElement {
           />
         )}
         <LanguageRow />
+        <DigestRow />
         <SettingsRow
           icon="key-outline"
           label={t('settings.changePassword')}

@@ -18,7 +18,7 @@ export type LocationContents = {
 };
 
 /** The condition of the index `assets_present_by_location`. */
-const IS_PRESENT = "deleted_at IS NULL AND status != 'disposed'";
+export const IS_PRESENT = "deleted_at IS NULL AND status != 'disposed'";
 
 function listChildLocations(reader: Reader, locationId: string): Promise<ChildLocation[]> {
   return reader.selectRows(

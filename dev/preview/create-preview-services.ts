@@ -31,6 +31,7 @@ export function createPreviewServices(): Services {
     photoPicker: photoPickerStandIn,
     datePicker: datePickerStandIn,
     documents: documentsStandIn,
+    shareText: (message) => navigator.clipboard.writeText(message),
     playHaptic: (pattern) => window.preview.playedHaptics.push(pattern),
     getCurrentTime: () => Date.now() + getSettings().clockOffsetMs,
     getDeviceLocales: () => (locale ? [locale] : [...navigator.languages]),

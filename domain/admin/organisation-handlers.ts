@@ -26,6 +26,19 @@ async function validateSupervisorRemains(
   if (accounts.length === 1 && accounts[0]?.id === record_id) throw new RuleError('last_supervisor');
 }
 
+async function validateStaffNumber(
+  rows: RowReader,
+  profileId: string,
+  staff_number: string | null | undefined,
+): Promise<void> {
+  validateLength('staff_number', staff_number, LIMITS.codeLength);
+  if (!staff_number?.trim()) return;
+  const owners = await rows.findRows('user_profiles', { staff_number });
+  if (owners.some(({ id, merged_into_id }) => id !== profileId && merged_into_id === null)) {
+    throw new RuleError('duplicate_staff_number', { field: 'staff_number' });
+  }
+}
+
 export const ORGANISATION_HANDLERS = {
   'organisations.update': {
     getPermission: () => 'manageOrganisation',
@@ -40,7 +53,7 @@ export const ORGANISATION_HANDLERS = {
     async validate(rows, { record_id, payload }) {
       await validateNewRecord(rows, 'user_profiles', record_id);
       validateName('display_name', payload.display_name);
-      validateLength('staff_number', payload.staff_number, LIMITS.codeLength);
+      await validateStaffNumber(rows, record_id, payload.staff_number);
     },
     apply: (rows, { record_id, payload }, actor) =>
       insertRow(rows, 'user_profiles', {
@@ -64,7 +77,7 @@ export const ORGANISATION_HANDLERS = {
     async validate(rows, change) {
       await requireRow(rows, 'user_profiles', change.record_id);
       validateName('display_name', change.payload.display_name);
-      validateLength('staff_number', change.payload.staff_number, LIMITS.codeLength);
+      await validateStaffNumber(rows, change.record_id, change.payload.staff_number);
       await validateSupervisorRemains(rows, change);
     },
     apply: (rows, { record_id, payload }) => updateRow(rows, 'user_profiles', record_id, payload),

@@ -16,6 +16,7 @@ import { photoPickerService } from './photo-picker-service';
 import { playHaptic } from './play-haptic';
 import { scannerService } from './scanner-service';
 import { secureStorage } from './secure-storage';
+import { shareText } from './share-text';
 import { sqliteService } from './sqlite-service';
 
 const UUID_BYTE_COUNT = 16;
@@ -35,6 +36,7 @@ export function createDeviceServices(defaultServerUrl: string | null): Services 
     photoPicker: photoPickerService,
     datePicker: datePickerService,
     documents: documentService,
+    shareText,
     playHaptic,
     getCurrentTime: Date.now,
     getDeviceLocales: () => getLocales().map((locale) => locale.languageTag),

@@ -55,6 +55,7 @@ export function createScreenServices(overrides: Partial<ScreenServices> = {}): S
     },
     datePicker: { presentation: 'inline', DatePicker },
     documents: { pickDocument: async () => null, shareFile: jest.fn(async () => undefined) },
+    shareText: jest.fn(async () => undefined),
     playHaptic: jest.fn(),
     ...overrides,
   };

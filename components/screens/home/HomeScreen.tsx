@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { SetupChecklist } from '@/components/admin/SetupChecklist';
 import { AttentionSection } from '@/components/home/AttentionSection';
 import { CountCards } from '@/components/home/CountCards';
 import { HeldAssetsSection } from '@/components/home/HeldAssetsSection';
@@ -28,6 +29,7 @@ export function HomeScreen(): ReactElement {
       >
         <ScrollView contentContainerStyle={[styles.content, { paddingBottom: clearance + SPACING.page }]}>
           <UnconfirmedCalls />
+          <SetupChecklist />
           <CountCards />
           <QuickActions />
           <View style={[styles.sections, isTablet && styles.columns]}>

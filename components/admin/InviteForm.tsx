@@ -1,0 +1,132 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ExistingPersonHint } from '@/components/admin/ExistingPersonHint';
+import type { RecordFormProps } from '@/components/admin/RecordFormLoader';
+import { RoleChoices } from '@/components/admin/RoleChoices';
+import { EmailField } from '@/components/auth/EmailField';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Field } from '@/components/ui/Field';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { Segmented } from '@/components/ui/Segmented';
+import { TextField } from '@/components/ui/TextField';
+import { useAccount } from '@/context/AccountContext';
+import { findTextError } from '@/domain/assets/custom-inputs';
+import { LIMITS } from '@/domain/limits';
+import type { Role, Schemas } from '@/domain/rows';
+import { useAction } from '@/hooks/useAction';
+import { useCredentialErrors } from '@/hooks/useCredentialErrors';
+import { useDraftForm } from '@/hooks/useDraftForm';
+import { useFormFailure } from '@/hooks/useFormFailure';
+import { useInputErrorMessage } from '@/hooks/useInputErrorMessage';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useIsOnline } from '@/hooks/useSyncStatus';
+import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@/locales/languages';
+import { getData } from '@/services/api/api-client';
+
+export type InviteValues = {
+  personId: string | null;
+  name: string;
+  email: string;
+  role: Role;
+  language: Language;
+};
+
+type InviteFormProps = RecordFormProps<'user_profiles', InviteValues> & {
+  readonly onInvited: (invitation: Schemas['Invitation']) => void;
+};
+
+const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+
+export function InviteForm({ row, draft, onInvited }: InviteFormProps): ReactElement {
+  const { t } = useTranslation(['admin', 'common']);
+  const { api, sync } = useAccount();
+  const isOnline = useIsOnline();
+  const appLanguage = useLanguage();
+  const getErrorMessage = useInputErrorMessage();
+  const { getEmailError } = useCredentialErrors();
+  const failure = useFormFailure({ duplicate_email: 'email', invalid_value: 'email' });
+
+  const invite = useAction(async ({ personId, name, email, role, language }: InviteValues) => {
+    failure.clear();
+    // The person may exist only on this device so far.
+    if (personId !== null) await sync.syncNow();
+    const body = {
+      person_id: personId ?? undefined,
+      display_name: name.trim(),
+      email: email.trim(),
+      role,
+      language,
+    };
+    onInvited(await getData(api.POST('/users', { body })));
+    draft.saveDraft(null);
+    sync.requestSync();
+  }, failure);
+
+  const form = useDraftForm({
+    draft,
+    createValues: (): InviteValues => ({
+      personId: row?.id ?? null,
+      name: row?.display_name ?? '',
+      email: '',
+      role: 'officer',
+      language: appLanguage,
+    }),
+    findErrors: ({ name, email }) => ({
+      name: getErrorMessage(findTextError(name, true, LIMITS.nameLength)),
+      email: getEmailError(email),
+    }),
+    onSubmit: invite.run,
+  });
+  const { values, errors } = form;
+  const failureMessage = failure.getMessage();
+  const footer = (
+    <Button
+      label={t(isOnline ? 'invite.submit' : 'common:states.needsConnection')}
+      isDisabled={!isOnline}
+      isLoading={form.isSubmitting}
+      onPress={() => form.submit()}
+    />
+  );
+
+  return (
+    <FormScreen title={t('invite.title')} submitCount={form.submitCount} footer={footer} onBack={form.close}>
+      {failureMessage && <Banner tone="danger" message={failureMessage} />}
+      <TextField
+        label={t('name')}
+        autoCapitalize="words"
+        value={values.name}
+        error={errors.name}
+        onChangeText={(name) => form.setValues({ name, personId: row?.id ?? null })}
+      />
+      {row === null && (
+        <ExistingPersonHint
+          name={values.name}
+          selectedId={values.personId}
+          onChange={(personId) => form.setValues({ personId })}
+        />
+      )}
+      <EmailField
+        autoComplete="off"
+        value={values.email}
+        error={errors.email ?? failure.getMessage('email')}
+        onChangeText={(email) => {
+          failure.clear();
+          form.setValues({ email });
+        }}
+      />
+      <Field label={t('people.role')}>
+        <RoleChoices selectedRole={values.role} onChange={(role) => form.setValues({ role })} />
+      </Field>
+      <Field label={t('invite.language')}>
+        <Segmented
+          label={t('invite.language')}
+          options={LANGUAGE_OPTIONS}
+          value={values.language}
+          onChange={(language) => form.setValues({ language })}
+        />
+      </Field>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,42 @@
+import { Redirect, router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AuthScreen } from '@/components/auth/AuthScreen';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { RADII, SPACING } from '@/constants/layout';
+import { useServerUrl } from '@/hooks/useServerUrl';
+
+type PasswordScreenProps = {
+  readonly title: string;
+  readonly subtitle: string;
+  readonly children: (serverUrl: string) => ReactNode;
+};
+
+/** The frame of the signed-out password forms. Without a server, as after a deep link, it opens Sign-in. */
+export function PasswordScreen({ title, subtitle, children }: PasswordScreenProps): ReactElement {
+  const { t } = useTranslation('admin');
+  const serverUrl = useServerUrl();
+  if (serverUrl === null) return <Redirect href="/sign-in" />;
+
+  const backButton = (
+    <Button
+      variant="text"
+      size="small"
+      icon="chevron-back"
+      label={t('password.back')}
+      onPress={() => router.dismissTo('/sign-in')}
+    />
+  );
+  return (
+    <AuthScreen title={title} subtitle={subtitle} footer={backButton}>
+      <Card style={styles.card}>{children(serverUrl)}</Card>
+    </AuthScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.lg, padding: SPACING.page, borderRadius: RADII.sheet },
+});

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+
+import { PersonDetails } from '@/components/admin/PersonDetails';
+import { QueryState } from '@/components/ui/QueryState';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { useRow } from '@/hooks/useRow';
+
+/** Shows the surviving profile of a person who was merged. */
+export function ManagedPersonScreen({ id }: { readonly id: string }): ReactElement {
+  const mergedIntoId = useRow('user_profiles', id).data?.merged_into_id;
+  const query = useRow('user_profiles', mergedIntoId ?? id);
+  return (
+    <StackScreen>
+      <QueryState query={query}>{(profile) => <PersonDetails profile={profile} />}</QueryState>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ManagedList } from '@/components/admin/ManagedList';
+import { SyncStatePill } from '@/components/sync/SyncStatePill';
+import { ActionSheet } from '@/components/ui/ActionSheet';
+import { Avatar } from '@/components/ui/Avatar';
+import { ListRow } from '@/components/ui/ListRow';
+import { Segmented } from '@/components/ui/Segmented';
+import { listManagedPeople, type ManagedPerson } from '@/db/admin/managed-records';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { searchItems } from '@/utils/search-index';
+
+const FILTER_NAMES = ['everyone', 'accounts', 'inactive'] as const;
+type FilterName = (typeof FILTER_NAMES)[number];
+
+const FILTERS: Record<FilterName, (person: ManagedPerson) => boolean> = {
+  everyone: ({ active }) => active,
+  accounts: ({ active, email }) => active && email !== null,
+  inactive: ({ active }) => !active,
+};
+
+export function PeopleScreen(): ReactElement {
+  const { t } = useTranslation(['admin', 'common', 'pickers']);
+  const query = useDatabaseQuery(['managedPeople'], listManagedPeople);
+  const [filterName, setFilterName] = useState<FilterName>('everyone');
+  const [searchText, setSearchText] = useState('');
+  const [isAddMenuOpen, setIsAddMenuOpen] = useState(false);
+  const filterOptions = FILTER_NAMES.map((value) => ({ value, label: t(`people.filters.${value}`) }));
+
+  function renderRow({ id, display_name, staff_number, email, role, active }: ManagedPerson): ReactElement {
+    return (
+      <ListRow
+        title={display_name}
+        code={staff_number ?? undefined}
+        subtitle={email === null ? t('people.noAccount') : t(`common:roles.${role}`)}
+        badge={<SyncStatePill recordId={id} />}
+        leading={<Avatar name={display_name} tone={active ? undefined : 'neutral'} />}
+        hasChevron
+        onPress={() => router.push(`/manage/people/${id}`)}
+      />
+    );
+  }
+
+  return (
+    <ManagedList
+      {...{ query, searchText, renderRow }}
+      title={t('people.title')}
+      items={searchItems(query.data?.filter(FILTERS[filterName]) ?? [], searchText.trim())}
+      searchPlaceholder={t('pickers:person.search')}
+      filter={
+        <Segmented label={t('filter')} options={filterOptions} value={filterName} onChange={setFilterName} />
+      }
+      addAction={{ label: t('people.add'), onPress: () => setIsAddMenuOpen(true) }}
+      // The signed-in supervisor is in both other lists, so only this one can be empty.
+      emptyState={{
+        icon: 'people',
+        tone: 'neutral',
+        title: t('people.noInactiveTitle'),
+        message: t('people.noInactiveMessage'),
+      }}
+      onSearch={setSearchText}
+    >
+      <ActionSheet
+        isOpen={isAddMenuOpen}
+        title={t('people.add')}
+        actions={[
+          {
+            icon: 'mail-outline',
+            label: t('invite.title'),
+            description: t('invite.hint'),
+            onPress: () => router.push('/manage/invite'),
+          },
+          {
+            icon: 'person-add-outline',
+            label: t('people.addPerson'),
+            description: t('people.addPersonHint'),
+            onPress: () => router.push('/manage/people/edit'),
+          },
+        ]}
+        onClose={() => setIsAddMenuOpen(false)}
+      />
+    </ManagedList>
+  );
+}

@@ -1,0 +1,51 @@
+import type { Reader } from '@/db/database';
+import { IS_PRESENT } from '@/db/locations/location-contents';
+import type { Category, Location, Row, UserProfile } from '@/domain/rows';
+import { buildSearchKeys, sortNaturally, type SearchKeys } from '@/utils/search-index';
+
+export type ManagedPerson = UserProfile & SearchKeys;
+/** `asset_count` excludes the descendants. */
+export type ManagedLocation = Location & SearchKeys & { asset_count: number };
+export type ManagedCategory = Category & SearchKeys & { asset_count: number };
+export type ManagedCostCentre = Row<'cost_centres'> & SearchKeys;
+
+function sortByName<Item extends { name: string }>(rows: readonly Item[]): (Item & SearchKeys)[] {
+  const items = rows.map((row) => ({ ...row, ...buildSearchKeys(row.name, '') }));
+  return sortNaturally(items, ({ nameKey }) => nameKey);
+}
+
+export async function listManagedPeople(reader: Reader): Promise<ManagedPerson[]> {
+  const profiles = await reader.selectRows<UserProfile>(
+    'SELECT * FROM user_profiles WHERE merged_into_id IS NULL',
+  );
+  const people = profiles.map((profile) => ({
+    ...profile,
+    ...buildSearchKeys(profile.display_name, [profile.staff_number, profile.email].join(' ')),
+  }));
+  return sortNaturally(people, ({ nameKey }) => nameKey);
+}
+
+export async function listManagedLocations(reader: Reader): Promise<ManagedLocation[]> {
+  return sortByName(
+    await reader.selectRows<Location & { asset_count: number }>(
+      `SELECT *, (SELECT count(*) FROM assets WHERE location_id = locations.id AND ${IS_PRESENT}) AS asset_count
+       FROM locations WHERE merged_into_id IS NULL`,
+    ),
+  );
+}
+
+export async function listManagedCategories(reader: Reader): Promise<ManagedCategory[]> {
+  return sortByName(
+    await reader.selectRows<Category & { asset_count: number }>(
+      `SELECT categories.*, coalesce(usage.asset_count, 0) AS asset_count
+       FROM categories
+       LEFT JOIN (SELECT category_id, count(*) AS asset_count FROM assets WHERE ${IS_PRESENT} GROUP BY category_id) usage
+         ON usage.category_id = categories.id
+       WHERE merged_into_id IS NULL`,
+    ),
+  );
+}
+
+export async function listManagedCostCentres(reader: Reader): Promise<ManagedCostCentre[]> {
+  return sortByName(await reader.selectRows<Row<'cost_centres'>>('SELECT * FROM cost_centres'));
+}
