@@ -76,9 +76,10 @@ export function BatchScanner({ editor, submission, onContinue, onClose }: BatchS
         {unresolvedCode !== null && (
           <UnresolvedCode code={unresolvedCode} onSelect={addAsset} onDismiss={dismissCode} />
         )}
-        {entries.length === 0 ? (
+        {entries.length === 0 && unresolvedCode === null && (
           <Text tone="secondary">{t(`batch.empty.${draft.kind}`)}</Text>
-        ) : (
+        )}
+        {entries.length > 0 && (
           <EntryList
             editor={editor}
             isRemovable

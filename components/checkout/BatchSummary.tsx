@@ -5,6 +5,7 @@ import { AssetThumbnail } from '@/components/assets/AssetThumbnail';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import type { MovementEditor } from '@/hooks/useMovementEditor';
 
 type BatchSummaryProps = { readonly editor: MovementEditor; readonly onPress: () => void };
@@ -17,6 +18,7 @@ export function BatchSummary({
   onPress,
 }: BatchSummaryProps): ReactElement {
   const { t } = useTranslation('checkout');
+  const isCompact = useIsCompact();
   const assets = eligibleEntries.map(({ asset }) => asset);
   const [firstAsset] = assets;
   const skippedCount = entries.length - assets.length;
@@ -25,7 +27,10 @@ export function BatchSummary({
   function getTitle(): string {
     if (firstAsset === undefined) return t('batch.noneEligible');
     const { description } = firstAsset;
-    return assets.length === 1 ? description : t('batch.summary', { description, count: assets.length - 1 });
+    if (assets.length === 1) return description;
+    // A narrow row would cut the number off the end.
+    if (isCompact) return t('location.assetCount', { count: assets.length });
+    return t('batch.summary', { description, count: assets.length - 1 });
   }
 
   return (

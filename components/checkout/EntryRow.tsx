@@ -7,8 +7,10 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
 import { getEntryCondition, needsRepair } from '@/domain/checkout/draft-entries';
 import { acceptCustody, removeItem, replaceItem } from '@/domain/checkout/movement-draft';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import type { AssetEntry, MovementEditor } from '@/hooks/useMovementEditor';
 import { useProblemMessage } from '@/hooks/useProblemMessage';
 
@@ -24,6 +26,7 @@ type EntryRowProps = {
 export function EntryRow({ entry, editor, isRemovable, onConditionPress }: EntryRowProps): ReactElement {
   const { t } = useTranslation(['checkout', 'common']);
   const getProblemMessage = useProblemMessage();
+  const isCompact = useIsCompact();
   const { item, asset, problem } = entry;
 
   function removeEntry(): void {
@@ -71,13 +74,15 @@ export function EntryRow({ entry, editor, isRemovable, onConditionPress }: Entry
     return (
       <AssetRow
         asset={asset}
-        subtitle={getProblemMessage(problem, asset)}
-        subtitleTone="warning"
+        subtitle={null}
         leading={<IconTile icon="warning-outline" tone="warning" />}
         badge={null}
-        action={renderAction()}
+        action={!isCompact && renderAction()}
       >
-        {null}
+        <Text variant="label" tone="warning">
+          {getProblemMessage(problem, asset)}
+        </Text>
+        {isCompact && renderAction()}
       </AssetRow>
     );
   }
@@ -89,8 +94,7 @@ export function EntryRow({ entry, editor, isRemovable, onConditionPress }: Entry
       asset={asset}
       thumbnailSize="medium"
       subtitle={item.is_transfer ? t('batch.transferFrom', { name: origin }) : origin}
-      badge={asset.status === 'missing' && <Pill tone="success" label={t('batch.found')} />}
-      trailing={
+      badge={
         onConditionPress && (
           <Pill label={condition} icon="chevron-down" tone={needsRepair(entry) ? 'danger' : 'neutral'} />
         )
@@ -103,7 +107,7 @@ export function EntryRow({ entry, editor, isRemovable, onConditionPress }: Entry
       })}
       onPress={onConditionPress}
     >
-      {null}
+      {asset.status === 'missing' && <Pill tone="success" label={t('batch.found')} />}
     </AssetRow>
   );
 }

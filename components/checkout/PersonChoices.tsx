@@ -10,6 +10,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { RADII, SPACING } from '@/constants/layout';
 import { listRecentRecipients, type Recipient } from '@/db/checkout/recent-recipients';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useProfile } from '@/hooks/useProfile';
 import { useRow } from '@/hooks/useRow';
 import { useTheme } from '@/hooks/useTheme';
@@ -23,13 +24,14 @@ const AVATAR_SIZE = 52;
 export function PersonChoices({ personId, onChange }: PersonChoicesProps): ReactElement {
   const { t } = useTranslation(['checkout', 'common']);
   const { colors, shadows } = useTheme();
+  const shownCount = useIsCompact() ? RECENT_COUNT - 1 : RECENT_COUNT;
   const profile = useProfile();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const selectedPerson = useRow('user_profiles', personId).data;
   const recentPeople =
     useDatabaseQuery(['recentRecipients'], (reader) => listRecentRecipients(reader, profile.id, RECENT_COUNT))
       .data ?? [];
-  const isListed = [profile, ...recentPeople].some(({ id }) => id === personId);
+  const isListed = [profile, ...recentPeople.slice(0, shownCount)].some(({ id }) => id === personId);
   const otherPeople = selectedPerson && !isListed ? [selectedPerson, ...recentPeople] : recentPeople;
 
   function renderPerson({ id, display_name }: Recipient): ReactElement {
@@ -52,7 +54,7 @@ export function PersonChoices({ personId, onChange }: PersonChoicesProps): React
 
   return (
     <View style={styles.row}>
-      {[...otherPeople.slice(0, RECENT_COUNT), profile].map(renderPerson)}
+      {[...otherPeople.slice(0, shownCount), profile].map(renderPerson)}
       <Touchable
         aria-label={t('checkOut.searchPeople')}
         onPress={() => setIsPickerOpen(true)}
@@ -94,8 +96,16 @@ function Caption({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md, marginHorizontal: -SPACING.sm },
-  choice: { minWidth: '20%', maxWidth: '40%', alignItems: 'center', gap: SPACING.sm, paddingTop: SPACING.xs },
+  row: { flexDirection: 'row', marginHorizontal: -SPACING.sm },
+  choice: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: AVATAR_SIZE + SPACING.xs,
+    maxWidth: '28%',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingTop: SPACING.xs,
+  },
   search: {
     width: AVATAR_SIZE,
     height: AVATAR_SIZE,

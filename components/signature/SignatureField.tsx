@@ -5,9 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { SignatureImage } from '@/components/signature/SignatureImage';
 import { SignatureSheet } from '@/components/signature/SignatureSheet';
 import { Button } from '@/components/ui/Button';
-import { Field } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
-import { SPACING } from '@/constants/layout';
+import { SIZES, SPACING } from '@/constants/layout';
 import type { DraftPhoto } from '@/domain/photos/draft-photo';
 
 type SignatureFieldProps = {
@@ -34,13 +33,10 @@ export function SignatureField({ signature, statement, onChange }: SignatureFiel
           onPress={() => setIsOpen(true)}
         />
       ) : (
-        <Field label={t('signature.label')}>
-          <View style={styles.row}>
-            <SignatureImage photoId={signature.id} />
-            <IconButton icon="pencil" label={t('signature.redo')} onPress={() => setIsOpen(true)} />
-            <IconButton icon="trash-outline" label={t('signature.remove')} onPress={() => onChange(null)} />
-          </View>
-        </Field>
+        <View style={styles.row}>
+          <SignatureImage photoId={signature.id} height={SIZES.input} />
+          <IconButton icon="trash-outline" label={t('signature.remove')} onPress={() => onChange(null)} />
+        </View>
       )}
       <SignatureSheet
         isOpen={isOpen}

@@ -68,7 +68,9 @@ function LoadedMovement({ kind, assets, draftKey, storedDraft }: LoadedMovementP
   const { initialValue, saveDraft } = storedDraft;
 
   function createInitialDraft(): MovementDraft {
-    const draft = initialValue ?? createDraft(kind, createUuid());
+    // A transfer keeps the due date unless the user changes it.
+    const due_at = kind === 'check_out' ? (assets[0]?.due_at ?? null) : null;
+    const draft = initialValue ?? { ...createDraft(kind, createUuid()), due_at };
     const items = assets.map(
       (asset) =>
         draft.items.find(({ base_movement_id }) => base_movement_id === asset.custody_movement_id) ??
