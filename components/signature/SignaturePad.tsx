@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
+import { memo, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -8,16 +8,16 @@ import { Text } from '@/components/ui/Text';
 import { RADII, SPACING } from '@/constants/layout';
 import { LIGHT_THEME } from '@/constants/theme';
 import { ColorSchemeContext } from '@/context/ColorSchemeContext';
-import { buildStrokePath, type Point } from '@/domain/photos/signature-path';
+import { buildStrokePath, type Point, type Stroke } from '@/domain/photos/signature-path';
 
 export type SignaturePadHandle = { exportPng(): Promise<Uint8Array> };
 
 type SignaturePadProps = {
   readonly ref: Ref<SignaturePadHandle>;
   readonly height: number;
-  /** The SVG path data of each finished stroke. */
-  readonly strokes: readonly string[];
-  readonly onStrokeEnd: (stroke: string) => void;
+  readonly strokes: readonly Stroke[];
+  /** Takes an update function, because gesture events arrive faster than renders. */
+  readonly onChange: (update: (strokes: readonly Stroke[]) => readonly Stroke[]) => void;
 };
 
 // The picture is a record that others read, so it is dark ink on white in both themes.
@@ -30,22 +30,30 @@ async function rasteriseSvg(svg: Svg | null): Promise<Uint8Array> {
   return Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
 }
 
-export function SignaturePad({ ref, height, strokes, onStrokeEnd }: SignaturePadProps): ReactElement {
+const StrokePath = memo(function StrokePath({ stroke }: { readonly stroke: Stroke }): ReactElement {
+  return (
+    <Path
+      d={buildStrokePath(stroke)}
+      fill="none"
+      stroke={INK_COLOR}
+      strokeWidth={2.75}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    />
+  );
+});
+
+export function SignaturePad({ ref, height, strokes, onChange }: SignaturePadProps): ReactElement {
   const { t } = useTranslation('checkout');
   const svgRef = useRef<Svg>(null);
-  // Gesture events arrive faster than renders, so the points accumulate outside the state.
-  const pointsRef = useRef<Point[]>([]);
-  const [activeStroke, setActiveStroke] = useState('');
   useImperativeHandle(ref, () => ({ exportPng: () => rasteriseSvg(svgRef.current) }));
 
-  function addPoint({ x, y }: Point): void {
-    pointsRef.current.push({ x, y });
-    setActiveStroke(buildStrokePath(pointsRef.current));
+  function startStroke({ x, y }: Point): void {
+    onChange((current) => [...current, [{ x, y }]]);
   }
 
-  function endStroke(): void {
-    onStrokeEnd(buildStrokePath(pointsRef.current.splice(0)));
-    setActiveStroke('');
+  function extendStroke({ x, y }: Point): void {
+    onChange((current) => [...current.slice(0, -1), [...(current.at(-1) ?? []), { x, y }]]);
   }
 
   // Without a minimum distance the gesture wins against the sheet's scroll view, and a tap makes a dot.
@@ -53,9 +61,8 @@ export function SignaturePad({ ref, height, strokes, onStrokeEnd }: SignaturePad
     .runOnJS(true)
     .minDistance(0)
     .maxPointers(1)
-    .onBegin(addPoint)
-    .onUpdate(addPoint)
-    .onFinalize(endStroke);
+    .onBegin(startStroke)
+    .onUpdate(extendStroke);
 
   return (
     <GestureDetector gesture={gesture}>
@@ -68,16 +75,8 @@ export function SignaturePad({ ref, height, strokes, onStrokeEnd }: SignaturePad
       >
         <Svg ref={svgRef} width="100%" height="100%" pointerEvents="none">
           <Rect width="100%" height="100%" fill={PAPER_COLOR} />
-          {[...strokes, activeStroke].map((stroke, index) => (
-            <Path
-              key={index}
-              d={stroke}
-              fill="none"
-              stroke={INK_COLOR}
-              strokeWidth={2.75}
-              strokeLinecap="round"
-              strokeLinejoin="round"
-            />
+          {strokes.map((stroke, index) => (
+            <StrokePath key={index} stroke={stroke} />
           ))}
         </Svg>
         <View pointerEvents="none" style={styles.guide}>

@@ -9,6 +9,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useAccount } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
 import type { DraftPhoto } from '@/domain/photos/draft-photo';
+import type { Stroke } from '@/domain/photos/signature-path';
 import { useAction } from '@/hooks/useAction';
 
 type SignatureSheetProps = {
@@ -29,7 +30,7 @@ export function SignatureSheet({ isOpen, statement, onSign, onClose }: Signature
   const { createUuid } = useServices();
   const padHeight = Math.min(MAX_PAD_HEIGHT, useWindowDimensions().height * MAX_PAD_WINDOW_RATIO);
   const padRef = useRef<SignaturePadHandle>(null);
-  const [strokes, setStrokes] = useState<readonly string[]>([]);
+  const [strokes, setStrokes] = useState<readonly Stroke[]>([]);
   const isEmpty = strokes.length === 0;
 
   const save = useAction(async () => {
@@ -64,12 +65,7 @@ export function SignatureSheet({ isOpen, statement, onSign, onClose }: Signature
         </ButtonRow>
       }
     >
-      <SignaturePad
-        ref={padRef}
-        height={padHeight}
-        strokes={strokes}
-        onStrokeEnd={(stroke) => setStrokes((current) => [...current, stroke])}
-      />
+      <SignaturePad ref={padRef} height={padHeight} strokes={strokes} onChange={setStrokes} />
     </Sheet>
   );
 }

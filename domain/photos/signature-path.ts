@@ -1,11 +1,12 @@
 export type Point = { x: number; y: number };
+export type Stroke = readonly Point[];
 
 function formatPoint({ x, y }: Point): string {
   return `${x.toFixed(1)} ${y.toFixed(1)}`;
 }
 
 /** SVG path data that curves through the midpoints of `points`. A single point gives a dot. */
-export function buildStrokePath(points: readonly Point[]): string {
+export function buildStrokePath(points: Stroke): string {
   const [first] = points;
   if (first === undefined) return '';
   let path = `M${formatPoint(first)}`;
