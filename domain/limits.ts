@@ -8,4 +8,6 @@ export const LIMITS = {
   photoCount: 10,
   changesPerRequest: 500,
   requestByteCount: 5_000_000,
+  importFileBytes: 50 * 1024 * 1024,
+  labelCount: 5000,
 } as const;

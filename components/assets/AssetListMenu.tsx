@@ -12,7 +12,7 @@ type AssetListMenuProps = { readonly query: AssetQuery; readonly onSortChange: (
 
 /** Sorting, which supervisors find in a menu with their other actions. */
 export function AssetListMenu({ query, onSortChange }: AssetListMenuProps): ReactElement {
-  const { t } = useTranslation(['assets', 'templates', 'common']);
+  const { t } = useTranslation(['assets', 'templates', 'transfer', 'common']);
   const isSupervisor = usePermission('manageOrganisation');
   const [openSheet, setOpenSheet] = useState<'menu' | 'sort' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -36,6 +36,12 @@ export function AssetListMenu({ query, onSortChange }: AssetListMenuProps): Reac
           },
           { label: t('templates:title'), icon: 'options-outline', onPress: () => router.push('/templates') },
           { label: t('list.import'), icon: 'cloud-upload-outline', onPress: () => router.push('/import') },
+          { label: t('transfer:export.title'), icon: 'share-outline', onPress: () => router.push('/export') },
+          {
+            label: t('transfer:labels.print'),
+            icon: 'qr-code-outline',
+            onPress: () => router.push('/labels'),
+          },
         ]}
         onClose={closeSheet}
       />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DisposeSheet } from '@/components/assets/DisposeSheet';
 import { PhotoSourceSheet } from '@/components/photos/PhotoSourceSheet';
+import { LabelSheet } from '@/components/transfer/LabelSheet';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { VerifyAssetSheet } from '@/components/verification/VerifyAssetSheet';
 import type { AssetSummary } from '@/db/assets/asset-summaries';
@@ -14,7 +15,7 @@ import { useAssetDeletion } from '@/hooks/useAssetDeletion';
 import { useAssetPhotos } from '@/hooks/useAssetPhotos';
 import { usePermission } from '@/hooks/useProfile';
 
-export type AssetSheetName = 'menu' | 'photo' | 'verify' | 'dispose';
+export type AssetSheetName = 'menu' | 'photo' | 'verify' | 'label' | 'dispose';
 
 type AssetSheetsProps = {
   readonly asset: AssetSummary;
@@ -24,7 +25,7 @@ type AssetSheetsProps = {
 
 /** The menu of Asset detail and the sheets that it opens. */
 export function AssetSheets({ asset, openSheet, onOpenSheet }: AssetSheetsProps): ReactElement {
-  const { t } = useTranslation(['assets', 'photos', 'common']);
+  const { t } = useTranslation(['assets', 'photos', 'transfer', 'common']);
   const canRetire = usePermission('retireAssets');
   const { photos, addPhotos } = useAssetPhotos(asset);
   const { deleteAsset } = useAssetDeletion(asset);
@@ -64,6 +65,11 @@ export function AssetSheets({ asset, openSheet, onOpenSheet }: AssetSheetsProps)
             icon: 'copy-outline',
             onPress: () => router.push(`/asset/new?duplicateOf=${asset.id}`),
           },
+          asset.deleted_at === null && {
+            label: t('transfer:labels.printOne'),
+            icon: 'qr-code-outline',
+            onPress: () => onOpenSheet('label'),
+          },
           canRetire &&
             isEditable && {
               label: t('dispose.title'),
@@ -88,6 +94,11 @@ export function AssetSheets({ asset, openSheet, onOpenSheet }: AssetSheetsProps)
         onAdd={(newPhotos) => void addPhotos(newPhotos)}
       />
       <VerifyAssetSheet {...getSheetProps('verify')} asset={asset} />
+      <LabelSheet
+        {...getSheetProps('label')}
+        subtitle={asset.code}
+        selection={{ kind: 'assets', ids: [asset.id] }}
+      />
       <DisposeSheet {...getSheetProps('dispose')} asset={asset} />
     </>
   );

@@ -6,6 +6,7 @@ import { TakeBanners } from '@/components/stock/TakeBanners';
 import { TakeDecisionButtons } from '@/components/stock/TakeDecisionButtons';
 import { TakeHeading } from '@/components/stock/TakeHeading';
 import { TakeLineList } from '@/components/stock/TakeLineList';
+import { TakeExportButton } from '@/components/transfer/TakeExportButton';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -84,13 +85,16 @@ export function TakeReview({ take }: { readonly take: TakeSummary }): ReactEleme
     <StackScreen
       title={t(canSubmit ? 'review.title' : 'takes.single')}
       actions={
-        canSubmit && (
-          <IconButton
-            icon="ellipsis-horizontal"
-            label={t('common:actions.more')}
-            onPress={() => setIsMenuOpen(true)}
-          />
-        )
+        <>
+          <TakeExportButton take={take} />
+          {canSubmit && (
+            <IconButton
+              icon="ellipsis-horizontal"
+              label={t('common:actions.more')}
+              onPress={() => setIsMenuOpen(true)}
+            />
+          )}
+        </>
       }
       footer={renderFooter()}
     >

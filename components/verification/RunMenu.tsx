@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ExportSheet } from '@/components/transfer/ExportSheet';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import type { VerificationRun } from '@/domain/rows';
@@ -10,10 +11,11 @@ import { useRunStatusChange } from '@/hooks/useRun';
 import { requestConfirmation } from '@/store/feedback-store';
 
 export function RunMenu({ run }: { readonly run: VerificationRun }): ReactElement {
-  const { t } = useTranslation(['verification', 'common']);
+  const { t } = useTranslation(['verification', 'transfer', 'common']);
   const isManager = usePermission('manageRuns');
   const { changeStatus } = useRunStatusChange(run.id);
   const [isOpen, setIsOpen] = useState(false);
+  const [isExportOpen, setIsExportOpen] = useState(false);
 
   async function cancelRun(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -42,6 +44,11 @@ export function RunMenu({ run }: { readonly run: VerificationRun }): ReactElemen
             icon: 'stats-chart-outline',
             onPress: () => router.push(`/run/${run.id}/summary`),
           },
+          isManager && {
+            label: t('transfer:export.results'),
+            icon: 'share-outline',
+            onPress: () => setIsExportOpen(true),
+          },
           isManager &&
             run.status !== 'closed' && {
               label: t('run.edit'),
@@ -57,6 +64,12 @@ export function RunMenu({ run }: { readonly run: VerificationRun }): ReactElemen
             },
         ]}
         onClose={() => setIsOpen(false)}
+      />
+      <ExportSheet
+        isOpen={isExportOpen}
+        type="run"
+        source={{ id: run.id, title: run.name }}
+        onClose={() => setIsExportOpen(false)}
       />
     </>
   );

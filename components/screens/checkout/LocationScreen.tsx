@@ -6,6 +6,7 @@ import { AssetRow } from '@/components/assets/AssetRow';
 import { PageHeading } from '@/components/checkout/PageHeading';
 import { LOCATION_ICONS } from '@/components/pickers/location-icons';
 import { SyncStatePill } from '@/components/sync/SyncStatePill';
+import { LocationLabelMenu } from '@/components/transfer/LocationLabelMenu';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -48,7 +49,10 @@ export function LocationScreen({ id }: { readonly id: string }): ReactElement {
   );
 
   return (
-    <StackScreen footer={footer}>
+    <StackScreen
+      actions={location?.archived_at === null && <LocationLabelMenu location={location} />}
+      footer={footer}
+    >
       <QueryState query={query} notFoundTitle={t('location.notFound')}>
         {(contents) => <ContentList contents={contents} />}
       </QueryState>
