@@ -17,7 +17,7 @@ export type LocationContents = {
   children: ChildLocation[];
 };
 
-/** The condition of the index `assets_present_by_location`. */
+/** The index `assets_by_location` covers this condition. */
 export const IS_PRESENT = "deleted_at IS NULL AND status != 'disposed'";
 
 function listChildLocations(reader: Reader, locationId: string): Promise<ChildLocation[]> {

@@ -26,7 +26,7 @@ CREATE TABLE assets (
   version INTEGER NOT NULL
 );
 CREATE INDEX assets_by_code_key ON assets (code_key);
-CREATE INDEX assets_by_location ON assets (location_id);
+CREATE INDEX assets_by_location ON assets (location_id, code_key, status, deleted_at);
 CREATE INDEX assets_by_cover_photo ON assets (cover_photo_id) WHERE cover_photo_id IS NOT NULL;
 CREATE INDEX assets_by_due_at ON assets (due_at) WHERE checked_out_at IS NOT NULL;
 CREATE INDEX assets_by_holder_user ON assets (holder_user_id) WHERE holder_user_id IS NOT NULL;

@@ -23,6 +23,4 @@ CREATE INDEX movements_by_asset ON movements (asset_id, at);
 CREATE INDEX movements_by_check_out_time ON movements (at) WHERE kind = 'check_out';
 CREATE INDEX movements_by_to_user ON movements (to_user_id) WHERE to_user_id IS NOT NULL;
 CREATE INDEX movements_by_from_user ON movements (from_user_id) WHERE from_user_id IS NOT NULL;
-CREATE INDEX assets_present_by_location ON assets (location_id, code_key)
-  WHERE deleted_at IS NULL AND status != 'disposed';
 `;
