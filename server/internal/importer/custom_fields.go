@@ -1,6 +1,7 @@
 package importer
 
 import (
+	"math"
 	"slices"
 	"strings"
 
@@ -111,7 +112,7 @@ func (r *record) readCustomValues(t *template, current api.CustomValues) (change
 			continue
 		}
 		value := r.readCustomValue(column.index, field)
-		if value == nil || value == current[field.Key] {
+		if value == nil || isSameValue(value, current[field.Key]) {
 			continue
 		}
 		changed[field.Key] = value
@@ -127,6 +128,16 @@ func (r *record) readCustomValues(t *template, current api.CustomValues) (change
 		}
 	}
 	return changed, missingFields
+}
+
+// isSameValue compares numbers at the precision that survives a spreadsheet.
+func isSameValue(first, second any) bool {
+	firstNumber, isFirstNumber := first.(float64)
+	secondNumber, isSecondNumber := second.(float64)
+	if isFirstNumber && isSecondNumber {
+		return math.Abs(firstNumber-secondNumber) <= math.Abs(secondNumber)*5e-15
+	}
+	return first == second
 }
 
 // readCustomValue returns a value in the types of decoded JSON, or nil.

@@ -66,7 +66,7 @@ func (c *Client) Send(method, path, contentType string, body []byte) Response {
 	response := Response{Status: httpResponse.StatusCode, Header: httpResponse.Header, t: c.t}
 	response.Bytes, err = io.ReadAll(httpResponse.Body)
 	require.NoError(c.t, err)
-	if strings.HasSuffix(response.Header.Get("Content-Type"), "json") {
+	if contentType := response.Header.Get("Content-Type"); contentType == "application/json" || strings.HasSuffix(contentType, "+json") {
 		require.NoError(c.t, json.Unmarshal(response.Bytes, &response.Body))
 	}
 	return response
