@@ -1,10 +1,13 @@
+import { randomUUID } from 'node:crypto';
+
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { BatchScreen } from '@/components/screens/checkout/BatchScreen';
-import { findRows } from '@/db/rows';
+import { findRows, upsertRows } from '@/db/rows';
 import type { DraftKind } from '@/domain/checkout/movement-draft';
 import type { Asset } from '@/domain/rows';
-import { buildHeldRadio, buildRadio, LEA, storeCustodyRows } from '@/tests/support/arrange-custody';
+import { buildHeldRadio, buildRadio, LEA, STORE, storeCustodyRows } from '@/tests/support/arrange-custody';
 import { renderScreen, type RenderedScreen } from '@/tests/support/render-screen';
 import { scanCode } from '@/tests/support/screen-services';
 
@@ -80,4 +83,38 @@ it('excludes an asset that a colleague takes after it was scanned', async () => 
 
   expect(await screen.findByText(/Already with Léa Moreau/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+});
+
+it('moves a batch to the room whose label was scanned', async () => {
+  const rendered = await renderBatch('move', [buildRadio('R-1')]);
+  const room = { ...STORE, id: randomUUID(), name: 'Room 1' };
+  await rendered.account.database.write((transaction) => upsertRows(transaction, 'locations', [room]));
+
+  await scanCode('R-1');
+  await scanCode(`tagstead:location:${room.id}`);
+  await pressButton('Continue with 1 asset');
+  await pressButton('Move to Room 1');
+
+  await expectMovements(rendered, [{ kind: 'move', to_location_id: room.id, accuracy_m: 6 }]);
+});
+
+it('adds an asset from the list', async () => {
+  await renderBatch('check_out', [buildRadio('R-1')]);
+  await pressButton('Add from list');
+
+  fireEvent.press(await screen.findByRole('checkbox', { name: /Radio R-1/ }));
+  await pressButton('Done');
+
+  expect(await screen.findByText('Continue with 1 asset')).toBeOnTheScreen();
+});
+
+it('returns from the form to the scan list on the system’s back action', async () => {
+  const { getRoute } = await renderBatch('check_out', [buildRadio('R-1')]);
+  await scanCode('R-1');
+  await pressButton('Continue with 1 asset');
+
+  await act(async () => router.back());
+
+  expect(await screen.findByText('1 scanned')).toBeOnTheScreen();
+  expect(getRoute()).toBe('/screen');
 });
