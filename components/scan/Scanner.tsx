@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -52,6 +52,7 @@ export function Scanner({
   const { width, height } = useWindowDimensions();
   const scanner = useScanner(onScan, isPaused);
   const [isEntryOpen, setIsEntryOpen] = useState(false);
+  const panelRef = useRef<ScrollView>(null);
   const isRefused = isCameraRefused(scanner.access);
   const isLandscape = width > height;
   const hasPanel = Boolean(children) || Boolean(footer);
@@ -59,6 +60,11 @@ export function Scanner({
     paddingTop: insets.top + SPACING.sm,
     paddingBottom: hasPanel && !isLandscape ? RADII.sheet : insets.bottom,
   };
+
+  // The result of a scan is at the top of the panel.
+  useEffect(() => {
+    if (scanner.feedback !== null) panelRef.current?.scrollTo({ y: 0, animated: false });
+  }, [scanner.feedback]);
 
   return (
     <View style={[styles.screen, isLandscape && styles.row]}>
@@ -109,7 +115,11 @@ export function Scanner({
             { backgroundColor: colors.background, paddingBottom: insets.bottom },
           ]}
         >
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.panelContent}>
+          <ScrollView
+            ref={panelRef}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.panelContent}
+          >
             {children}
           </ScrollView>
           {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
