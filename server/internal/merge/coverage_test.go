@@ -17,7 +17,8 @@ func TestEveryReferenceIsHandledOrHistorical(t *testing.T) {
 	handled := []string{
 		"assets.category_id", "assets.holder_user_id", "assets.location_id", "assets.return_location_id",
 		"categories.merged_into_id", "locations.merged_into_id", "locations.parent_id", "user_profiles.merged_into_id",
-		"one_time_codes.user_id", "sessions.user_id", "stock_balances.location_id", "task_assignees.user_id", "tasks.assignee_id",
+		"imported_emails.user_id", "one_time_codes.user_id",
+		"sessions.user_id", "stock_balances.location_id", "task_assignees.user_id", "tasks.assignee_id",
 		"verification_items.found_location_id", "verification_items.registered_location_id", "verification_runs.location_id",
 	}
 	historical := []string{

@@ -64,3 +64,10 @@ WITH moved AS (
 INSERT INTO task_notes (org_id, id, task_id, kind, assignee_id, by_user_id, at, revision)
 SELECT @org_id::uuid, gen_random_uuid(), moved.id, 'assignment', @target_id::uuid, @by_user_id::uuid, now(), @revision::bigint
 FROM moved;
+
+-- name: KeepEmailForImports :exec
+-- The merged profile gives up its address, by which a later import must still find it.
+INSERT INTO imported_emails (org_id, email, user_id)
+SELECT profile.org_id, profile.email, profile.id FROM user_profiles profile
+WHERE profile.org_id = @org_id AND profile.id = @id AND profile.email IS NOT NULL
+ON CONFLICT DO NOTHING;

@@ -33,6 +33,9 @@ func (o operation) moveProfileReferences(ctx context.Context) error {
 	if err != nil {
 		return fmt.Errorf("move run assignments: %w", err)
 	}
+	if err := o.queries.KeepEmailForImports(ctx, mergedb.KeepEmailForImportsParams{OrgID: orgID, ID: o.SourceID}); err != nil {
+		return fmt.Errorf("keep the e-mail address for imports: %w", err)
+	}
 	return accounts.RevokeAccess(ctx, o.tx, orgID, o.SourceID)
 }
 
