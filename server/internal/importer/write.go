@@ -58,6 +58,9 @@ func (p *plan) countWrites() (rowCount int) {
 }
 
 func (p *plan) write(ctx context.Context, tx *database.WriteTx, reportProgress func(ratio float64)) error {
+	if err := tx.DiscardPlans(ctx); err != nil {
+		return err
+	}
 	// PostgreSQL checks foreign keys after the last row of a COPY, which takes about as long as sending the rows.
 	totalWork, doneWork, reportedStep := 2*p.countWrites(), 0, 0
 	addWork := func(amount int) {
