@@ -67,7 +67,7 @@ export function ImportCounts({ file }: { readonly file: ReviewedFile }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  outcomes: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
-  outcome: { width: '50%' },
+  outcomes: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  outcome: { flexGrow: 1, flexBasis: '40%' },
   wideOutcome: { width: '100%' },
 });

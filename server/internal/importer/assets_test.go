@@ -161,6 +161,15 @@ func TestImportInfersTypesOfNewCustomFields(t *testing.T) {
 	assert.Equal(t, object{"Bought": "2023-03-01", "Cost": 2000.0, "Leased": false, "Order": "12"}, getCustomValues(org, "2"))
 }
 
+func TestImportRefusesErrorValueAmongNumbers(t *testing.T) {
+	t.Parallel()
+	report := testsupport.NewOrganisation(t).Supervisor.PreviewImport("Code,Name,Cost\n1,Desk,12.5\n2,Desk,#DIV/0!\n", object{
+		"type": "assets", "fields": []string{"code", "description", "custom"},
+	})
+
+	assert.Equal(t, []string{"3 Cost invalid_number"}, listRefusals(report))
+}
+
 func TestImportLeavesAnotherOrganisationAlone(t *testing.T) {
 	org := importRegister(t)
 

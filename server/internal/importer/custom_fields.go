@@ -2,6 +2,7 @@ package importer
 
 import (
 	"math"
+	"regexp"
 	"slices"
 	"strings"
 
@@ -19,6 +20,9 @@ const (
 	// A longer run of digits is an order or phone number, not an amount.
 	maxAmountDigitCount = 8
 )
+
+// errorValuePattern matches the result of a failed calculation, such as #DIV/0!, #NAME? or NaN.
+var errorValuePattern = regexp.MustCompile(`^(#[\pL/0¡¿]+[!?]|NaN)$`)
 
 // customColumn is a column whose header is the label of a custom field.
 type customColumn struct {
@@ -57,7 +61,8 @@ func (p *plan) listCustomColumns() []customColumn {
 func (f *file) inferFieldType(index int) api.FormFieldType {
 	isDate, isNumber, isBoolean := true, true, true
 	for _, row := range f.Rows {
-		if text := row.GetText(index); !isPlaceholder(text) {
+		// An error value is refused in its row, and does not turn a column of numbers into text.
+		if text := row.GetText(index); !isPlaceholder(text) && !errorValuePattern.MatchString(text) {
 			isDate = isDate && f.isDateCell(row, index)
 			isNumber = isNumber && f.isAmountCell(row, index)
 			isBoolean = isBoolean && isBooleanWord(text)

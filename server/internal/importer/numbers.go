@@ -6,6 +6,7 @@ import (
 	"unicode"
 
 	"github.com/shopspring/decimal"
+	"golang.org/x/text/width"
 
 	"tagstead/server/api"
 )
@@ -25,6 +26,8 @@ var (
 	// Spaces and apostrophes between digits can only group thousands.
 	spacedGroupsPattern = regexp.MustCompile(`^[-+]?\d{1,3}([\p{Zs}'’]\d{3})+([.,]\d+)?$`)
 	storedNumberPattern = regexp.MustCompile(`^-?\d+(\.\d+)?([Ee][-+]?\d{1,2})?$`)
+	// scientificPattern stops at the exponent 9, because a larger one is a damaged code more often than an amount.
+	scientificPattern = regexp.MustCompile(`^-?\d([.,]\d+)?[Ee][-+]0?\d$`)
 	// damagedCodePattern matches what a spreadsheet leaves of a long number, such as 8.93901E+18.
 	damagedCodePattern = regexp.MustCompile(`^\d([.,]\d+)?[Ee]\+\d+$`)
 )
@@ -38,7 +41,10 @@ func parseNumber(text string, separator api.DecimalSeparator) (decimal.Decimal, 
 		text = "-" + strings.TrimSuffix(inner, ")")
 	}
 	text = removeCharacters(text, func(character rune) bool { return unicode.Is(unicode.Sc, character) })
-	text = strings.TrimSpace(strings.ReplaceAll(text, "−", "-"))
+	text = strings.TrimSpace(strings.ReplaceAll(width.Fold.String(text), "−", "-"))
+	if scientificPattern.MatchString(text) {
+		return parseStoredNumber(strings.Replace(text, ",", ".", 1))
+	}
 	if spacedGroupsPattern.MatchString(text) {
 		text = removeCharacters(text, func(character rune) bool { return !strings.ContainsRune("0123456789.,-", character) })
 	}
