@@ -6,26 +6,19 @@ import { ItemPickerSheet } from '@/components/stock/ItemPickerSheet';
 import { ItemPrompt } from '@/components/stock/ItemPrompt';
 import { ItemScanSheet } from '@/components/stock/ItemScanSheet';
 import { QuantityStepper } from '@/components/stock/QuantityStepper';
+import { SourceField } from '@/components/stock/SourceField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
-import { ChipRow } from '@/components/ui/ChipRow';
 import { Field } from '@/components/ui/Field';
-import { Text } from '@/components/ui/Text';
 import type { LedgerFormState } from '@/hooks/stock/useLedgerForm';
-import { useQuantityText } from '@/hooks/stock/useQuantityText';
 import { useFormat } from '@/hooks/useFormat';
 
 /** The item, the quantity and, unless stock is received, the store that it leaves. */
 export function LedgerQuantityCard({ state }: { readonly state: LedgerFormState }): ReactElement {
   const { t } = useTranslation(['stock', 'common']);
   const { formatNumber } = useFormat();
-  const getQuantityText = useQuantityText();
   const [openSheet, setOpenSheet] = useState<'scan' | 'pick' | null>(null);
   const { form, errors, item, updateValues, submitCount } = state;
-  const sources = state.balances.filter(
-    ({ quantity, location_id }) => quantity > 0 || location_id === form.sourceId,
-  );
   const sheetProps = {
     onSelect: (itemId: string) => updateValues({ itemId }),
     onClose: () => setOpenSheet(null),
@@ -74,20 +67,12 @@ export function LedgerQuantityCard({ state }: { readonly state: LedgerFormState 
             onChangeText={(quantityText) => updateValues({ quantityText })}
           />
           {form.kind !== 'receive' && (
-            <Field label={t('form.source')}>
-              {sources.length === 0 && <Text tone="danger">{t('item.noStock')}</Text>}
-              <ChipRow>
-                {sources.map(({ location_id, location_name, quantity }) => (
-                  <Chip
-                    key={location_id}
-                    role="radio"
-                    label={`${location_name ?? ''} · ${getQuantityText(quantity, item.unit)}`}
-                    isSelected={location_id === form.sourceId}
-                    onPress={() => updateValues({ sourceId: location_id })}
-                  />
-                ))}
-              </ChipRow>
-            </Field>
+            <SourceField
+              balances={state.balances}
+              sourceId={form.sourceId}
+              unit={item.unit}
+              onChange={(sourceId) => updateValues({ sourceId })}
+            />
           )}
         </Card>
       )}

@@ -5,7 +5,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { Field } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
 import { RADII, SPACING } from '@/constants/layout';
-import { TEXT_VARIANTS } from '@/constants/typography';
+import { MAX_CONSTRAINED_FONT_SCALE, TEXT_VARIANTS } from '@/constants/typography';
 import { useServices } from '@/context/ServicesContext';
 import { formatQuantityInput, stepQuantity } from '@/domain/stock/quantity';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -23,6 +23,7 @@ type QuantityStepperProps = {
 const BUTTON_SIZE = 56;
 const MAX_TEXT_LENGTH = 20;
 
+/** Shrinks a long number, so that it fits between the buttons at 320 pt. */
 function getFontSize(text: string): number {
   if (text.length <= 3) return TEXT_VARIANTS.largeNumber.fontSize;
   return text.length <= 6 ? 32 : 18;
@@ -65,7 +66,7 @@ export function QuantityStepper({
           returnKeyType="done"
           selectTextOnFocus
           maxLength={MAX_TEXT_LENGTH}
-          allowFontScaling={false}
+          maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           placeholder={t('quantity.placeholder')}
           placeholderTextColor={colors.secondaryText}
@@ -94,7 +95,7 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
-    height: 70,
+    minHeight: 70,
     padding: 0,
     borderRadius: RADII.input,
     textAlign: 'center',

@@ -67,9 +67,9 @@ export function StockShortcuts(): ReactElement {
 
 const styles = StyleSheet.create({
   shortcuts: { gap: SPACING.sm },
-  columns: { flexDirection: 'row' },
-  card: { gap: SPACING.sm, paddingVertical: SPACING.md, paddingHorizontal: SPACING.md },
-  columnCard: { flexGrow: 1, flexShrink: 1, flexBasis: 'auto' },
+  columns: { flexDirection: 'row', flexWrap: 'wrap' },
+  card: { gap: SPACING.sm, paddingVertical: SPACING.md, paddingHorizontal: 10 },
+  columnCard: { flexGrow: 1 },
   rowCard: { flexDirection: 'row', alignItems: 'center' },
   tileRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -40,6 +40,12 @@ export function TakeCounter({ take, draft }: TakeCounterProps): ReactElement {
     onLeft?.();
   }
 
+  function startScan(): void {
+    // iOS cannot present the scanner while the confirmation closes, so a discard ends at the prompt.
+    if (entry?.quantityText) void leaveEntry();
+    else setOpenSheet('scan');
+  }
+
   async function saveCount(): Promise<void> {
     const isScanned = entry?.isScanned;
     if ((await state.saveCount()) && isScanned) setOpenSheet('scan');
@@ -48,13 +54,7 @@ export function TakeCounter({ take, draft }: TakeCounterProps): ReactElement {
   return (
     <StackScreen
       title={t('count.title', { store: take.location_name ?? '' })}
-      actions={
-        <IconButton
-          icon="barcode-outline"
-          label={t('scan.title')}
-          onPress={() => leaveEntry(() => setOpenSheet('scan'))}
-        />
-      }
+      actions={<IconButton icon="barcode-outline" label={t('scan.title')} onPress={startScan} />}
       toolbar={<TakeProgress take={take} />}
       footer={
         <Button

@@ -96,3 +96,22 @@ test('a controller adds an item, receives it and transfers a part', async ({ api
   await expect(page.getByText('57.5 litres')).toBeVisible();
   await expect(page.getByText('2.5 litres', { exact: true })).toBeVisible();
 });
+
+test('an approval that would go below zero names the item, and rejecting asks for its recount', async ({
+  api,
+  openDevice,
+}) => {
+  const stock = await TestStock.create(api, 20);
+  await stock.submitTake(await stock.countInNewTake(20, 17));
+  await stock.disburse(19);
+  const { page } = await openDevice('supervisor');
+
+  await page.getByRole('button', { name: 'Depot store' }).click();
+  await page.getByRole('button', { name: 'Approve' }).click();
+  await page.getByText('Recount needed').waitFor();
+  await page.getByRole('button', { name: 'Reject' }).click();
+  await page.getByRole('button', { name: 'Reject and reopen' }).click();
+
+  await expect(page.getByText('Sent back by a supervisor')).toBeVisible();
+  await expect(page.getByText('Please count again: Shaft seal')).toBeVisible();
+});
