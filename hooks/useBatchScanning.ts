@@ -40,7 +40,7 @@ export function useBatchScanning(editor: MovementEditor, fix: PositionFix): Batc
     const problem = findItemProblem(editor.draft.kind, item, asset);
     return problem === null
       ? { outcome: 'found', message: t('batch.added', { code }) }
-      : { outcome: 'unknown', message: `${code} · ${getProblemMessage(problem, asset)}` };
+      : { outcome: 'flagged', message: `${code} · ${getProblemMessage(problem, asset)}` };
   }
 
   function setDestination({ id, name, archived_at }: Location): ScanFeedback {

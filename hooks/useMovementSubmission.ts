@@ -43,6 +43,8 @@ export function useMovementSubmission(
   const location = useRow('locations', to_location_id).data;
   const name = person?.display_name ?? location?.name ?? null;
   const count = eligibleEntries.length;
+  // The messages name a single asset by its code.
+  const code = eligibleEntries[0]?.asset.code;
   const isTransfer = count > 0 && eligibleEntries.every(({ item }) => item.is_transfer);
   const action = isTransfer ? 'transfer' : draft.kind;
 
@@ -52,12 +54,13 @@ export function useMovementSubmission(
     const stamp = fix.getStamp();
     if (!(await confirmDistance(listTargetLocationIds(draft, eligibleEntries), stamp))) return;
     if (!(await queueChanges({ ...buildDraftAction(draft, eligibleEntries, stamp), draftKey }))) return;
-    toast.showSuccess(t(`saved.${action}`, { count, name }));
+    toast.showSuccess(t(`saved.${action}`, { count, code, name }));
     setSavedEntries(eligibleEntries);
   });
 
   function getLabel(): string {
-    if (action === 'check_in') return count > 0 ? t('confirm.check_in', { count }) : t('titles.check_in');
+    if (action === 'check_in')
+      return count > 0 ? t('confirm.check_in', { count, code }) : t('titles.check_in');
     return name === null ? t(`titles.${action}`) : t(`confirm.${action}`, { name });
   }
 

@@ -1,20 +1,36 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LocationChoices } from '@/components/checkout/LocationChoices';
 import { PersonChoices } from '@/components/checkout/PersonChoices';
+import { RecentLocations } from '@/components/checkout/RecentLocations';
 import { DueDateField } from '@/components/pickers/DueDateField';
+import { LocationField } from '@/components/pickers/LocationField';
 import { Field } from '@/components/ui/Field';
 import { Segmented } from '@/components/ui/Segmented';
+import { useAccount } from '@/context/AccountContext';
+import { listRecentLocationIds } from '@/db/checkout/recent-recipients';
+import { getDestination } from '@/domain/checkout/movement-draft';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { MovementEditor } from '@/hooks/useMovementEditor';
 
 type CheckOutFieldsProps = { readonly editor: MovementEditor; readonly isRecipientMissing: boolean };
 
+const RECENT_LOCATION_COUNT = 3;
+
+/** Recent locations show for both recipient types, so that one tap chooses any recent recipient. */
 export function CheckOutFields({
   editor: { draft, setDetails },
   isRecipientMissing,
 }: CheckOutFieldsProps): ReactElement {
   const { t } = useTranslation('checkout');
+  const { userId } = useAccount();
+  const recentLocationIds =
+    useDatabaseQuery(['recentLocationIds'], (reader) =>
+      listRecentLocationIds(reader, userId, RECENT_LOCATION_COUNT),
+    ).data ?? [];
+  const selectLocation = (to_location_id: string): void =>
+    setDetails({ recipient_type: 'location', to_location_id });
+
   return (
     <>
       <Segmented
@@ -35,13 +51,18 @@ export function CheckOutFields({
           <PersonChoices personId={draft.to_user_id} onChange={(to_user_id) => setDetails({ to_user_id })} />
         </Field>
       ) : (
-        <LocationChoices
+        <LocationField
           label={t('form.location')}
           error={isRecipientMissing ? t('form.locationRequired') : null}
           locationId={draft.to_location_id}
-          onChange={(to_location_id) => setDetails({ to_location_id })}
+          onChange={selectLocation}
         />
       )}
+      <RecentLocations
+        locationIds={recentLocationIds}
+        selectedId={getDestination(draft).to_location_id}
+        onSelect={selectLocation}
+      />
       <DueDateField
         label={t('form.dueBack')}
         dueAt={draft.due_at}

@@ -9,7 +9,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { getEntryCondition, needsRepair } from '@/domain/checkout/draft-entries';
-import { acceptCustody, removeItem, replaceItem } from '@/domain/checkout/movement-draft';
+import { includeItem, removeItem } from '@/domain/checkout/movement-draft';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import type { AssetEntry, MovementEditor } from '@/hooks/useMovementEditor';
 import { useProblemMessage } from '@/hooks/useProblemMessage';
@@ -34,7 +34,7 @@ export function EntryRow({ entry, editor, isRemovable, onConditionPress }: Entry
   }
 
   function acceptEntry(): void {
-    editor.updateDraft((draft) => replaceItem(draft, acceptCustody(draft.kind, item, asset)));
+    editor.updateDraft((draft) => includeItem(draft, item, asset));
   }
 
   function moveInstead(): void {

@@ -7,7 +7,7 @@ import { CheckInFields } from '@/components/checkout/CheckInFields';
 import { CheckOutFields } from '@/components/checkout/CheckOutFields';
 import { ConditionSheet } from '@/components/checkout/ConditionSheet';
 import { EntryList } from '@/components/checkout/EntryList';
-import { LocationChoices } from '@/components/checkout/LocationChoices';
+import { MoveFields } from '@/components/checkout/MoveFields';
 import { SubmitBar } from '@/components/checkout/SubmitBar';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { isDestinationMissing } from '@/domain/checkout/movement-draft';
@@ -29,7 +29,7 @@ export function MovementForm({
   onBack,
 }: MovementFormProps): ReactElement {
   const { t } = useTranslation('checkout');
-  const { draft, entries, setDetails } = editor;
+  const { draft, entries } = editor;
   const [conditionEntry, setConditionEntry] = useState<AssetEntry | null>(null);
   const hasDestinationError = submission.submitCount > 0 && isDestinationMissing(draft);
   const hasSeveralAssets = entries.length > 1;
@@ -55,14 +55,7 @@ export function MovementForm({
         <CheckOutFields editor={editor} isRecipientMissing={hasDestinationError} />
       )}
       {draft.kind === 'check_in' && <CheckInFields editor={editor} />}
-      {draft.kind === 'move' && (
-        <LocationChoices
-          label={t('move.destination')}
-          error={hasDestinationError ? t('form.locationRequired') : null}
-          locationId={draft.to_location_id}
-          onChange={(to_location_id) => setDetails({ to_location_id })}
-        />
-      )}
+      {draft.kind === 'move' && <MoveFields editor={editor} isDestinationMissing={hasDestinationError} />}
       <AnnotationFields editor={editor} recipientName={submission.destinationName} />
       <ConditionSheet editor={editor} entry={conditionEntry} onClose={() => setConditionEntry(null)} />
     </FormScreen>

@@ -2,27 +2,25 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AssetRow } from '@/components/assets/AssetRow';
+import { CheckOutRow } from '@/components/checkout/CheckOutRow';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { Pill } from '@/components/ui/Pill';
 import { QueryState } from '@/components/ui/QueryState';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonList } from '@/components/ui/Skeleton';
 import { useAccount } from '@/context/AccountContext';
-import type { AssetSummary } from '@/db/assets/asset-summaries';
-import { listHeldAssets } from '@/db/home/held-assets';
+import { listHoldings } from '@/db/people/person-custody';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { useDueStatus } from '@/hooks/useDueStatus';
 
 const MAX_ROW_COUNT = 5;
 
 export function HeldAssetsSection(): ReactElement {
   const { t } = useTranslation('home');
   const { userId } = useAccount();
+  // The extra row tells whether the user holds more than Home shows.
   const query = useDatabaseQuery(['homeHeldAssets'], (reader) =>
-    listHeldAssets(reader, userId, MAX_ROW_COUNT),
+    listHoldings(reader, userId, { limit: MAX_ROW_COUNT + 1, offset: 0 }),
   );
 
   return (
@@ -41,25 +39,20 @@ export function HeldAssetsSection(): ReactElement {
                 leading={<IconTile icon="briefcase-outline" tone="neutral" />}
               />
             )}
-            {assets.map((asset) => (
-              <HeldAssetRow key={asset.id} asset={asset} />
+            {assets.slice(0, MAX_ROW_COUNT).map((asset) => (
+              <CheckOutRow key={asset.id} asset={asset} thumbnailSize="medium" isHolderHidden />
             ))}
+            {assets.length > MAX_ROW_COUNT && (
+              <ListRow
+                title={t('held.seeMine')}
+                titleTone="brand"
+                hasChevron
+                onPress={() => router.push(`/person/${userId}`)}
+              />
+            )}
           </ListGroup>
         )}
       </QueryState>
     </>
-  );
-}
-
-function HeldAssetRow({ asset }: { readonly asset: AssetSummary }): ReactElement {
-  const dueStatus = useDueStatus(asset.due_at);
-  return (
-    <AssetRow
-      asset={asset}
-      thumbnailSize="medium"
-      subtitle={null}
-      badge={<Pill {...dueStatus} />}
-      onPress={() => router.push(`/asset/${asset.id}`)}
-    />
   );
 }

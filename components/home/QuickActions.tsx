@@ -7,61 +7,73 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { RADII, SPACING } from '@/constants/layout';
+import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useIsTablet } from '@/hooks/useIsTablet';
 
 const ACTIONS = [
   { key: 'checkOut', icon: 'log-out-outline', path: '/batch/check-out' },
   { key: 'checkIn', icon: 'log-in-outline', path: '/batch/check-in' },
+  { key: 'move', icon: 'swap-horizontal', path: '/batch/move' },
   { key: 'register', icon: 'add', path: '/asset/new' },
   { key: 'services', icon: 'construct-outline', path: '/services' },
 ] as const;
 
+/** One row of tiles above their labels. Tablets and enlarged text get labelled cards, which wrap. */
 export function QuickActions(): ReactElement {
   const { t } = useTranslation('home');
   const isCompact = useIsCompact();
-  const isTablet = useIsTablet();
+  const hasCards = useIsTablet() || isCompact;
 
   return (
-    <View style={styles.grid}>
-      {ACTIONS.map(({ key, icon, path }) => (
-        <Touchable
-          key={key}
-          aria-label={t(`actions.${key}`)}
-          onPress={() => router.navigate(path)}
-          style={[styles.action, isCompact && styles.compactAction, isTablet && styles.tabletAction]}
-        >
-          <Card style={styles.tile}>
-            <Icon name={icon} size={24} />
+    <View style={hasCards ? styles.cards : styles.tiles}>
+      {ACTIONS.map(({ key, icon, path }) => {
+        const label = t(`actions.${key}`);
+        const openAction = (): void => router.navigate(path);
+        return hasCards ? (
+          <Card key={key} accessibilityLabel={label} onPress={openAction} style={styles.card}>
+            <Icon name={icon} size={22} />
+            <Text variant="control" style={styles.cardLabel}>
+              {label}
+            </Text>
           </Card>
-          <Text variant={isTablet ? 'bodyStrong' : 'label'} isCentered={!isTablet} style={styles.label}>
-            {t(`actions.${key}`)}
-          </Text>
-        </Touchable>
-      ))}
+        ) : (
+          <Touchable key={key} aria-label={label} onPress={openAction} style={styles.tileTarget}>
+            <Card style={styles.tile}>
+              <Icon name={icon} size={24} />
+            </Card>
+            <Text variant="label" isCentered maxFontSizeMultiplier={1.1} style={styles.tileLabel}>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    rowGap: SPACING.md,
-    marginHorizontal: -6,
-    paddingTop: SPACING.xs,
-  },
-  action: { alignItems: 'center', gap: 6, width: '25%' },
-  compactAction: { width: '50%' },
-  tabletAction: { flexDirection: 'row', gap: SPACING.md, paddingHorizontal: 6 },
+  tiles: { flexDirection: 'row', marginHorizontal: -SPACING.sm, paddingTop: SPACING.xs },
+  tileTarget: { flex: 1, alignItems: 'center', gap: 6 },
   tile: {
-    width: 54,
-    height: 54,
+    width: SIZES.button,
+    height: SIZES.button,
     alignItems: 'center',
     justifyContent: 'center',
     padding: 0,
     borderRadius: RADII.button,
   },
-  label: { flexShrink: 1, letterSpacing: -0.2 },
+  tileLabel: { letterSpacing: -0.2 },
+  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  card: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    maxWidth: '100%',
+    minHeight: SIZES.button,
+    padding: SPACING.sm,
+  },
+  cardLabel: { flexShrink: 1 },
 });

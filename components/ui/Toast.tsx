@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TONE_ICONS } from '@/components/ui/Banner';
@@ -16,7 +17,10 @@ import { setToast, type ToastContent } from '@/store/feedback-store';
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
 
-/** Sits at the top, where the keyboard cannot cover it, and lets touches through except on its action. */
+/** Clears the tab bar, and a bottom bar with one button and a status line. */
+const BOTTOM_CLEARANCE = 112;
+
+/** Sits above the screen's bottom controls and the keyboard, and lets touches through except on its action. */
 export function Toast({ toast }: { readonly toast: ToastContent }): ReactElement {
   const { shadows } = useTheme();
   const insets = useSafeAreaInsets();
@@ -30,10 +34,14 @@ export function Toast({ toast }: { readonly toast: ToastContent }): ReactElement
   }, [toast]);
 
   return (
-    <View style={[styles.container, { top: insets.top + SPACING.sm }]}>
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      pointerEvents="box-none"
+      style={[styles.container, { bottom: insets.bottom + BOTTOM_CLEARANCE }]}
+    >
       <ColorSchemeContext value="dark">
         <Animated.View
-          entering={FadeInUp.duration(MOTION_DURATION_MS)}
+          entering={FadeInDown.duration(MOTION_DURATION_MS)}
           pointerEvents="box-none"
           style={[styles.toast, { boxShadow: shadows.floating }]}
         >
@@ -56,7 +64,7 @@ export function Toast({ toast }: { readonly toast: ToastContent }): ReactElement
           )}
         </Animated.View>
       </ColorSchemeContext>
-    </View>
+    </KeyboardStickyView>
   );
 }
 
@@ -66,7 +74,6 @@ const styles = StyleSheet.create({
     left: SPACING.page,
     right: SPACING.page,
     alignItems: 'center',
-    pointerEvents: 'box-none',
   },
   toast: {
     flexDirection: 'row',

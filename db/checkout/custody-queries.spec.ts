@@ -4,7 +4,7 @@ import {
   type CheckOutGrouping,
   type DueFilter,
 } from '@/db/checkout/open-check-outs';
-import { listRecentRecipients } from '@/db/checkout/recent-recipients';
+import { listRecentLocationIds, listRecentRecipients } from '@/db/checkout/recent-recipients';
 import { findLocationContents } from '@/db/locations/location-contents';
 import { listLocationOptions } from '@/db/locations/location-options';
 import { listPersonHistory } from '@/db/people/person-custody';
@@ -92,6 +92,18 @@ describe('recent recipients', () => {
     );
     expect(await listIds()).toEqual([PRIYA.id]);
   });
+});
+
+it('lists as recent locations only those that were the recipient of a check-out', async () => {
+  const toLibrary = { recipient_type: 'location', to_location_id: LIBRARY.id } as const;
+  await account.queueChanges(buildBatchAction('check_out', [availableRadios[0]], toLibrary));
+  await account.queueChanges(buildBatchAction('check_out', [availableRadios[1]], { to_user_id: LEA.id }));
+
+  const locationIds = await account.database.read((reader) =>
+    listRecentLocationIds(reader, account.userId, 3),
+  );
+
+  expect(locationIds).toEqual([LIBRARY.id]);
 });
 
 it('counts the assets below each child of a location, without deleted ones', async () => {

@@ -1,4 +1,10 @@
-import { addItem, createItem, getDestination, updateDetails } from '@/domain/checkout/movement-draft';
+import {
+  addItem,
+  createItem,
+  getDestination,
+  includeItem,
+  updateDetails,
+} from '@/domain/checkout/movement-draft';
 import { NO_POSITION } from '@/domain/position/position-stamp';
 import { buildAssetRow } from '@/tests/support/build-asset-row';
 import { buildDraft } from '@/tests/support/build-draft';
@@ -17,6 +23,15 @@ it('removes the signature when an asset is added after it', () => {
 
 it('removes the signature when its signer is replaced', () => {
   expect(updateDetails(signedDraft, { to_user_id: 'lea' }).signature).toBeNull();
+});
+
+it('removes the signature when a location replaces its signer', () => {
+  const draft = updateDetails(signedDraft, { recipient_type: 'location', to_location_id: 'library' });
+  expect(draft.signature).toBeNull();
+});
+
+it('removes the signature when an excluded asset is included after it', () => {
+  expect(includeItem(signedDraft, createItem(asset, 'second', NO_POSITION), asset).signature).toBeNull();
 });
 
 it('keeps a signature that was given before the recipient was chosen', () => {

@@ -80,6 +80,11 @@ export function replaceItem(draft: MovementDraft, item: DraftItem): MovementDraf
   return { ...draft, items: draft.items.map((other) => (other.asset_id === item.asset_id ? item : other)) };
 }
 
+/** Makes an ineligible item eligible. As in `addItem`, an earlier signature does not cover it. */
+export function includeItem(draft: MovementDraft, item: DraftItem, asset: Asset): MovementDraft {
+  return { ...replaceItem(draft, acceptCustody(draft.kind, item, asset)), signature: null };
+}
+
 export function removeItem(draft: MovementDraft, assetId: string): MovementDraft {
   return { ...draft, items: draft.items.filter(({ asset_id }) => asset_id !== assetId) };
 }
@@ -91,16 +96,21 @@ export function getDestination(draft: MovementDraft): Pick<DraftDetails, 'to_use
     : { to_user_id: null, to_location_id: draft.to_location_id };
 }
 
-export function isDestinationMissing(draft: MovementDraft): boolean {
+function getDestinationId(draft: MovementDraft): string | null {
   const { to_user_id, to_location_id } = getDestination(draft);
-  return draft.kind !== 'check_in' && to_user_id === null && to_location_id === null;
+  return to_user_id ?? to_location_id;
 }
 
-/** Replacing the person who signed removes the signature. */
+export function isDestinationMissing(draft: MovementDraft): boolean {
+  return draft.kind !== 'check_in' && getDestinationId(draft) === null;
+}
+
+/** Replacing the person or location that was signed for removes the signature. */
 export function updateDetails(draft: MovementDraft, details: Partial<DraftDetails>): MovementDraft {
   const updatedDraft = { ...draft, ...details };
-  const isSignerReplaced = draft.to_user_id !== null && updatedDraft.to_user_id !== draft.to_user_id;
-  return isSignerReplaced ? { ...updatedDraft, signature: null } : updatedDraft;
+  const recipientId = getDestinationId(draft);
+  const isRecipientReplaced = recipientId !== null && recipientId !== getDestinationId(updatedDraft);
+  return isRecipientReplaced ? { ...updatedDraft, signature: null } : updatedDraft;
 }
 
 /** True when the draft holds input that takes more than a tap to enter again. */

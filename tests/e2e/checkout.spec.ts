@@ -5,15 +5,18 @@ import { drawSignature } from './support/draw-signature';
 import { expect, test } from './support/fixtures';
 import { checkOutRadios, registerRadios, type Radio } from './support/radios';
 
-async function scanRadios(device: Device, radios: readonly Radio[]): Promise<void> {
-  for (const { code } of radios) await device.scan(code);
+function scanRadios(device: Device, radios: readonly Radio[]): Promise<void> {
+  return device.scan(...radios.map(({ code }) => code));
 }
 
 async function countHeldAssets(api: ApiSession, personId: string): Promise<number> {
   return (await api.pullRows('assets')).filter(({ holder_user_id }) => holder_user_id === personId).length;
 }
 
-for (const count of [1, 50]) {
+for (const { count, checkInLabel } of [
+  { count: 1, checkInLabel: 'Check in R-2' },
+  { count: 50, checkInLabel: 'Check in 50 assets' },
+]) {
   test(`checking out ${count} takes 4 taps from Home, and checking in takes 2`, async ({
     api,
     openDevice,
@@ -35,7 +38,7 @@ for (const count of [1, 50]) {
     const checkInTapCount = await device.countTaps(async () => {
       await page.getByRole('button', { name: 'Check in', exact: true }).click();
       await scanRadios(device, radios);
-      await page.getByRole('button', { name: `Check in ${count} asset` }).click();
+      await page.getByRole('button', { name: checkInLabel }).click();
     });
     await expect.poll(() => countHeldAssets(api, priyaId)).toBe(1);
 

@@ -44,7 +44,7 @@ test('an officer’s offline work survives a restart and reaches a supervisor wi
 
     await tapButton(page, 'Check in');
     await page.getByRole('radio', { name: 'Fair' }).click();
-    await tapButton(page, 'Check in 1 asset');
+    await tapButton(page, 'Check in A-0001');
     await expect(page.getByText('Checked in at Room 1')).toBeVisible();
   });
 

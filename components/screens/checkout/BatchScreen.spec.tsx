@@ -8,6 +8,7 @@ import { findRows, upsertRows } from '@/db/rows';
 import type { DraftKind } from '@/domain/checkout/movement-draft';
 import type { Asset } from '@/domain/rows';
 import { buildHeldRadio, buildRadio, LEA, STORE, storeCustodyRows } from '@/tests/support/arrange-custody';
+import { buildBatchAction } from '@/tests/support/build-draft';
 import { renderScreen, type RenderedScreen } from '@/tests/support/render-screen';
 import { scanCode } from '@/tests/support/screen-services';
 
@@ -39,6 +40,19 @@ it('transfers an asset that someone else holds once the user agrees', async () =
   await expectMovements(rendered, [
     { is_transfer: true, from_user_id: LEA.id, to_user_id: rendered.account.userId },
   ]);
+});
+
+it('checks out to a recent location with one tap on the form', async () => {
+  const earlierRadio = buildRadio('R-1');
+  const { account } = await renderBatch('check_out', [earlierRadio, buildRadio('R-2')]);
+  const details = { recipient_type: 'location', to_location_id: STORE.id } as const;
+  await act(() => account.queueChanges(buildBatchAction('check_out', [earlierRadio], details)));
+  await scanCode('R-2');
+  await pressButton('Continue with 1 asset');
+
+  fireEvent.press(await screen.findByRole('radio', { name: 'Store' }));
+
+  expect(await screen.findByRole('button', { name: 'Check out to Store' })).toBeEnabled();
 });
 
 it('offers a near match for an unknown code', async () => {

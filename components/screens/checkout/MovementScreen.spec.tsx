@@ -69,7 +69,7 @@ describe('check out', () => {
 
     await pressButton('Check out');
 
-    expect(await screen.findByText('Choose who receives it')).toBeOnTheScreen();
+    expect(await screen.findByText('Choose a recipient')).toBeOnTheScreen();
   });
 
   it('adds a person on the spot', async () => {
@@ -132,7 +132,7 @@ describe('check in', () => {
   it('offers a supervisor a repair task for a broken return', async () => {
     const { getRoute } = await renderForm('check_in', { assetId: 'held-1' }, { role: 'supervisor' });
     await pressRadio('Broken');
-    await pressButton('Check in 1 asset');
+    await pressButton('Check in held-1');
 
     await pressButton('Create task held-1');
 
@@ -143,7 +143,7 @@ describe('check in', () => {
     const rendered = await renderForm('check_in', { assetId: 'held-1' }, { role: 'officer' });
     await pressRadio('Broken');
 
-    await pressButton('Check in 1 asset');
+    await pressButton('Check in held-1');
 
     expect(await waitForMovements(rendered)).toMatchObject([{ condition: 'broken' }]);
   });

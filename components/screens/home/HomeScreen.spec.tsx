@@ -6,6 +6,7 @@ import { HomeScreen } from '@/components/screens/home/HomeScreen';
 import { upsertRows } from '@/db/rows';
 import type { Row } from '@/domain/rows';
 import type { Account } from '@/services/account/open-account';
+import { buildHeldRadio, storeCustodyRows } from '@/tests/support/arrange-custody';
 import { buildMovementInsert, buildPersonInsert } from '@/tests/support/build-changes';
 import { queueAsset } from '@/tests/support/queue-asset';
 import { renderScreen } from '@/tests/support/render-screen';
@@ -128,4 +129,27 @@ it('lists the assets that the user holds', async () => {
   });
 
   expect(await screen.findByText('Rotary hammer')).toBeOnTheScreen();
+});
+
+it('leads to the user’s page when they hold more assets than it shows', async () => {
+  const codes = ['R-1', 'R-2', 'R-3', 'R-4', 'R-5', 'R-6'];
+  const { account, getRoute } = await renderScreen(<HomeScreen />, {
+    arrange: (arrangedAccount) =>
+      storeCustodyRows(
+        arrangedAccount,
+        codes.map((code) => buildHeldRadio(code, { id: arrangedAccount.userId })),
+      ),
+  });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'See everything with me' }));
+
+  expect(getRoute()).toBe(`/person/${account.userId}`);
+});
+
+it('starts a batch move', async () => {
+  const { getRoute } = await renderScreen(<HomeScreen />);
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Move' }));
+
+  expect(getRoute()).toBe('/batch/move');
 });

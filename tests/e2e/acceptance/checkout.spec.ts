@@ -19,7 +19,7 @@ test('Acceptance 4: Check out and in', async ({ api, openDevice }) => {
   await expect.poll(pullAsset).toMatchObject({ status: 'checked_out', due_at: '2099-03-10T23:59:59.999Z' });
 
   await page.getByRole('button', { name: 'Check in' }).click();
-  await page.getByRole('button', { name: 'Check in 1 asset' }).click();
+  await page.getByRole('button', { name: 'Check in R-1' }).click();
 
   await expect(page.getByText('Available', { exact: true })).toBeVisible();
   await expect(page.getByText('Checked out to Carlos Vega', { exact: true })).toBeVisible();

@@ -64,10 +64,10 @@ export class Device {
     await this.updateSettings({ displayName });
   }
 
-  /** Waits for the camera, then shows it a label with `code`. */
-  async scan(code: string): Promise<void> {
+  /** Waits for the camera, then shows it the labels with `codes`, all in the same frames. */
+  async scan(...codes: string[]): Promise<void> {
     await this.page.waitForFunction(() => window.preview.isCameraRunning());
-    await this.page.evaluate((labelCode) => window.preview.scanCode(labelCode), code);
+    await this.page.evaluate((labelCodes) => Promise.all(labelCodes.map(window.preview.scanCode)), codes);
   }
 
   /** Selects `day` (`YYYY-MM-DD`) in the open date picker. */

@@ -93,6 +93,23 @@ export const scenes: Scene[] = [
     },
     OWN_DEVICE,
   ),
+  createScene('to-location', async (context) => {
+    await openAssetRoute(context, '/check-out?assetId=', 'A-0001');
+    await context.page.getByRole('radio', { name: 'Riverside library' }).click();
+  }),
+  createScene(
+    'saved',
+    async (context) => {
+      await context.device.setOffline(true);
+      await context.page.getByRole('button', { name: 'Check out', exact: true }).click();
+      await context.device.scan('A-0001');
+      await clickButton(context.page, 'Continue with 1 asset');
+      await context.page.getByRole('radio', { name: 'Sipho Ndlovu' }).click();
+      await clickButton(context.page, 'Check out to Sipho Ndlovu');
+      await context.page.getByRole('status').waitFor();
+    },
+    { ...OWN_DEVICE, variants: ['phone-light'] },
+  ),
   createScene('person-picker', async (context) => {
     await openAssetRoute(context, '/check-out?assetId=', 'A-0001');
     await clickButton(context.page, 'Search people');
@@ -115,7 +132,7 @@ export const scenes: Scene[] = [
       await openAssetRoute(context, '/check-in?assetId=', 'A-0002');
       await context.device.setOffline(true);
       await context.page.getByRole('radio', { name: 'Broken' }).click();
-      await clickButton(context.page, 'Check in 1 asset');
+      await clickButton(context.page, 'Check in A-0002');
       await context.page.getByRole('heading', { name: 'Plan repairs' }).waitFor();
     },
     { ...OWN_DEVICE, role: 'supervisor' },
