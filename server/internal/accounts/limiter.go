@@ -2,6 +2,7 @@ package accounts
 
 import (
 	"net/http"
+	"sync"
 	"time"
 
 	"github.com/go-chi/httprate"
@@ -11,43 +12,105 @@ import (
 )
 
 const (
-	failureWindow         = 15 * time.Minute
-	maxFailuresPerAccount = 10
-	maxFailuresPerAddress = 300
+	limitWindow = 15 * time.Minute
+
+	// A pair is one account at one client address.
+	pairLimit        = 10
+	reducedPairLimit = 2
+	// The failures of one account, or of one address, from which its pairs have reducedPairLimit.
+	accountThreshold = 30
+	addressThreshold = 300
+
+	maxRequestsPerAccount = 10
+	maxRequestsPerAddress = 300
 )
 
-// failureLimiter counts failures only, and stops counting for an account at its limit. Neither successful sign-ins
-// nor one user's mistakes can therefore lock out the other users behind an address.
+var errRateLimited = problem.New(http.StatusTooManyRequests, api.ErrorCodeRateLimited, "too many attempts")
+
+// failureLimiter limits guesses. Only a pair is ever blocked, so failures at other addresses never lock an account
+// out, and failures of other accounts never lock out an office behind one address.
 type failureLimiter struct {
-	counter httprate.LimitCounter
+	mutex   sync.Mutex
+	counter windowCounter
 }
 
 func newFailureLimiter() *failureLimiter {
-	return &failureLimiter{counter: httprate.NewLocalLimitCounter(failureWindow)}
+	return &failureLimiter{counter: newWindowCounter()}
 }
 
-// checkLimits returns a 429 when email or clientAddress has reached its limit.
+// checkLimits returns a 429 when email has reached its limit at clientAddress.
 func (l *failureLimiter) checkLimits(email, clientAddress string) error {
-	if l.countFailures("account:"+email) >= maxFailuresPerAccount ||
-		l.countFailures("address:"+clientAddress) >= maxFailuresPerAddress {
-		return problem.New(http.StatusTooManyRequests, api.ErrorCodeRateLimited, "too many failed attempts")
+	limit := pairLimit
+	if l.counter.getCount(email, anyValue) >= accountThreshold || l.counter.getCount(anyValue, clientAddress) >= addressThreshold {
+		limit = reducedPairLimit
+	}
+	if l.counter.getCount(email, clientAddress) >= limit {
+		return errRateLimited
 	}
 	return nil
 }
 
-func (l *failureLimiter) recordFailure(email, clientAddress string) {
-	// The in-memory counter returns no errors.
-	_ = l.counter.Increment("account:"+email, getCurrentWindow())
-	_ = l.counter.Increment("address:"+clientAddress, getCurrentWindow())
+// recordOutcome checks the limits again, because concurrent guesses all pass checkLimits before the first one fails.
+// After a 429 the caller must not reveal the outcome.
+func (l *failureLimiter) recordOutcome(email, clientAddress string, isCorrect bool) error {
+	l.mutex.Lock()
+	defer l.mutex.Unlock()
+	if err := l.checkLimits(email, clientAddress); err != nil || isCorrect {
+		return err
+	}
+	l.counter.addEvent(email, clientAddress)
+	return nil
 }
 
-// countFailures sums the current and the previous window, so a failure counts for 15 to 30 minutes.
-func (l *failureLimiter) countFailures(key string) int {
+// requestLimiter limits requests that send a mail, so that no number of addresses can flood a mailbox.
+type requestLimiter struct {
+	mutex   sync.Mutex
+	counter windowCounter
+}
+
+func newRequestLimiter() *requestLimiter {
+	return &requestLimiter{counter: newWindowCounter()}
+}
+
+// recordRequest counts a request, or returns a 429 when email or clientAddress has reached its limit.
+func (l *requestLimiter) recordRequest(email, clientAddress string) error {
+	l.mutex.Lock()
+	defer l.mutex.Unlock()
+	if l.counter.getCount(email, anyValue) >= maxRequestsPerAccount || l.counter.getCount(anyValue, clientAddress) >= maxRequestsPerAddress {
+		return errRateLimited
+	}
+	l.counter.addEvent(email, clientAddress)
+	return nil
+}
+
+// anyValue stands for every account or every address in a key. Real values are lower case.
+const anyValue = "ANY"
+
+// windowCounter counts each event for 15 to 30 minutes. Its in-memory store returns no errors.
+type windowCounter struct {
+	store httprate.LimitCounter
+}
+
+func newWindowCounter() windowCounter {
+	return windowCounter{httprate.NewLocalLimitCounter(limitWindow)}
+}
+
+func (c windowCounter) addEvent(email, clientAddress string) {
+	for _, key := range []string{buildKey(email, clientAddress), buildKey(email, anyValue), buildKey(anyValue, clientAddress)} {
+		_ = c.store.Increment(key, getCurrentWindow())
+	}
+}
+
+func (c windowCounter) getCount(email, clientAddress string) int {
 	window := getCurrentWindow()
-	currentCount, previousCount, _ := l.counter.Get(key, window, window.Add(-failureWindow))
+	currentCount, previousCount, _ := c.store.Get(buildKey(email, clientAddress), window, window.Add(-limitWindow))
 	return currentCount + previousCount
 }
 
+func buildKey(email, clientAddress string) string {
+	return clientAddress + " " + email
+}
+
 func getCurrentWindow() time.Time {
-	return time.Now().UTC().Truncate(failureWindow)
+	return time.Now().UTC().Truncate(limitWindow)
 }

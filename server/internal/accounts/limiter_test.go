@@ -1,20 +1,67 @@
 package accounts
 
 import (
-	"strconv"
+	"fmt"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 )
 
-func TestFailuresAcrossAccountsLimitOnlyThatAddress(t *testing.T) {
+const (
+	email         = "ada@example.org"
+	officeAddress = "192.0.2.1"
+)
+
+// countAllowedGuesses fails for email at officeAddress until it is refused.
+func countAllowedGuesses(limiter *failureLimiter) (guessCount int) {
+	for limiter.recordOutcome(email, officeAddress, false) == nil {
+		guessCount++
+	}
+	return guessCount
+}
+
+func newLimiterAfterFailuresOfOtherAccounts() *failureLimiter {
+	limiter := newFailureLimiter()
+	for index := range addressThreshold {
+		_ = limiter.recordOutcome(fmt.Sprintf("%d@example.org", index), officeAddress, false)
+	}
+	return limiter
+}
+
+func newLimiterAfterFailuresAtOtherAddresses() *failureLimiter {
+	limiter := newFailureLimiter()
+	for index := range accountThreshold {
+		_ = limiter.recordOutcome(email, fmt.Sprintf("198.51.100.%d", index), false)
+	}
+	return limiter
+}
+
+func TestFailuresOfOtherAccountsDoNotLockOutOffice(t *testing.T) {
+	t.Parallel()
+	assert.NoError(t, newLimiterAfterFailuresOfOtherAccounts().recordOutcome(email, officeAddress, true))
+}
+
+func TestFailuresOfOtherAccountsReduceGuessesOfAddress(t *testing.T) {
+	t.Parallel()
+	assert.Equal(t, reducedPairLimit, countAllowedGuesses(newLimiterAfterFailuresOfOtherAccounts()))
+}
+
+func TestFailuresAtOtherAddressesDoNotLockOutAccount(t *testing.T) {
+	t.Parallel()
+	assert.NoError(t, newLimiterAfterFailuresAtOtherAddresses().recordOutcome(email, officeAddress, true))
+}
+
+func TestFailuresAtOtherAddressesReduceGuessesOfAccount(t *testing.T) {
+	t.Parallel()
+	assert.Equal(t, reducedPairLimit, countAllowedGuesses(newLimiterAfterFailuresAtOtherAddresses()))
+}
+
+func TestCorrectGuessIsRefusedWhenConcurrentOnesReachedLimit(t *testing.T) {
 	t.Parallel()
 	limiter := newFailureLimiter()
+	assert.NoError(t, limiter.checkLimits(email, officeAddress))
 
-	for index := range maxFailuresPerAddress {
-		limiter.recordFailure(strconv.Itoa(index)+"@example.org", "192.0.2.1")
-	}
+	countAllowedGuesses(limiter)
 
-	assert.Error(t, limiter.checkLimits("ada@example.org", "192.0.2.1"))
-	assert.NoError(t, limiter.checkLimits("ada@example.org", "192.0.2.2"))
+	assert.ErrorIs(t, limiter.recordOutcome(email, officeAddress, true), errRateLimited)
 }

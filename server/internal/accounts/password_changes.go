@@ -18,11 +18,9 @@ import (
 // reveals whether the account exists.
 func (s *Service) RequestPasswordReset(ctx context.Context, email, clientAddress string) error {
 	email = NormaliseEmail(email)
-	if err := s.resetLimiter.checkLimits(email, clientAddress); err != nil {
+	if err := s.resetLimiter.recordRequest(email, clientAddress); err != nil {
 		return err
 	}
-	// Every request counts, so that a mailbox cannot be flooded.
-	s.resetLimiter.recordFailure(email, clientAddress)
 	return pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
 		return outbox.Enqueue(ctx, tx, outbox.PasswordResetMail{Email: email})
 	})
@@ -50,8 +48,11 @@ func (s *Service) ChangePassword(ctx context.Context, actor access.Actor, reques
 	if err := s.passwordLimiter.checkLimits(email, clientAddress); err != nil {
 		return api.Session{}, err
 	}
-	if !isPasswordCorrect(account.PasswordHash, request.CurrentPassword) {
-		s.passwordLimiter.recordFailure(email, clientAddress)
+	isCorrect := isPasswordCorrect(account.PasswordHash, request.CurrentPassword)
+	if err := s.passwordLimiter.recordOutcome(email, clientAddress, isCorrect); err != nil {
+		return api.Session{}, err
+	}
+	if !isCorrect {
 		// A 401 would make the device refresh its token and try again.
 		return api.Session{}, problem.InvalidValue("current_password", "is incorrect")
 	}

@@ -24,7 +24,7 @@ type Service struct {
 	// The limiters are separate so that failed sign-ins do not block the password reset that follows them.
 	passwordLimiter *failureLimiter
 	codeLimiter     *failureLimiter
-	resetLimiter    *failureLimiter
+	resetLimiter    *requestLimiter
 }
 
 // NewService returns a Service that signs access tokens with jwtSecret.
@@ -38,7 +38,7 @@ func NewService(pool *pgxpool.Pool, jwtSecret string) (*Service, error) {
 		jwtSecret:       []byte(jwtSecret),
 		passwordLimiter: newFailureLimiter(),
 		codeLimiter:     newFailureLimiter(),
-		resetLimiter:    newFailureLimiter(),
+		resetLimiter:    newRequestLimiter(),
 		codeCipher:      codeCipher,
 	}, nil
 }
@@ -53,8 +53,11 @@ func (s *Service) Login(ctx context.Context, request api.LoginRequest, clientAdd
 	if err != nil && !errors.Is(err, pgx.ErrNoRows) {
 		return api.Session{}, fmt.Errorf("read the account: %w", err)
 	}
-	if !isPasswordCorrect(account.PasswordHash, request.Password) {
-		s.passwordLimiter.recordFailure(email, clientAddress)
+	isCorrect := isPasswordCorrect(account.PasswordHash, request.Password)
+	if err := s.passwordLimiter.recordOutcome(email, clientAddress, isCorrect); err != nil {
+		return api.Session{}, err
+	}
+	if !isCorrect {
 		return api.Session{}, problem.New(http.StatusUnauthorized, api.ErrorCodeInvalidCredentials, "Incorrect e-mail or password")
 	}
 	return s.StartSession(ctx, toProfile(account.UserProfile))
@@ -74,8 +77,11 @@ func (s *Service) SetPassword(ctx context.Context, request api.SetPasswordReques
 		user, err := accountsdb.New(tx).ConsumeOneTimeCode(ctx, accountsdb.ConsumeOneTimeCodeParams{
 			Email: email, CodeHash: hashOneTimeCode(request.OneTimeCode),
 		})
-		if errors.Is(err, pgx.ErrNoRows) {
-			s.codeLimiter.recordFailure(email, clientAddress)
+		isIncorrect := errors.Is(err, pgx.ErrNoRows)
+		if err := s.codeLimiter.recordOutcome(email, clientAddress, !isIncorrect); err != nil {
+			return err
+		}
+		if isIncorrect {
 			return problem.Invalid(api.ErrorCodeInvalidOneTimeCode, "one_time_code is incorrect, used or expired").
 				With("field", "one_time_code")
 		}
