@@ -1,5 +1,5 @@
-import type { Transaction } from '@/db/database';
-import { createRowReader, deleteRows, findRows, upsertRows } from '@/db/rows';
+import type { Reader, Transaction } from '@/db/database';
+import { createRowReader, deleteRows, findRow, findRows, upsertRows } from '@/db/rows';
 import { listPendingChanges, UNSYNCED_STATES } from '@/db/sync/pending-changes';
 import type { Actor, RowStore } from '@/domain/changes/change-handler';
 import { getChangeHandler } from '@/domain/changes/change-handlers';
@@ -79,17 +79,23 @@ async function restoreServerRows(transaction: Transaction): Promise<void> {
   await transaction.execute('DELETE FROM server_rows');
 }
 
+/** The pulled profile has a changed role before the session does, which learns it only with its next token. */
+export async function getCurrentActor(reader: Reader, sessionActor: Actor): Promise<Actor> {
+  return (await findRow(reader, 'user_profiles', sessionActor.id)) ?? sessionActor;
+}
+
 /**
  * Runs `action` on the last pulled server state, then replays the pending changes on top. Every write to the server
  * state, and every edit of the queue other than an append, goes through here.
  */
 export async function withoutLocalEffects(
   transaction: Transaction,
-  actor: Actor,
+  sessionActor: Actor,
   action: () => Promise<void>,
 ): Promise<void> {
   await restoreServerRows(transaction);
   await action();
+  const actor = await getCurrentActor(transaction, sessionActor);
   const rows = createLocalRowStore(transaction);
   for (const change of await listPendingChanges(transaction, [...UNSYNCED_STATES, 'sent'])) {
     await getChangeHandler(change.type).apply(rows, change, actor);

@@ -8,7 +8,7 @@ import {
   retryPhotoUploads,
   type NewPhoto,
 } from '@/db/photos/photo-uploads';
-import { findRow } from '@/db/rows';
+import { getCurrentActor } from '@/db/sync/local-effects';
 import { queueChanges } from '@/db/sync/queue-changes';
 import { resolveChange, type Resolution } from '@/db/sync/resolve-changes';
 import { getSyncState } from '@/db/sync/sync-state';
@@ -94,10 +94,8 @@ export async function openAccount(services: CoreServices, options: AccountOption
     transaction: Transaction,
     { changes = [], photos = [], draftKey }: UserAction,
   ): Promise<void> {
-    // The pulled profile has a changed role before the session does.
-    const actor = (await findRow(transaction, 'user_profiles', userId)) ?? getActor();
     await queueChanges(transaction, changes, {
-      actor,
+      actor: await getCurrentActor(transaction, getActor()),
       currentTime: getCurrentTime(),
       createUuid: services.createUuid,
     });

@@ -24,7 +24,8 @@ async function sendPhoto({ api, photoFiles }: SyncContext, upload: PhotoUpload):
     method: 'POST',
     body,
     timeoutMs: UPLOAD_TIMEOUT_MS,
-    readBody: (response) => response.text(),
+    // Parsing fails when a captive portal or a proxy's sign-in page answers 200 in place of the server.
+    readBody: (response) => response.json(),
   });
 }
 

@@ -85,6 +85,15 @@ it('does not count time offline as a failure', async () => {
   expect(await listUploads()).toMatchObject([{ state: 'pending', failure_count: 1 }]);
 });
 
+it('keeps a photo pending when a captive portal answers its upload', async () => {
+  device.services.network.setInterceptor(async ({ url }, send) =>
+    url.endsWith('/photos') ? new Response('<html>Sign in to the network</html>') : send(),
+  );
+  await syncAfterEachBackoff(1);
+
+  expect(await listUploads()).toMatchObject([{ state: 'pending', failure_count: 0 }]);
+});
+
 it('uploads a failed photo when the user retries it', async () => {
   failRequests('/photos');
   await syncAfterEachBackoff(5);
