@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 
 import { loadSchema, type Schema } from '@/db/load-schema';
 import { migrateDatabase } from '@/db/migrate-database';
+import { MIGRATIONS } from '@/db/migrations/migrations';
 import type { SqliteConnection, SqlValue, Unsubscribe } from '@/services/services';
 
 export type Reader = {
@@ -69,12 +70,12 @@ async function runInTransaction<Result>(
   }
 }
 
-export async function openDatabase(connection: SqliteConnection): Promise<Database> {
+export async function openDatabase(connection: SqliteConnection, migrations = MIGRATIONS): Promise<Database> {
   // synchronous = FULL keeps a saved action through a power loss.
   await connection.executeScript(
     'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA cache_size = -32000',
   );
-  await runInTransaction(connection, () => migrateDatabase(connection));
+  await runInTransaction(connection, () => migrateDatabase(connection, migrations));
   const schema = await loadSchema(connection);
   const mutex = new Mutex();
   const listeners = new Set<WriteListener>();

@@ -1,10 +1,9 @@
-import { MIGRATIONS } from '@/db/migrations/migrations';
 import type { SqliteConnection } from '@/services/services';
 
 /** Runs the migrations that the database lacks. The caller owns the transaction. */
 export async function migrateDatabase(
   connection: SqliteConnection,
-  migrations: readonly string[] = MIGRATIONS,
+  migrations: readonly string[],
 ): Promise<void> {
   const [row] = await connection.selectRows<{ user_version: number }>('PRAGMA user_version', []);
   const version = row?.user_version ?? 0;
