@@ -37,6 +37,10 @@ func updateAsset(ctx context.Context, tx *database.WriteTx, change changes.Chang
 	if !isDeleted && row.Values["status"] == string(api.AssetStatusDisposed) {
 		return errAssetDisposed
 	}
+	// The server may have clamped the time of the device's own delete, so only the fact of the deletion is compared.
+	if isDeleted && change.BaseValues["deleted_at"] != nil {
+		change.BaseValues["deleted_at"] = row.Values["deleted_at"]
+	}
 	if err := change.CheckConflict(row); err != nil {
 		return err
 	}

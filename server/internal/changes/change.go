@@ -54,6 +54,11 @@ type Handler struct {
 	apply ApplyFunc
 }
 
+// String returns the change type, such as assets.insert.
+func (h Handler) String() string {
+	return h.table + "." + string(h.op)
+}
+
 // OnInsert returns the handler of inserts into table.
 func OnInsert[P any](table string, roles access.Roles, apply PayloadFunc[P]) Handler {
 	return Handler{table, api.ChangeOperationInsert, roles, withPayload(apply)}
@@ -111,9 +116,10 @@ func decodeChange(raw json.RawMessage, actor access.Actor) (Change, error) {
 	return change, nil
 }
 
-// ClampTime returns a device's timestamp in UTC with millisecond precision. A zero or future one becomes now.
+// ClampTime returns a device's timestamp in UTC with millisecond precision. One before 1970 or in the future
+// becomes now.
 func ClampTime(timestamp time.Time) time.Time {
-	if now := time.Now(); timestamp.IsZero() || timestamp.After(now) {
+	if now := time.Now(); timestamp.Unix() < 0 || timestamp.After(now) {
 		timestamp = now
 	}
 	return timestamp.UTC().Truncate(time.Millisecond)

@@ -76,9 +76,12 @@ func NewConflict(code api.ErrorCode, row synctable.Row) error {
 }
 
 func (c Change) hasBaseValuesOf(row synctable.Row) bool {
-	for _, field := range synctable.MustGet(c.Table).EditableFields() {
+	table := synctable.MustGet(c.Table)
+	properties := contract.GetSchema(table.SchemaName()).Properties
+	for _, field := range table.EditableFields() {
+		// A base value from the device's own earlier edit has the spelling of that payload, not the stored one.
 		baseValue, ok := c.BaseValues[field]
-		if !ok || !reflect.DeepEqual(baseValue, row.Values[field]) {
+		if !ok || !reflect.DeepEqual(contract.NormaliseValue(properties[field], baseValue), row.Values[field]) {
 			return false
 		}
 	}

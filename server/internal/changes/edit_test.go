@@ -80,3 +80,37 @@ func TestNullClearsFieldAndAbsenceKeepsIt(t *testing.T) {
 
 	assert.Subset(t, org.Supervisor.GetRow("locations", id), object{"parent_id": nil, "lat": 51.5})
 }
+
+func TestBaseTimestampEqualsRowInAnySpelling(t *testing.T) {
+	t.Parallel()
+	org := testsupport.NewOrganisation(t)
+	const archivedAt = "2026-03-01T10:00:00+01:00"
+	id := org.Supervisor.MustInsert("cost_centres", testsupport.Object{"name": "Parks"})
+	org.Supervisor.MustPush(testsupport.NewUpdate("cost_centres", id, 1, testsupport.Object{"archived_at": archivedAt}))
+	rename := testsupport.NewUpdate("cost_centres", id, 1, testsupport.Object{"name": "Gardens"})
+	rename.BaseValues = testsupport.Object{"name": "Parks", "archived_at": archivedAt}
+
+	org.Supervisor.Push(rename).RequireStatus(http.StatusOK)
+}
+
+func TestRestoreFollowsOwnDeleteWhoseTimeWasClamped(t *testing.T) {
+	t.Parallel()
+	org := testsupport.NewOrganisation(t)
+	const futureTime = "2999-01-01T00:00:00.000Z"
+	id := org.CreateAsset(nil)
+	restore := testsupport.NewUpdate("assets", id, 1, testsupport.Object{"deleted_at": nil})
+	restore.BaseValues = org.Supervisor.GetRow("assets", id)
+	restore.BaseValues["deleted_at"] = futureTime
+
+	org.Supervisor.Push(testsupport.NewDelete("assets", id, 1).At(futureTime), restore).RequireStatus(http.StatusOK)
+}
+
+func TestTimestampBeyondYear9999IsRefused(t *testing.T) {
+	t.Parallel()
+	org := testsupport.NewOrganisation(t)
+
+	response := org.Supervisor.Push(testsupport.NewUpdate("categories", org.CategoryID, 1,
+		testsupport.Object{"archived_at": "9999-12-31T23:00:00-10:00"}))
+
+	assert.Subset(t, response.Body, testsupport.Object{"error_code": "invalid_value", "field": "archived_at"})
+}

@@ -84,7 +84,9 @@ func (o Operation) JSONBodySchema() (string, bool) {
 	return content.Schema.RefName(), ok
 }
 
+const timeLayout = "2006-01-02T15:04:05.000Z"
+
 // FormatTime returns the wire format of a timestamp: UTC with milliseconds.
 func FormatTime(timestamp time.Time) string {
-	return timestamp.UTC().Format("2006-01-02T15:04:05.000Z")
+	return timestamp.UTC().Format(timeLayout)
 }

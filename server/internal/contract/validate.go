@@ -72,7 +72,11 @@ func DecodePayload[P any](raw json.RawMessage) (P, map[string]any, error) {
 		if !ok {
 			return payload, nil, problem.InvalidValue(field, "is not a field of "+schemaName)
 		}
-		values[field] = normaliseValue(property, value)
+		values[field] = NormaliseValue(property, value)
+		// An offset can move a valid timestamp into the year 10000, which no client could parse.
+		if text, ok := values[field].(string); ok && property.Format == "date-time" && len(text) > len(timeLayout) {
+			return payload, nil, problem.InvalidValue(field, "must be in the years 1 to 9999 in UTC")
+		}
 	}
 	decoder := json.NewDecoder(bytes.NewReader(raw))
 	decoder.DisallowUnknownFields()
@@ -82,7 +86,8 @@ func DecodePayload[P any](raw json.RawMessage) (P, map[string]any, error) {
 	return payload, values, nil
 }
 
-func normaliseValue(property Schema, value any) any {
+// NormaliseValue returns an id or a timestamp in wire format, and any other value as it is.
+func NormaliseValue(property Schema, value any) any {
 	text, isText := value.(string)
 	if isText && property.Format == "uuid" {
 		return strings.ToLower(text)

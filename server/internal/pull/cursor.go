@@ -35,6 +35,11 @@ type pass struct {
 	TotalCount   int64     `json:"total_count"`
 }
 
+// hasValidCounts reports whether the progress ratio of the pass is defined.
+func (c cursor) hasValidCounts() bool {
+	return c.Pass == nil || (c.Pass.SentCount >= 0 && c.Pass.TotalCount > 0)
+}
+
 func encodeCursor(position cursor) (string, error) {
 	encoded, err := json.Marshal(position)
 	return base64.RawURLEncoding.EncodeToString(encoded), err
@@ -47,7 +52,7 @@ func resolveCursor(since string, start cursor, latestRevision int64) (cursor, er
 	}
 	var position cursor
 	decoded, err := base64.RawURLEncoding.DecodeString(since)
-	if err != nil || json.Unmarshal(decoded, &position) != nil || position.Stream != start.Stream {
+	if err != nil || json.Unmarshal(decoded, &position) != nil || position.Stream != start.Stream || !position.hasValidCounts() {
 		return cursor{}, problem.New(http.StatusBadRequest, api.ErrorCodeInvalidRequest,
 			"since is not a cursor of this stream").With("field", "since")
 	}
