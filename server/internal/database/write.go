@@ -34,10 +34,11 @@ type Beginner interface {
 func Write(ctx context.Context, db Beginner, orgID uuid.UUID, write func(tx *WriteTx) error) error {
 	return pgx.BeginFunc(ctx, db, func(tx pgx.Tx) error {
 		writeTx := &WriteTx{Tx: tx, OrgID: orgID}
+		// The timeout frees the lock of an instance that vanishes without closing its connection.
 		err := tx.QueryRow(ctx,
 			`UPDATE sync_counters SET revision = revision + 1 WHERE org_id = $1
-			 RETURNING revision, pg_notify($2, org_id::text)`,
-			orgID, WriteChannel).Scan(&writeTx.Revision, nil)
+			 RETURNING revision, pg_notify($2, org_id::text), set_config('idle_in_transaction_session_timeout', '1min', true)`,
+			orgID, WriteChannel).Scan(&writeTx.Revision, nil, nil)
 		if errors.Is(err, pgx.ErrNoRows) {
 			return problem.NotFound("organisation %s does not exist", orgID)
 		}

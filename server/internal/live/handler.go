@@ -1,6 +1,7 @@
 package live
 
 import (
+	"cmp"
 	"context"
 	"net/http"
 	"time"
@@ -16,8 +17,8 @@ const (
 	closeUnauthenticated = 4401
 	maxMessageBytes      = 4096
 	messageTimeout       = 10 * time.Second
-	pingInterval         = 30 * time.Second
-	pongTimeout          = 2*pingInterval + messageTimeout
+	defaultPingInterval  = 30 * time.Second
+	pongTimeout          = 2*defaultPingInterval + messageTimeout
 )
 
 // The token travels in the first message and no cookie is involved, so another origin gains nothing by connecting.
@@ -27,6 +28,9 @@ var upgrader = websocket.Upgrader{CheckOrigin: func(*http.Request) bool { return
 type Handler struct {
 	Hub      *Hub
 	Accounts *accounts.Service
+	// PingInterval defaults to 30 s. Each ping checks the session again, so a socket outlives its access token but not
+	// a sign-out or a deactivation.
+	PingInterval time.Duration
 }
 
 func (h Handler) ServeHTTP(w http.ResponseWriter, r *http.Request) {
@@ -65,7 +69,7 @@ func (h Handler) relaySignals(ctx context.Context, socket *websocket.Conn, actor
 		defer close(disconnected)
 		discardMessages(socket)
 	}()
-	pingTicker := time.NewTicker(pingInterval)
+	pingTicker := time.NewTicker(cmp.Or(h.PingInterval, defaultPingInterval))
 	defer pingTicker.Stop()
 
 	for {

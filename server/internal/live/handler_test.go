@@ -1,69 +1,68 @@
 package live_test
 
 import (
-	"strings"
+	"net/http/httptest"
 	"testing"
 	"time"
 
 	"github.com/gorilla/websocket"
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
+	"tagstead/server/internal/live"
 	"tagstead/server/internal/testsupport"
 )
-
-const readTimeout = 30 * time.Second
-
-func openSocket(t *testing.T, server *testsupport.Server, accessToken string) *websocket.Conn {
-	t.Helper()
-	socket, response, err := websocket.DefaultDialer.Dial(strings.Replace(server.URL, "http", "ws", 1)+"/live", nil)
-	require.NoError(t, err)
-	require.NoError(t, response.Body.Close())
-	t.Cleanup(func() { socket.Close() })
-	require.NoError(t, socket.SetReadDeadline(time.Now().Add(readTimeout)))
-	require.NoError(t, socket.WriteJSON(testsupport.Object{"access_token": accessToken}))
-	return socket
-}
-
-func requirePullMessage(t *testing.T, socket *websocket.Conn) {
-	t.Helper()
-	_, message, err := socket.ReadMessage()
-	require.NoError(t, err)
-	require.JSONEq(t, `{"type": "pull"}`, string(message))
-}
 
 func TestEachWriteSignalsSocketOnAnotherInstance(t *testing.T) {
 	t.Parallel()
 	org := testsupport.NewOrganisation(t)
-	socket := openSocket(t, testsupport.NewServerOnPool(t, org.Server.Pool), org.Supervisor.Session.AccessToken)
-	requirePullMessage(t, socket)
+	socket := org.Supervisor.WithURL(testsupport.NewServerOnPool(t, org.Server.Pool).URL).OpenSocket()
+	socket.RequirePullMessage()
 
 	for range 3 {
 		org.CreateAsset(nil)
 
-		requirePullMessage(t, socket)
+		socket.RequirePullMessage()
 	}
 }
 
 func TestSignalsResumeAfterListenerIsDisconnected(t *testing.T) {
 	t.Parallel()
 	org := testsupport.NewOrganisation(t)
-	socket := openSocket(t, org.Server, org.Supervisor.Session.AccessToken)
-	requirePullMessage(t, socket)
+	socket := org.Supervisor.OpenSocket()
+	socket.RequirePullMessage()
 
 	org.Server.Execute(`SELECT pg_terminate_backend(pid) FROM pg_stat_activity
 		WHERE datname = current_database() AND query LIKE 'LISTEN %'`)
 
 	for range 3 {
 		org.CreateAsset(nil)
-		requirePullMessage(t, socket)
+		socket.RequirePullMessage()
 	}
 }
 
 func TestInvalidTokenClosesWith4401(t *testing.T) {
 	t.Parallel()
+	client := testsupport.NewServer(t).NewClient()
+	client.Session.AccessToken = "invalid"
 
-	_, _, err := openSocket(t, testsupport.NewServer(t), "invalid").ReadMessage()
+	_, _, err := client.OpenSocket().ReadMessage()
 
+	assert.True(t, websocket.IsCloseError(err, 4401), "error: %v", err)
+}
+
+func TestDeactivationClosesOpenSocketWith4401(t *testing.T) {
+	t.Parallel()
+	org := testsupport.NewOrganisation(t)
+	server := httptest.NewServer(live.Handler{Hub: org.Server.Hub, Accounts: org.Server.Accounts, PingInterval: time.Second})
+	t.Cleanup(server.Close)
+	socket := org.Officer.WithURL(server.URL).OpenSocket()
+	socket.RequirePullMessage()
+
+	org.Supervisor.MustPush(testsupport.NewUpdate("user_profiles", org.Officer.UserID, 1, testsupport.Object{"active": false}))
+
+	var err error
+	for err == nil {
+		_, _, err = socket.ReadMessage()
+	}
 	assert.True(t, websocket.IsCloseError(err, 4401), "error: %v", err)
 }

@@ -68,7 +68,7 @@ func fromPostgres(pgError *pgconn.PgError) *Error {
 		return UnknownReference(strings.TrimSuffix(column, "_fkey"))
 	case "23505": // unique_violation
 		return Invalid(api.ErrorCodeDuplicateRecord, "the record already exists in %s", pgError.TableName)
-	case "25006": // read_only_sql_transaction, after a failover
+	case "25006", "25P03": // read_only_sql_transaction, after a failover; idle_in_transaction_session_timeout
 		return Unavailable("the database", pgError)
 	}
 	switch pgError.Code[:2] {

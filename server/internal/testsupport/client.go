@@ -36,6 +36,13 @@ type Response struct {
 	t    testing.TB
 }
 
+// WithURL returns a client with the same session for the instance at baseURL.
+func (c *Client) WithURL(baseURL string) *Client {
+	copied := *c
+	copied.baseURL = baseURL
+	return &copied
+}
+
 // Get sends a GET request.
 func (c *Client) Get(path string) Response {
 	c.t.Helper()

@@ -40,17 +40,23 @@ func EncodeJPEG(t testing.TB, width, height int) []byte {
 // UploadPhoto sends form and returns the response.
 func (c *Client) UploadPhoto(form PhotoForm) Response {
 	c.t.Helper()
+	return c.PostForm("/photos", form.Fields, form.File)
+}
+
+// PostForm sends fields and a part named file as a multipart form.
+func (c *Client) PostForm(path string, fields map[string]string, content []byte) Response {
+	c.t.Helper()
 	var body bytes.Buffer
 	writer := multipart.NewWriter(&body)
-	for name, value := range form.Fields {
+	for name, value := range fields {
 		require.NoError(c.t, writer.WriteField(name, value))
 	}
-	file, err := writer.CreateFormFile("file", "photo.jpg")
+	file, err := writer.CreateFormFile("file", "upload")
 	require.NoError(c.t, err)
-	_, err = file.Write(form.File)
+	_, err = file.Write(content)
 	require.NoError(c.t, err)
 	require.NoError(c.t, writer.Close())
-	return c.Send(http.MethodPost, "/photos", writer.FormDataContentType(), body.Bytes())
+	return c.Send(http.MethodPost, path, writer.FormDataContentType(), body.Bytes())
 }
 
 // MustUploadPhoto adds a small photo to a parent and returns its id.

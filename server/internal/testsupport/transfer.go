@@ -3,7 +3,6 @@ package testsupport
 import (
 	"bytes"
 	"encoding/json"
-	"mime/multipart"
 	"net/http"
 
 	"github.com/stretchr/testify/require"
@@ -15,14 +14,9 @@ import (
 // SendImport posts an ImportUpload form to path.
 func (c *Client) SendImport(path, content string, options Object) Response {
 	c.t.Helper()
-	var body bytes.Buffer
-	form := multipart.NewWriter(&body)
 	encodedOptions, err := json.Marshal(options)
 	require.NoError(c.t, err)
-	require.NoError(c.t, form.WriteField("options", string(encodedOptions)))
-	require.NoError(c.t, form.WriteField("file", content))
-	require.NoError(c.t, form.Close())
-	return c.Send(http.MethodPost, path, form.FormDataContentType(), body.Bytes())
+	return c.PostForm(path, map[string]string{"options": string(encodedOptions)}, []byte(content))
 }
 
 // PreviewImport returns the report on a file, which it checks against the ImportReport schema.

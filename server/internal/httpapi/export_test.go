@@ -1,0 +1,4 @@
+package httpapi
+
+// ListChangeHandlers lets the access tests enumerate the registered change types.
+var ListChangeHandlers = listChangeHandlers
