@@ -82,17 +82,19 @@ export function InviteForm({ row, draft, onInvited }: InviteFormProps): ReactEle
   const { values, errors } = form;
   const failureMessage = failure.getMessage();
   const footer = (
-    <Button
-      label={t(isOnline ? 'invite.submit' : 'common:states.needsConnection')}
-      isDisabled={!isOnline}
-      isLoading={form.isSubmitting}
-      onPress={() => form.submit()}
-    />
+    <>
+      {failureMessage && <Banner tone="danger" message={failureMessage} />}
+      <Button
+        label={t(isOnline ? 'invite.submit' : 'common:states.needsConnection')}
+        isDisabled={!isOnline}
+        isLoading={form.isSubmitting}
+        onPress={() => form.submit()}
+      />
+    </>
   );
 
   return (
     <FormScreen title={t('invite.title')} submitCount={form.submitCount} footer={footer} onBack={form.close}>
-      {failureMessage && <Banner tone="danger" message={failureMessage} />}
       <TextField
         label={t('name')}
         autoCapitalize="words"

@@ -67,17 +67,19 @@ export function MergeForm({ table, source, mode }: MergeFormProps): ReactElement
 
   const failureMessage = failure.getMessage();
   const footer = (
-    <Button
-      label={isOnline ? t(`${mode}.submit`) : t('common:states.needsConnection')}
-      isDisabled={!isOnline}
-      isLoading={submit.isPending}
-      onPress={() => (target ? void submit.run(target) : openPicker())}
-    />
+    <>
+      {failureMessage && <Banner tone="danger" message={failureMessage} />}
+      <Button
+        label={isOnline ? t(`${mode}.submit`) : t('common:states.needsConnection')}
+        isDisabled={!isOnline}
+        isLoading={submit.isPending}
+        onPress={() => (target ? void submit.run(target) : openPicker())}
+      />
+    </>
   );
 
   return (
     <FormScreen title={t(`${mode}.title`)} footer={footer}>
-      {failureMessage && <Banner tone="danger" message={failureMessage} />}
       <Field label={t(`${mode}.source`)}>
         <ListGroup>
           <MergeRecordRow table={table} record={source} />

@@ -8,6 +8,7 @@ import (
 	"net/url"
 	"os"
 	"strings"
+	"sync"
 	"testing"
 
 	"github.com/jackc/pgx/v5"
@@ -19,28 +20,79 @@ import (
 
 var adminURL = cmp.Or(os.Getenv("DATABASE_URL"), "postgres://postgres@localhost:5432/postgres")
 
+// template is a migrated database that overlapping tests copy, which is several times faster than migrating.
+// The last of its users drops it.
+var template struct {
+	sync.Mutex
+	name      string
+	userCount int
+}
+
 // CreateDatabase creates an empty database that is dropped after the test, and returns its URL.
 func CreateDatabase(t testing.TB) string {
 	t.Helper()
-	name := "tagstead_test_" + strings.ToLower(rand.Text())
-	ExecuteAsAdmin(t, "CREATE DATABASE "+name)
-	t.Cleanup(func() { ExecuteAsAdmin(t, "DROP DATABASE "+name+" WITH (FORCE)") })
-	ExecuteAsAdmin(t, "ALTER DATABASE "+name+" SET synchronous_commit = off")
-
-	databaseURL, err := url.Parse(adminURL)
-	require.NoError(t, err)
-	databaseURL.Path = name
-	return databaseURL.String()
+	return copyDatabase(t, "template1")
 }
 
 // NewPool returns a pool on a new, migrated database.
 func NewPool(t testing.TB) *pgxpool.Pool {
 	t.Helper()
-	pool, err := database.Open(t.Context(), CreateDatabase(t))
+	pool, err := database.Open(t.Context(), copyDatabase(t, acquireTemplate(t)))
 	require.NoError(t, err)
 	t.Cleanup(pool.Close)
-	require.NoError(t, database.Migrate(t.Context(), pool))
 	return pool
+}
+
+func copyDatabase(t testing.TB, sourceName string) string {
+	t.Helper()
+	name := generateDatabaseName()
+	ExecuteAsAdmin(t, "CREATE DATABASE "+name+" TEMPLATE "+sourceName)
+	t.Cleanup(func() { dropDatabase(t, name) })
+	ExecuteAsAdmin(t, "ALTER DATABASE "+name+" SET synchronous_commit = off")
+	return getDatabaseURL(t, name)
+}
+
+// acquireTemplate returns the name of the template, which exists until the test ends.
+func acquireTemplate(t testing.TB) string {
+	t.Helper()
+	template.Lock()
+	defer template.Unlock()
+	template.userCount++
+	t.Cleanup(func() { releaseTemplate(t) })
+	if template.name == "" {
+		template.name = generateDatabaseName()
+		ExecuteAsAdmin(t, "CREATE DATABASE "+template.name)
+		pool, err := database.Open(t.Context(), getDatabaseURL(t, template.name))
+		require.NoError(t, err)
+		defer pool.Close()
+		require.NoError(t, database.Migrate(t.Context(), pool))
+	}
+	return template.name
+}
+
+func releaseTemplate(t testing.TB) {
+	template.Lock()
+	defer template.Unlock()
+	template.userCount--
+	if name := template.name; template.userCount == 0 {
+		template.name = ""
+		dropDatabase(t, name)
+	}
+}
+
+func dropDatabase(t testing.TB, name string) {
+	ExecuteAsAdmin(t, "DROP DATABASE "+name+" WITH (FORCE)")
+}
+
+func generateDatabaseName() string {
+	return "tagstead_test_" + strings.ToLower(rand.Text())
+}
+
+func getDatabaseURL(t testing.TB, name string) string {
+	databaseURL, err := url.Parse(adminURL)
+	require.NoError(t, err)
+	databaseURL.Path = name
+	return databaseURL.String()
 }
 
 // ExecuteAsAdmin runs statement on the database of DATABASE_URL.

@@ -42,7 +42,7 @@ export const scenes: Scene[] = [
   buildScene('person-form', '/manage/people', 'Edit person', [/Amina Yusuf/, 'Name and staff number']),
   buildScene('account', '/manage/people', 'New sign-in code', [/Field officer/]),
   buildScene('role', '/manage/people', 'Change role', [/Field officer/, /^Role/]),
-  buildScene('deactivate', '/manage/people', 'They are signed out', [/Field officer/, 'Deactivate']),
+  buildScene('deactivate', '/manage/people', 'They will be signed out', [/Field officer/, 'Deactivate']),
   buildScene('merge', '/manage/people', 'The one to keep', [/Amina Yusuf/, /^Merge into/]),
   buildScene('locations', '/manage/locations', 'Room 14', [/^Expand Civic centre/, /^Expand Floor 2/]),
   { ...buildScene('locations-empty', '/manage/locations', 'No locations yet'), organisation: 'empty' },
