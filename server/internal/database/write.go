@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"sync"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -13,6 +14,13 @@ import (
 
 // WriteChannel is the NOTIFY channel that carries the id of an organisation after each of its writes.
 const WriteChannel = "tagstead_writes"
+
+// maxWritersPerOrganisation bounds the connections that hold or await one organisation's lock. Otherwise the pushes
+// that queue behind an import take the whole pool, and with it every read and every other organisation.
+const maxWritersPerOrganisation = 4
+
+// writerSemaphores maps an organisation id to its chan struct{}.
+var writerSemaphores sync.Map
 
 // WriteTx is a transaction that holds the write lock of one organisation.
 type WriteTx struct {
@@ -32,6 +40,15 @@ type Beginner interface {
 // Writes of one organisation run one at a time. Revision order is therefore commit order, which keeps a pull from
 // skipping rows, and what write reads cannot change before it commits. Do slow work before calling Write.
 func Write(ctx context.Context, db Beginner, orgID uuid.UUID, write func(tx *WriteTx) error) error {
+	entry, _ := writerSemaphores.LoadOrStore(orgID, make(chan struct{}, maxWritersPerOrganisation))
+	semaphore := entry.(chan struct{})
+	select {
+	case semaphore <- struct{}{}:
+		defer func() { <-semaphore }()
+	case <-ctx.Done():
+		return fmt.Errorf("wait for the writes of organisation %s: %w", orgID, ctx.Err())
+	}
+
 	return pgx.BeginFunc(ctx, db, func(tx pgx.Tx) error {
 		writeTx := &WriteTx{Tx: tx, OrgID: orgID}
 		// The timeout frees the lock of an instance that vanishes without closing its connection.
