@@ -2,7 +2,7 @@ import type { Reader, Transaction } from '@/db/database';
 import { JSON_ARRAY } from '@/db/rows';
 import type { ErrorCode, Photo } from '@/domain/rows';
 
-/** `sent` and `confirmed` mean the same as for a change. `failed` waits for the user. */
+/** `sent` and `confirmed` mean the same as for a change. `failed` asks for the user's attention. */
 export type UploadState = 'pending' | 'failed' | 'sent' | 'confirmed';
 
 /** A photo whose file is already in the account's photo directory under its id. */
@@ -12,7 +12,7 @@ export type PhotoUpload = NewPhoto & {
   state: UploadState;
   failure_count: number;
   error_code: ErrorCode | null;
-  /** By the device clock. */
+  /** By the device clock. Null for a failed upload that only the user can retry. */
   next_attempt_at: string | null;
 };
 
@@ -39,12 +39,13 @@ export function listPhotoUploads(
 
 /**
  * The pending upload that is due first among those whose parent the server has. A batch exists on the server as soon
- * as one of its movements is accepted. A photo waits for queued deletions, which may make room for it.
+ * as one of its movements is accepted. A photo waits for queued deletions, which may make room for it. A failed upload
+ * counts once it is due at `currentTime`.
  */
-export function findNextUpload(reader: Reader): Promise<PhotoUpload | null> {
+export function findNextUpload(reader: Reader, currentTime: number): Promise<PhotoUpload | null> {
   return reader.selectRow(
     `SELECT * FROM photo_uploads
-     WHERE state = 'pending'
+     WHERE (state = 'pending' OR (state = 'failed' AND next_attempt_at <= ?))
        AND (SELECT coalesce(max(state IN ('sent', 'confirmed')), true)
             FROM pending_changes WHERE photo_parent_id = photo_uploads.parent_id)
        AND NOT EXISTS (
@@ -52,6 +53,7 @@ export function findNextUpload(reader: Reader): Promise<PhotoUpload | null> {
        )
      ORDER BY next_attempt_at, rowid
      LIMIT 1`,
+    [new Date(currentTime).toISOString()],
   );
 }
 

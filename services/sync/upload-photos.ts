@@ -7,6 +7,8 @@ import type { SyncContext } from '@/services/sync/sync-context';
 
 export const MAX_UPLOAD_FAILURES = 5;
 const UPLOAD_TIMEOUT_MS = 120_000;
+/** An outage can outlast the backoffs, and must not leave a photo waiting for a user who never looks. */
+const FAILED_RETRY_DELAY_MS = 15 * 60_000;
 /** No backoff is this long, so a longer wait means that the device clock was set back. */
 const MAX_WAIT_MS = 60_000;
 
@@ -45,14 +47,16 @@ async function attemptUpload(context: SyncContext, upload: PhotoUpload): Promise
   } catch (error) {
     const { errorCode, isRetryable } = classifyFailure(error);
     const failure_count = upload.failure_count + 1;
+    const isPending = isRetryable && failure_count < MAX_UPLOAD_FAILURES;
+    const delayMs = isPending ? getBackoffDelay(failure_count) : FAILED_RETRY_DELAY_MS;
     return {
       ...upload,
-      state: isRetryable && failure_count < MAX_UPLOAD_FAILURES ? 'pending' : 'failed',
+      state: isPending ? 'pending' : 'failed',
       failure_count,
       error_code: errorCode,
-      next_attempt_at: new Date(
-        context.services.getCurrentTime() + getBackoffDelay(failure_count),
-      ).toISOString(),
+      next_attempt_at: isRetryable
+        ? new Date(context.services.getCurrentTime() + delayMs).toISOString()
+        : null,
     };
   }
 }
@@ -62,11 +66,10 @@ export async function uploadNextPhoto(
   context: SyncContext,
   onStart: (photoId: string) => void,
 ): Promise<number | null> {
-  const upload = await context.database.read(findNextUpload);
+  const currentTime = context.services.getCurrentTime();
+  const upload = await context.database.read((reader) => findNextUpload(reader, currentTime));
   if (upload === null) return null;
-  const waitMs = upload.next_attempt_at
-    ? Date.parse(upload.next_attempt_at) - context.services.getCurrentTime()
-    : 0;
+  const waitMs = upload.next_attempt_at ? Date.parse(upload.next_attempt_at) - currentTime : 0;
   if (waitMs > 0 && waitMs <= MAX_WAIT_MS) return waitMs;
 
   onStart(upload.id);

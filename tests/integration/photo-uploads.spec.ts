@@ -94,6 +94,25 @@ it('keeps a photo pending when a captive portal answers its upload', async () =>
   expect(await listUploads()).toMatchObject([{ state: 'pending', failure_count: 0 }]);
 });
 
+it('uploads a failed photo by itself after the outage', async () => {
+  failRequests('/photos');
+  await syncAfterEachBackoff(5);
+  device.services.network.setInterceptor(null);
+  clockOffsetMs += 15 * 60_000;
+  await device.sync();
+
+  expect(await pullPhotoIds()).toContain(photoId);
+});
+
+it('leaves a refused photo to the user', async () => {
+  await device.account.photoFiles.writePhoto(photoId, new Uint8Array([1, 2, 3]));
+  await device.sync();
+  clockOffsetMs += 15 * 60_000;
+  await device.sync();
+
+  expect(await listUploads()).toMatchObject([{ state: 'failed', failure_count: 1 }]);
+});
+
 it('uploads a failed photo when the user retries it', async () => {
   failRequests('/photos');
   await syncAfterEachBackoff(5);
