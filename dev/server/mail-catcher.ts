@@ -29,6 +29,8 @@ export async function startMailCatcher(onMail: (mail: Email) => void): Promise<M
         .then(() => callback(), callback);
     },
   });
+  // A server that is killed while it sends resets its connection.
+  smtpServer.on('error', (error) => console.warn(`The mail catcher lost a connection: ${error.message}`));
   // Without `unref`, a server that fails to start would leave the script running.
   const listener = smtpServer.listen(0, '127.0.0.1').unref();
   await once(listener, 'listening');

@@ -1,6 +1,7 @@
 package mailer_test
 
 import (
+	"fmt"
 	"sync"
 	"testing"
 	"time"
@@ -97,4 +98,17 @@ func TestConcurrentInstancesSendOneDigestEachDay(t *testing.T) {
 	}
 
 	require.Len(t, f.runJobs(), 2)
+}
+
+func TestRunningMailerSchedulesDigest(t *testing.T) {
+	f := newFixture(t)
+	f.createOverdueCheckOut(f.Supervisor)
+	// It is between 09:00 and 10:00 in this zone. The sign of an Etc zone is the opposite of its offset.
+	timeZone := fmt.Sprintf("Etc/GMT%+d", (time.Now().UTC().Hour()+3)%24-12)
+	f.Supervisor.MustPush(testsupport.NewUpdate("organisations", f.ID.String(), 1, object{"time_zone": timeZone}))
+	f.Server.Execute("DELETE FROM digest_days")
+
+	t.Cleanup(f.startMailer())
+
+	assert.Eventually(t, func() bool { return len(f.inbox.listMails()) == 1 }, time.Minute, 20*time.Millisecond)
 }

@@ -115,14 +115,20 @@ func newFixture(t *testing.T) *fixture {
 	return f
 }
 
-// runJobs works the queue until every job has finished, and returns the mails received so far.
-func (f *fixture) runJobs() []receivedMail {
+func (f *fixture) startMailer() (stop func()) {
 	f.t.Helper()
 	stop, err := mailer.Start(f.t.Context(), mailer.Dependencies{
 		Config: f.Server.Config, Pool: f.Server.Pool, Accounts: f.Server.Accounts,
 		Logger: slog.New(slog.NewJSONHandler(&f.log, &slog.HandlerOptions{Level: slog.LevelDebug})),
 	})
 	require.NoError(f.t, err)
+	return stop
+}
+
+// runJobs works the queue until every job has finished, and returns the mails received so far.
+func (f *fixture) runJobs() []receivedMail {
+	f.t.Helper()
+	stop := f.startMailer()
 	defer stop()
 	require.EventuallyWithT(f.t, func(collect *assert.CollectT) {
 		var unfinishedJobs *string
@@ -130,10 +136,13 @@ func (f *fixture) runJobs() []receivedMail {
 		require.NoError(collect, err)
 		assert.Empty(collect, unfinishedJobs)
 	}, time.Minute, 20*time.Millisecond)
+	return f.inbox.listMails()
+}
 
-	f.inbox.mutex.Lock()
-	defer f.inbox.mutex.Unlock()
-	return f.inbox.mails
+func (i *inbox) listMails() []receivedMail {
+	i.mutex.Lock()
+	defer i.mutex.Unlock()
+	return i.mails
 }
 
 // requireOneMail runs the jobs and returns the only mail that they sent.
