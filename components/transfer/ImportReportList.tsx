@@ -24,6 +24,8 @@ export function ImportReportList({ file, children }: ImportReportListProps): Rea
   return (
     <ScreenList
       isGrouped
+      // No row takes focus, so a keyboard scrolls the list itself.
+      tabIndex={0}
       data={refusals}
       renderItem={({ item }) => <RefusalRow type={file.options.type} refusal={item} />}
       ListHeaderComponent={

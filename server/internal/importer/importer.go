@@ -94,6 +94,11 @@ func (i *Import) Apply(ctx context.Context, reportProgress func(ratio float64)) 
 	})
 }
 
+// hasOpenQuestion reports whether the rows cannot be planned yet. The report still describes the file.
+func (p *plan) hasOpenQuestion() bool {
+	return p.validateOptions() != nil
+}
+
 func (p *plan) validateOptions() error {
 	report, options := p.report, p.request.Options
 	newError := func(option, format string, args ...any) error {

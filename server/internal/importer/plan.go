@@ -62,7 +62,7 @@ func buildPlan(ctx context.Context, db database.Querier, request Request, file *
 	if err := p.describeFile(); err != nil {
 		return nil, err
 	}
-	if isIncomplete := p.validateOptions() != nil; isIncomplete {
+	if p.hasOpenQuestion() {
 		return p, nil
 	}
 	planner, err := p.loadPlanner(ctx, db)
