@@ -66,8 +66,11 @@ export function createSessionManager(
 
   async function endSession(account: Account, wasSessionRejected: boolean): Promise<void> {
     if (findAccount() !== account) return;
+    // The session is gone before Sign-in shows, so closing the app then does not sign the user back in.
+    await services.secureStorage.removeItem(SESSION_KEY);
     state.setState({ status: 'signed_out', lastServerUrl: account.serverUrl, wasSessionRejected }, true);
     await account.close();
+    // A refresh that was in flight may have stored it again.
     await services.secureStorage.removeItem(SESSION_KEY);
   }
 

@@ -62,6 +62,15 @@ it('signs out when the server rejects the refresh', async () => {
   expect(device.session.state.getState()).toMatchObject({ status: 'signed_out', wasSessionRejected: true });
 });
 
+it('has removed the stored session when it reports the sign-out', async () => {
+  const storedSession = new Promise((resolve) =>
+    device.session.state.subscribe(() => resolve(device.services.secureStorage.getItem('session'))),
+  );
+  await device.session.signOut();
+
+  expect(await storedSession).toBeNull();
+});
+
 it('removes the data at sign-out when nothing is unsynced', async () => {
   await device.session.signOut();
 
