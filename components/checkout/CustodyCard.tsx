@@ -37,7 +37,7 @@ export function CustodyCard({ asset }: { readonly asset: Asset }): ReactElement 
           leading={
             isWithPerson ? <Avatar name={name} size={44} /> : <IconTile icon="location-outline" tone="info" />
           }
-          action={
+          button={
             asset.deleted_at === null && (
               <Button
                 variant="secondary"

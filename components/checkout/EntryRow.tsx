@@ -10,7 +10,6 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { getEntryCondition, needsRepair } from '@/domain/checkout/draft-entries';
 import { includeItem, removeItem } from '@/domain/checkout/movement-draft';
-import { useIsCompact } from '@/hooks/useIsCompact';
 import type { AssetEntry, MovementEditor } from '@/hooks/useMovementEditor';
 import { useProblemMessage } from '@/hooks/useProblemMessage';
 
@@ -26,7 +25,6 @@ type EntryRowProps = {
 export function EntryRow({ entry, editor, isRemovable, onConditionPress }: EntryRowProps): ReactElement {
   const { t } = useTranslation(['checkout', 'common']);
   const getProblemMessage = useProblemMessage();
-  const isCompact = useIsCompact();
   const { item, asset, problem } = entry;
 
   function removeEntry(): void {
@@ -42,47 +40,45 @@ export function EntryRow({ entry, editor, isRemovable, onConditionPress }: Entry
     router.push(`/move?assetId=${asset.id}`);
   }
 
-  function renderFix(label: string, onPress: () => void): ReactElement {
-    return (
-      <Button
-        variant="secondary"
-        size="small"
-        label={label}
-        accessibilityLabel={`${label} ${asset.code}`}
-        onPress={onPress}
-      />
-    );
+  function getFix(): { label: string; onPress: () => void } | null {
+    if (problem === 'already_checked_out') return { label: t('titles.transfer'), onPress: acceptEntry };
+    if (problem === 'custody_conflict') return { label: t('batch.include'), onPress: acceptEntry };
+    if (problem === 'not_checked_out') return { label: t('titles.move'), onPress: moveInstead };
+    return null;
   }
 
-  function renderAction(): ReactElement | false {
-    if (problem === 'already_checked_out') return renderFix(t('titles.transfer'), acceptEntry);
-    if (problem === 'custody_conflict') return renderFix(t('batch.include'), acceptEntry);
-    if (problem === 'not_checked_out') return renderFix(t('titles.move'), moveInstead);
-    return (
-      isRemovable && (
-        <IconButton
-          variant="plain"
-          icon="close-circle"
-          label={t('batch.remove', { code: asset.code })}
-          onPress={removeEntry}
-        />
-      )
-    );
-  }
+  const removeButton = isRemovable && (
+    <IconButton
+      variant="plain"
+      icon="close-circle"
+      label={t('batch.remove', { code: asset.code })}
+      onPress={removeEntry}
+    />
+  );
 
   if (problem !== null) {
+    const fix = getFix();
     return (
       <AssetRow
         asset={asset}
         subtitle={null}
         leading={<IconTile icon="warning-outline" tone="warning" />}
         badge={null}
-        action={!isCompact && renderAction()}
+        action={fix === null && removeButton}
+        button={
+          fix && (
+            <Button
+              {...fix}
+              variant="secondary"
+              size="small"
+              accessibilityLabel={`${fix.label} ${asset.code}`}
+            />
+          )
+        }
       >
         <Text variant="label" tone="warning">
           {getProblemMessage(problem, asset)}
         </Text>
-        {isCompact && renderAction()}
       </AssetRow>
     );
   }
@@ -99,7 +95,7 @@ export function EntryRow({ entry, editor, isRemovable, onConditionPress }: Entry
           <Pill label={condition} icon="chevron-down" tone={needsRepair(entry) ? 'danger' : 'neutral'} />
         )
       }
-      action={renderAction()}
+      action={removeButton}
       accessibilityLabel={t('checkIn.changeCondition', {
         description: asset.description,
         code: asset.code,

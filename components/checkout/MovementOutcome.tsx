@@ -70,7 +70,7 @@ function RepairRow({ entry }: { readonly entry: AssetEntry }): ReactElement {
       thumbnailSize="medium"
       subtitle={t(`common:conditions.${getEntryCondition(entry)}`)}
       badge={null}
-      action={
+      button={
         <Button
           variant="secondary"
           size="small"

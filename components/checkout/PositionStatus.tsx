@@ -8,12 +8,14 @@ import { Text, type TextTone } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import { useServices } from '@/context/ServicesContext';
 import { isLowAccuracy } from '@/domain/position/position-stamp';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import type { PositionFix } from '@/hooks/usePositionFix';
 
 /** One line above a form's main button that says which stamp will be saved. */
 export function PositionStatus({ fix }: { readonly fix: PositionFix }): ReactElement {
   const { t } = useTranslation(['checkout', 'common']);
   const { appState } = useServices();
+  const isCompact = useIsCompact();
 
   function describeFix(): { message: string; tone: TextTone } {
     if (fix.status === 'pending') return { message: t('position.pending'), tone: 'secondary' };
@@ -34,19 +36,29 @@ export function PositionStatus({ fix }: { readonly fix: PositionFix }): ReactEle
       : { label: t('common:actions.retry'), accessibilityLabel: t('position.retry'), onPress: fix.retry };
 
   return (
-    <View style={styles.row}>
-      <Icon name={fix.status === 'found' ? 'location' : 'location-outline'} size={15} tone={tone} />
-      <Text variant="caption" tone="secondary" aria-live="polite" style={styles.message}>
-        {message}
-      </Text>
-      {tone === 'warning' && <Button {...action} variant="text" size="small" style={styles.action} />}
+    <View style={!isCompact && styles.row}>
+      <View style={styles.row}>
+        <Icon name={fix.status === 'found' ? 'location' : 'location-outline'} size={15} tone={tone} />
+        <Text variant="caption" tone="secondary" aria-live="polite" style={styles.message}>
+          {message}
+        </Text>
+      </View>
+      {tone === 'warning' && (
+        <Button {...action} variant="text" size="small" style={!isCompact && styles.action} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.xs + 2 },
+  row: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs + 2,
+  },
   message: { flexShrink: 1 },
   // Keeps the line's height when the button appears, so that the form does not jump.
-  action: { marginVertical: -SPACING.md - 1 },
+  action: { flexShrink: 0, marginVertical: -SPACING.md - 1 },
 });

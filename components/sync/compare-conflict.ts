@@ -132,7 +132,8 @@ function compareCustody(
   const { t, format } = context;
   const { title, detail } = describeChange(change, context);
   const holderName = getShortName(context, asset.holder_user_id ?? asset.location_id);
-  const needsCheckOut = change.payload.kind === 'check_in' || change.payload.kind === 'extend';
+  const { kind, to_user_id, to_location_id } = change.payload;
+  const needsCheckOut = kind === 'check_in' || kind === 'extend';
 
   const server: ComparedValue[] =
     asset.checked_out_at === null
@@ -144,12 +145,16 @@ function compareCustody(
           { label: t('conflict.checkedOutTo'), value: holderName },
           { label: t('conflict.since'), value: format.formatDateTime(asset.checked_out_at) },
         ];
+  const action =
+    kind === 'check_out'
+      ? {
+          label: t('conflict.checkedOutTo'),
+          value: getShortName(context, String(to_user_id ?? to_location_id)),
+        }
+      : { label: t('conflict.action'), value: [title, detail].filter(Boolean).join(' · ') };
   const when = { label: t('conflict.when'), value: format.formatDateTime(change.occurred_at) };
   return {
-    mine: [
-      detail === undefined ? { label: t('conflict.action'), value: title } : { label: title, value: detail },
-      when,
-    ],
+    mine: [action, when],
     server,
     canKeepMine: asset.status !== 'disposed' && (asset.checked_out_at !== null || !needsCheckOut),
   };

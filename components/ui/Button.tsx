@@ -93,6 +93,12 @@ const styles = StyleSheet.create({
   },
   large: { minHeight: SIZES.button, borderRadius: RADII.button },
   medium: { minHeight: SIZES.input, borderRadius: RADII.input },
-  small: { minHeight: SIZES.touchTarget, borderRadius: RADII.full, gap: 6, paddingHorizontal: 14 },
+  small: {
+    flexShrink: 1,
+    minHeight: SIZES.touchTarget,
+    borderRadius: RADII.full,
+    gap: 6,
+    paddingHorizontal: 14,
+  },
   label: { flexShrink: 1 },
 });

@@ -5,6 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text, type TextTone } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/layout';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useTheme } from '@/hooks/useTheme';
 
 export type ListRowProps = {
@@ -21,6 +22,8 @@ export type ListRowProps = {
   readonly trailing?: ReactNode;
   /** A control at the end of the row, outside the row's own touch target. */
   readonly action?: ReactNode;
+  /** A small labelled `Button` in the position of `action`. Enlarged text moves it below the row. */
+  readonly button?: ReactNode;
   /** Content below the subtitle. */
   readonly children?: ReactNode;
   readonly hasChevron?: boolean;
@@ -43,6 +46,7 @@ export function ListRow({
   leading,
   trailing,
   action,
+  button,
   children,
   hasChevron = false,
   isSelected = false,
@@ -53,13 +57,16 @@ export function ListRow({
   onLongPress,
 }: ListRowProps): ReactElement {
   const { tones } = useTheme();
+  const isCompact = useIsCompact();
+  const isButtonBelow = isCompact && Boolean(button);
+  const endControl = action || (!isButtonBelow && button);
   const hasSubtitle = Boolean(code || subtitle);
 
   const content = (
     <>
       {leading}
       <View style={styles.text}>
-        <Text variant="headline" tone={titleTone} numberOfLines={2}>
+        <Text variant="headline" tone={titleTone} numberOfLines={isCompact ? 4 : 2}>
           {title}
         </Text>
         {(hasSubtitle || Boolean(badge)) && (
@@ -83,7 +90,7 @@ export function ListRow({
     </>
   );
 
-  return (
+  const row = (
     <View style={[styles.row, isSelected && { backgroundColor: tones.brand.tint }]}>
       {onPress ? (
         <Touchable
@@ -100,7 +107,15 @@ export function ListRow({
       ) : (
         <View style={styles.content}>{content}</View>
       )}
-      {Boolean(action) && <View style={styles.action}>{action}</View>}
+      {Boolean(endControl) && <View style={styles.action}>{endControl}</View>}
+    </View>
+  );
+
+  if (!isButtonBelow) return row;
+  return (
+    <View>
+      {row}
+      <View style={styles.buttonBelow}>{button}</View>
     </View>
   );
 }
@@ -124,6 +139,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     rowGap: 2,
   },
-  subtitle: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  subtitle: { flexGrow: 1, flexShrink: 1, flexBasis: 96, maxWidth: '100%' },
   action: { flexDirection: 'row', alignItems: 'center', maxWidth: '45%', paddingRight: SPACING.md },
+  buttonBelow: { paddingHorizontal: 14, paddingBottom: SPACING.md },
 });

@@ -6,6 +6,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/constants/theme';
+import { useIsCompact } from '@/hooks/useIsCompact';
 
 type SettingsRowProps = {
   readonly icon: IconName;
@@ -28,15 +29,17 @@ export function SettingsRow({
   isDestructive = false,
   ...rowProps
 }: SettingsRowProps): ReactElement {
+  const isCompact = useIsCompact();
   return (
     <ListRow
       {...rowProps}
       title={label}
       titleTone={isDestructive ? 'danger' : 'default'}
-      subtitle={description}
+      subtitle={isCompact ? [value, description].filter(Boolean).join(' · ') : description}
       leading={<IconTile icon={icon} size="small" tone={isDestructive ? 'danger' : tone} />}
       trailing={
-        value !== undefined && (
+        value !== undefined &&
+        !isCompact && (
           <Text tone="secondary" numberOfLines={1} style={styles.value}>
             {value}
           </Text>

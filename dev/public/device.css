@@ -85,7 +85,8 @@ body::after {
 
 .camera-label {
   position: absolute;
-  top: 55%;
+  /* The viewfinder is below the centre of the picture, under the scanner's header. */
+  top: calc(50% + 20px);
   left: 50%;
   display: flex;
   width: 152px;

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { drawSignature } from '@/tests/e2e/support/draw-signature';
+import { checkOutRadios, registerRadios } from '@/tests/e2e/support/radios';
 
 import type { Scene, SceneContext } from '../scene';
 
@@ -53,6 +54,8 @@ function createScene(name: string, steps: Scene['steps'], options: Partial<Scene
 
 /** These scenes leave a draft or an unsynced change. */
 const OWN_DEVICE = { hasOwnDevice: true };
+
+const LONG_NAME = 'Maximiliano-Bartholomew Featherstonehaugh van der Westhuizen';
 
 export const scenes: Scene[] = [
   createScene('batch-empty', async ({ page, device }) => {
@@ -176,6 +179,18 @@ export const scenes: Scene[] = [
   }),
   createScene('location', (context) => openLocation(context, 'Depot store')),
   createScene('location-site', (context) => openLocation(context, 'Works depot')),
+  createScene(
+    'long-names',
+    async ({ api, page, device }) => {
+      const [heldRadio, radio] = await registerRadios(api, 2);
+      await checkOutRadios(api, [heldRadio], LONG_NAME);
+      await device.restart(`/asset/${heldRadio.id}`);
+      await page.getByText(`With ${LONG_NAME}`).waitFor();
+      await device.restart(`/check-out?assetId=${radio?.id}`);
+      await page.getByRole('radio', { name: LONG_NAME }).click();
+    },
+    { organisation: 'empty' },
+  ),
   createScene('not-found', async ({ page, device }) => {
     await device.restart('/person/unknown');
     await page.getByText('Person not found').waitFor();
