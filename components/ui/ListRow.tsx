@@ -71,7 +71,11 @@ export function ListRow({
         </Text>
         {(hasSubtitle || Boolean(badge)) && (
           <View style={styles.subtitleLine}>
-            <Text variant="caption" tone={subtitleTone} style={styles.subtitle}>
+            <Text
+              variant="caption"
+              tone={subtitleTone}
+              style={isCompact ? styles.fullSubtitle : styles.subtitle}
+            >
               {Boolean(code) && (
                 <Text variant="code" tone={subtitleTone}>
                   {code}
@@ -140,6 +144,7 @@ const styles = StyleSheet.create({
     rowGap: 2,
   },
   subtitle: { flexGrow: 1, flexShrink: 1, flexBasis: 96, maxWidth: '100%' },
+  fullSubtitle: { width: '100%' },
   action: { flexDirection: 'row', alignItems: 'center', maxWidth: '45%', paddingRight: SPACING.md },
   buttonBelow: { paddingHorizontal: 14, paddingBottom: SPACING.md },
 });

@@ -85,8 +85,7 @@ body::after {
 
 .camera-label {
   position: absolute;
-  /* The viewfinder is below the centre of the picture, under the scanner's header. */
-  top: calc(50% + 20px);
+  top: 50%;
   left: 50%;
   display: flex;
   width: 152px;

@@ -40,9 +40,11 @@ export function FirstDownloadScreen(): ReactElement {
         </View>
         <ProgressBar ratio={downloadRatio} label={t('download.running')} />
         {!isOnline && <Banner tone="warning" icon="cloud-offline" message={t('download.offline')} />}
-        {isOnline && failureCode !== null && <Banner tone="danger" message={t(`errors:${failureCode}`)} />}
-        {isStopped && (
-          <Button label={t('common:actions.tryAgain')} isLoading={isSyncing} onPress={sync.syncNow} />
+        {isOnline && failureCode !== null && (
+          <>
+            <Banner tone="danger" message={t(`errors:${failureCode}`)} />
+            <Button label={t('common:actions.tryAgain')} isLoading={isSyncing} onPress={sync.syncNow} />
+          </>
         )}
       </Card>
     </AuthScreen>

@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { BarcodeCameraProps, ScannerService } from '@/services/services';
 
@@ -25,6 +26,8 @@ export async function scanCode(code: string): Promise<void> {
 
 function BarcodeCamera({ isTorchOn, onCodeRead, style }: BarcodeCameraProps): ReactElement {
   const [labelCode, setLabelCode] = useState('');
+  // The status bar moves the viewfinder below the centre of the picture.
+  const labelOffset = useSafeAreaInsets().top / 3;
   const readCode = useEffectEvent((code: string) => {
     setLabelCode(code);
     onCodeRead(code);
@@ -40,7 +43,7 @@ function BarcodeCamera({ isTorchOn, onCodeRead, style }: BarcodeCameraProps): Re
   return (
     <View style={style} aria-hidden>
       <div className="camera-view" data-torch={isTorchOn}>
-        <div className="camera-label" data-code={labelCode}>
+        <div className="camera-label" data-code={labelCode} style={{ marginTop: labelOffset }}>
           {BAR_WIDTHS.map((width, index) => (
             <i key={index} style={{ flexGrow: width }} />
           ))}
