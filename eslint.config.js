@@ -103,9 +103,4 @@ module.exports = defineConfig([
     files: ['tests/{e2e,screenshots}/**/*.ts'],
     rules: { 'no-empty-pattern': 'off' },
   },
-  {
-    // The Scene type gives each step its parameter and return types, which this rule does not see inside an array.
-    files: ['tests/screenshots/scenes/*.ts'],
-    rules: { '@typescript-eslint/explicit-module-boundary-types': 'off' },
-  },
 ]);

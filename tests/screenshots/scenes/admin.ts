@@ -31,7 +31,7 @@ async function fillInvitation({ page, device }: SceneContext, name: string, emai
 
 const EXPAND_DEPOT = /^Expand Works depot/;
 
-export const scenes: Scene[] = [
+export const scenes = [
   buildScene('manage', '/manage', 'Print labels'),
   { ...buildScene('denied', '/manage', 'Not available for your role'), role: 'officer' },
   { ...buildScene('checklist', '/', 'Get set up'), organisation: 'empty' },
@@ -99,4 +99,4 @@ export const scenes: Scene[] = [
       await waitForText(page, 'This code is wrong or has expired.');
     },
   },
-];
+] satisfies Scene[];

@@ -52,7 +52,7 @@ async function openTemplate({ page, device }: SceneContext): Promise<void> {
   await page.getByText('Preview').waitFor();
 }
 
-export const scenes: Scene[] = [
+export const scenes = [
   createScene('list', openList),
   createScene(
     'list-and-detail',
@@ -191,4 +191,4 @@ export const scenes: Scene[] = [
     },
     SUPERVISOR,
   ),
-];
+] satisfies Scene[];

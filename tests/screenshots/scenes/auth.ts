@@ -21,7 +21,7 @@ async function interruptDownload(page: Page, status: number | null): Promise<voi
   });
 }
 
-export const scenes: Scene[] = [
+export const scenes = [
   {
     name: 'sign-in',
     role: 'signed-out',
@@ -82,4 +82,4 @@ export const scenes: Scene[] = [
       await page.getByText('Not found').waitFor();
     },
   },
-];
+] satisfies Scene[];

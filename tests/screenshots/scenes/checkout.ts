@@ -57,7 +57,7 @@ const OWN_DEVICE = { hasOwnDevice: true };
 
 const LONG_NAME = 'Maximiliano-Bartholomew Featherstonehaugh van der Westhuizen';
 
-export const scenes: Scene[] = [
+export const scenes = [
   createScene('batch-empty', async ({ page, device }) => {
     await device.restart('/batch/check-out');
     await page.getByRole('heading', { name: 'Scan assets' }).waitFor();
@@ -195,4 +195,4 @@ export const scenes: Scene[] = [
     await device.restart('/person/unknown');
     await page.getByText('Person not found').waitFor();
   }),
-];
+] satisfies Scene[];

@@ -7,7 +7,7 @@ async function waitForHome(page: Page): Promise<void> {
   await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor({ state: 'detached' });
 }
 
-export const scenes: Scene[] = [
+export const scenes = [
   { name: 'officer', role: 'officer', steps: ({ page }) => waitForHome(page) },
   { name: 'supervisor', role: 'supervisor', steps: ({ page }) => waitForHome(page) },
   { name: 'empty', role: 'officer', organisation: 'empty', steps: ({ page }) => waitForHome(page) },
@@ -27,4 +27,4 @@ export const scenes: Scene[] = [
       await page.getByRole('heading', { name: 'Needs attention' }).last().waitFor();
     },
   },
-];
+] satisfies Scene[];

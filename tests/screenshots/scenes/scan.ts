@@ -6,7 +6,7 @@ function openScanner(page: Page): Promise<void> {
   return page.getByRole('button', { name: 'Scan a code' }).first().click();
 }
 
-export const scenes: Scene[] = [
+export const scenes = [
   {
     name: 'camera',
     role: 'officer',
@@ -34,4 +34,4 @@ export const scenes: Scene[] = [
       await page.getByText('Camera access is off').waitFor();
     },
   },
-];
+] satisfies Scene[];

@@ -14,7 +14,7 @@ async function openTake(page: Page, store: string): Promise<void> {
   await page.getByRole('button', { name: new RegExp(`^${store}.*Started`) }).click();
 }
 
-export const scenes: Scene[] = [
+export const scenes = [
   {
     name: 'list',
     role: 'controller',
@@ -202,4 +202,4 @@ export const scenes: Scene[] = [
       await page.getByRole('button', { name: 'Send now' }).waitFor();
     },
   },
-];
+] satisfies Scene[];

@@ -18,7 +18,7 @@ async function addPhoto(page: Page): Promise<void> {
   await page.getByRole('status').waitFor();
 }
 
-export const scenes: Scene[] = [
+export const scenes = [
   { name: 'synced', role: 'supervisor', steps: ({ page }) => openSettings(page) },
   {
     name: 'waiting',
@@ -83,4 +83,4 @@ export const scenes: Scene[] = [
       await page.getByRole('status').waitFor();
     },
   },
-];
+] satisfies Scene[];

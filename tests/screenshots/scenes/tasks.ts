@@ -35,7 +35,7 @@ async function openNewTaskForm(page: Page): Promise<void> {
   await page.getByRole('textbox', { name: 'Title' }).waitFor();
 }
 
-export const scenes: Scene[] = [
+export const scenes = [
   {
     name: 'list',
     role: 'officer',
@@ -188,4 +188,4 @@ export const scenes: Scene[] = [
       await openTask(page, 'Annual generator service');
     },
   },
-];
+] satisfies Scene[];

@@ -50,7 +50,7 @@ function openScreen(route: string, text: string): Scene['steps'] {
   };
 }
 
-export const scenes: Scene[] = [
+export const scenes = [
   { name: 'import-file', role: 'supervisor', steps: openScreen('/import', 'What is in your file?') },
   { name: 'import-denied', role: 'officer', steps: openScreen('/import', 'Not available for your role') },
   {
@@ -108,4 +108,4 @@ export const scenes: Scene[] = [
     role: 'supervisor',
     steps: openSheet('/labels', /Assets in a location/, 'Create PDF'),
   },
-];
+] satisfies Scene[];

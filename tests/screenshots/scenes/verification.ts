@@ -24,7 +24,7 @@ async function scanInRoom(context: SceneContext, roomName: string, code: string)
   await device.scan(code);
 }
 
-export const scenes: Scene[] = [
+export const scenes = [
   {
     name: 'list',
     role: 'supervisor',
@@ -124,4 +124,4 @@ export const scenes: Scene[] = [
       await context.page.getByText('Found by').waitFor();
     },
   },
-];
+] satisfies Scene[];
