@@ -91,7 +91,8 @@ export async function openDatabase(connection: SqliteConnection, migrations = MI
       },
     };
     const result = await mutex.runExclusive(() => runInTransaction(connection, () => action(transaction)));
-    for (const table of [...tableNames]) {
+    // The loop also visits the names that it adds, whose triggers may write further tables.
+    for (const table of tableNames) {
       listTableNames(schema.getTriggerSql(table), WRITTEN_TABLE_PATTERN).forEach((name) =>
         tableNames.add(name),
       );

@@ -53,9 +53,11 @@ export async function upsertRows(
   const assignments = columns
     .filter((column) => column !== 'id')
     .map((column) => `${column} = excluded.${column}`);
+  // Unless the rows are materialised, json_each encodes a row again for each column that is read from it.
   await transaction.execute(
-    `INSERT INTO ${table} (${columns.join(', ')})
-     SELECT ${columns.map((column) => `value ->> '$.${column}'`).join(', ')} FROM json_each(?) WHERE true
+    `WITH json_rows (value) AS MATERIALIZED (SELECT jsonb(value) FROM json_each(?))
+     INSERT INTO ${table} (${columns.join(', ')})
+     SELECT ${columns.map((column) => `value ->> '$.${column}'`).join(', ')} FROM json_rows WHERE true
      ON CONFLICT (id) DO UPDATE SET ${assignments.join(', ')}`,
     [JSON.stringify(rows)],
   );

@@ -121,6 +121,12 @@ describe('search', () => {
     expect((await summarise({ searchText: 'chair' })).plan.isBroad).toBe(true);
     expect(codes.size).toBe(assetCount);
   });
+
+  it('sorts a broad search', async () => {
+    await pullAssets(...Array(MAX_COUNTED_MATCHES + 1).fill({ description: 'Office chair' }));
+    await pullAssets({ code: 'LAST', description: 'Folding chair' });
+    expect((await listCodes({ searchText: 'chair', sort: 'description' }))[0]).toBe('LAST');
+  });
 });
 
 describe.each([
@@ -175,6 +181,13 @@ describe('the index', () => {
     expect(await searchCodes('whiteboard')).toEqual(['A-0001']);
   });
 
+  it('counts an edited asset under its new value only', async () => {
+    const [asset] = (await pullAssets({ condition: 'good' })) as [Asset];
+    await queueChanges(buildAssetUpdate(asset.id, { condition: 'poor' }));
+    expect((await summarise({ filters: { ...NO_FILTERS, conditions: ['good'] } })).assetCount).toBe(0);
+    expect((await summarise({ filters: { ...NO_FILTERS, conditions: ['poor'] } })).assetCount).toBe(1);
+  });
+
   it('keeps a pending edit that is replayed after a pull', async () => {
     const [asset] = (await pullAssets({ description: 'Projector' })) as [Asset];
     await queueChanges(buildAssetUpdate(asset.id, { description: 'Whiteboard' }));
@@ -202,6 +215,7 @@ describe('the index', () => {
     account.database.subscribe(listener);
     await queueChanges(buildAssetUpdate(asset.id, { condition: 'poor' }));
     expect(listener.mock.calls[0][0]).toContain('asset_list');
+    expect(listener.mock.calls[0][0]).toContain('asset_counts');
   });
 
   it('finds only code prefixes until it is complete', async () => {

@@ -9,15 +9,17 @@ import { getCodeKey } from '@/domain/assets/normalise-code';
 import { parseSearch } from '@/domain/assets/parse-search';
 import type { SqlValue } from '@/services/services';
 
-/** Counting or sorting more matches than this would delay a keystroke. */
+/** Counting more matches than this would delay a keystroke. */
 export const MAX_COUNTED_MATCHES = 1000;
 
 /** What `listAssets` needs. It stays equal while only the count changes, so it can be a query key. */
 export type AssetListPlan = AssetQuery & {
   /** Until it is, filters read the slower view and a search finds only code prefixes. */
   isIndexReady: boolean;
-  /** Over `MAX_COUNTED_MATCHES` assets match. A search then lists them in the order of the text index. */
+  /** Over `MAX_COUNTED_MATCHES` assets match. */
   isBroad: boolean;
+  /** No asset matches, so a page need not scan for one. */
+  isEmpty: boolean;
 };
 
 export type AssetListSummary = {
@@ -94,7 +96,7 @@ function getSource({ isIndexReady }: AssetListPlan, indexName: AssetSort | 'loca
 }
 
 /** Selects the first `rowCount` codes that start with the text, then the first `rowCount` other matches. */
-function buildSearch(plan: AssetListPlan, rowCount: number): Fragment {
+function buildSearch(plan: AssetListPlan, rowCount: number, isSorted: boolean): Fragment {
   const filter = buildFilterCondition(plan.filters);
   const codeKey = getCodeKey(plan.searchText);
   const codeRange = [codeKey, `${codeKey}\u{10FFFF}`];
@@ -116,27 +118,29 @@ function buildSearch(plan: AssetListPlan, rowCount: number): Fragment {
       filter,
       buildFragment('code_key NOT BETWEEN ? AND ?', ...codeRange),
     ],
-    `${plan.isBroad ? '' : `ORDER BY ${ORDERS[plan.sort]}, asset_rowid`} LIMIT ${rowCount}`,
+    `${isSorted ? `ORDER BY ${ORDERS[plan.sort]}, asset_rowid` : ''} LIMIT ${rowCount}`,
   );
   return joinFragments([codeMatches, textMatches], ' UNION ALL ');
 }
 
 /** A search stops counting after `MAX_COUNTED_MATCHES`. */
+function buildCount(plan: AssetListPlan): Fragment {
+  if (plan.searchText !== '') {
+    const rowCount = MAX_COUNTED_MATCHES + 1;
+    const { sql, parameters } = buildSearch(plan, rowCount, false);
+    return { sql: `SELECT count(*) AS count FROM (${sql} LIMIT ${rowCount})`, parameters };
+  }
+  const { locationId, notVerifiedSince } = plan.filters;
+  const { sql, parameters } = buildFilterCondition(plan.filters);
+  if (plan.isIndexReady && locationId === null && notVerifiedSince === null)
+    return { sql: `SELECT sum(asset_count) AS count FROM asset_counts WHERE ${sql}`, parameters };
+  const source = getSource(plan, locationId === null ? 'verified' : 'location');
+  return { sql: `SELECT count(*) AS count FROM ${source} WHERE ${sql}`, parameters };
+}
+
 async function countAssets(reader: Reader, plan: AssetListPlan): Promise<number> {
-  const rowCount = MAX_COUNTED_MATCHES + 1;
-  const { sql, parameters } =
-    plan.searchText === ''
-      ? buildSelect(
-          getSource(plan, plan.filters.locationId === null ? 'verified' : 'location'),
-          [buildFilterCondition(plan.filters)],
-          '',
-        )
-      : joinFragments(
-          [buildSearch({ ...plan, isBroad: true }, rowCount), buildFragment(`LIMIT ${rowCount}`)],
-          ' ',
-        );
-  const row = await reader.selectRow<{ count: number }>(`SELECT count(*) AS count FROM (${sql})`, parameters);
-  return row?.count ?? 0;
+  const { sql, parameters } = buildCount(plan);
+  return (await reader.selectRow<{ count: number | null }>(sql, parameters))?.count ?? 0;
 }
 
 /** Counts the assets of `query`, corrects a search text that matches nothing, and plans the pages. */
@@ -144,10 +148,10 @@ export async function summariseAssetList(reader: Reader, query: AssetQuery): Pro
   const isIndexReady = await isAssetIndexReady(reader);
 
   async function summarise(searchText: string, isCorrected: boolean): Promise<AssetListSummary> {
-    const plan = { ...query, searchText, isIndexReady, isBroad: false };
+    const plan = { ...query, searchText, isIndexReady, isBroad: false, isEmpty: false };
     const assetCount = await countAssets(reader, plan);
     const isBroad = assetCount > MAX_COUNTED_MATCHES;
-    return { plan: { ...plan, isBroad }, assetCount, isCorrected };
+    return { plan: { ...plan, isBroad, isEmpty: assetCount === 0 }, assetCount, isCorrected };
   }
 
   const summary = await summarise(query.searchText.trim(), false);
@@ -162,6 +166,7 @@ export async function listAssets(
   initialPlan: AssetListPlan,
   { limit, offset }: { limit: number; offset: number },
 ): Promise<AssetSummary[]> {
+  if (initialPlan.isEmpty) return [];
   // A new download may have reset the index since the plan was made.
   const plan = { ...initialPlan, isIndexReady: await isAssetIndexReady(reader) };
   const { sql, parameters } =
@@ -171,7 +176,7 @@ export async function listAssets(
           [buildFilterCondition(plan.filters)],
           `ORDER BY ${ORDERS[plan.sort]} LIMIT ${offset + limit}`,
         )
-      : buildSearch(plan, offset + limit);
+      : buildSearch(plan, offset + limit, true);
   const rows = await reader.selectRows<{ asset_rowid: number }>(`${sql} LIMIT ? OFFSET ?`, [
     ...parameters,
     limit,

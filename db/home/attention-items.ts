@@ -28,11 +28,17 @@ export type AttentionFilter = {
 
 const ATTENTION_SQL = `
   WITH candidates (priority, kind, id, title, related_id, due_at, is_service) AS (
-    SELECT 1, 'overdue_asset', id, description, coalesce(holder_user_id, location_id), due_at, false FROM assets
-    WHERE checked_out_at IS NOT NULL AND due_at <= ? AND deleted_at IS NULL AND status <> 'disposed'
+    SELECT * FROM (
+      SELECT 1, 'overdue_asset', id, description, coalesce(holder_user_id, location_id), due_at, false FROM assets
+      WHERE checked_out_at IS NOT NULL AND due_at <= ? AND deleted_at IS NULL AND status <> 'disposed'
+      ORDER BY due_at, id LIMIT ?
+    )
     UNION ALL
-    SELECT 2, 'due_task', id, title, asset_id, due_at, type = 'service' FROM tasks
-    WHERE status IN ('open', 'in_progress') AND due_at <= ?
+    SELECT * FROM (
+      SELECT 2, 'due_task', id, title, asset_id, due_at, type = 'service' FROM tasks
+      WHERE status IN ('open', 'in_progress') AND due_at <= ?
+      ORDER BY due_at, id LIMIT ?
+    )
     UNION ALL
     SELECT 3, 'submitted_run', id, name, NULL, NULL, false FROM verification_runs
     WHERE status = 'submitted' AND ?
@@ -69,9 +75,12 @@ export function listAttentionItems(
   { limit, offset }: { limit: number; offset: number },
 ): Promise<AttentionItem[]> {
   const reviewerFlag = Number(isReviewer);
+  const candidateLimit = limitPerKind ?? offset + limit;
   return reader.selectRows(ATTENTION_SQL, [
     yesterdayEnd,
+    candidateLimit,
     todayEnd,
+    candidateLimit,
     reviewerFlag,
     reviewerFlag,
     reviewerFlag,

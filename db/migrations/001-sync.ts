@@ -9,6 +9,9 @@ CREATE TABLE sync_state (
 );
 INSERT INTO sync_state DEFAULT VALUES;
 
+-- The indexes that are missing until the first download ends.
+CREATE TABLE deferred_indexes (sql TEXT NOT NULL);
+
 CREATE TABLE pending_changes (
   sequence INTEGER PRIMARY KEY AUTOINCREMENT,
   id TEXT NOT NULL UNIQUE,

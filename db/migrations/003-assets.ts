@@ -28,7 +28,9 @@ CREATE TABLE assets (
 CREATE INDEX assets_by_code_key ON assets (code_key);
 CREATE INDEX assets_by_location ON assets (location_id, code_key, status, deleted_at);
 CREATE INDEX assets_by_cover_photo ON assets (cover_photo_id) WHERE cover_photo_id IS NOT NULL;
-CREATE INDEX assets_by_due_at ON assets (due_at) WHERE checked_out_at IS NOT NULL;
+CREATE INDEX assets_by_due_at
+ON assets (due_at, code_key, holder_user_id, location_id, status, deleted_at, checked_out_at, id)
+WHERE checked_out_at IS NOT NULL;
 CREATE INDEX assets_by_holder_user ON assets (holder_user_id) WHERE holder_user_id IS NOT NULL;
 
 CREATE TABLE asset_edits (
@@ -74,7 +76,7 @@ SELECT
   unixepoch(updated_at, 'subsec') AS updated_time,
   iif(deleted_at IS NULL, status, 'deleted') AS status,
   condition,
-  categories.rowid AS category_rowid,
+  coalesce(categories.rowid, 0) AS category_rowid,
   locations.rowid AS location_rowid,
   coalesce(unixepoch(last_verified_at), 0) AS verified_time
 FROM assets
@@ -88,10 +90,19 @@ CREATE TABLE asset_list (
   updated_time REAL NOT NULL,
   status TEXT NOT NULL,
   condition TEXT NOT NULL,
-  category_rowid INTEGER,
+  category_rowid INTEGER NOT NULL,
   location_rowid INTEGER,
   verified_time INTEGER NOT NULL
 );
+
+-- The rows of asset_list, counted by the filters that have few values. A category that has not arrived is 0.
+CREATE TABLE asset_counts (
+  status TEXT NOT NULL,
+  condition TEXT NOT NULL,
+  category_rowid INTEGER NOT NULL,
+  asset_count INTEGER NOT NULL,
+  PRIMARY KEY (status, condition, category_rowid)
+) WITHOUT ROWID;
 
 CREATE VIEW asset_search_source AS
 SELECT
@@ -140,6 +151,18 @@ WHEN new.${nameColumn} != old.${nameColumn} ${body}`;
 }
 
 const INDEX_TRIGGERS = `
+CREATE TRIGGER asset_counts_after_insert AFTER INSERT ON asset_list
+BEGIN
+  INSERT INTO asset_counts VALUES (new.status, new.condition, new.category_rowid, 1)
+  ON CONFLICT DO UPDATE SET asset_count = asset_count + 1;
+END;
+
+CREATE TRIGGER asset_counts_after_delete AFTER DELETE ON asset_list
+BEGIN
+  UPDATE asset_counts SET asset_count = asset_count - 1
+  WHERE (status, condition, category_rowid) = (old.status, old.condition, old.category_rowid);
+END;
+
 CREATE TRIGGER asset_index_after_insert AFTER INSERT ON assets WHEN new.rowid <= ${LAST_ROWID}
 BEGIN ${buildInsertion('= new.rowid')} END;
 

@@ -37,24 +37,20 @@ export async function countUnsynced(reader: Reader): Promise<UnsyncedCounts> {
   return counts as UnsyncedCounts;
 }
 
-export function insertPendingChange(
+export type NewPendingChange = Change & Pick<PendingChange, 'subject_id'>;
+
+/** Appends `changes` to the queue in their order. */
+export async function insertPendingChanges(
   transaction: Transaction,
-  change: Change,
-  subjectId: string,
+  changes: readonly NewPendingChange[],
 ): Promise<void> {
-  return transaction.execute(
+  if (changes.length === 0) return;
+  await transaction.execute(
     `INSERT INTO pending_changes (id, type, record_id, subject_id, occurred_at, base_version, base_values, payload)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
-    [
-      change.id,
-      change.type,
-      change.record_id,
-      subjectId,
-      change.occurred_at,
-      change.base_version,
-      change.base_values && JSON.stringify(change.base_values),
-      JSON.stringify(change.payload),
-    ],
+     SELECT value ->> 'id', value ->> 'type', value ->> 'record_id', value ->> 'subject_id', value ->> 'occurred_at',
+            value ->> 'base_version', value ->> 'base_values', value ->> 'payload'
+     FROM json_each(?) ORDER BY key`,
+    [JSON.stringify(changes)],
   );
 }
 

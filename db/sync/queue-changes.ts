@@ -1,9 +1,8 @@
 import type { Transaction } from '@/db/database';
-import { findRow } from '@/db/rows';
-import { createLocalRowStore } from '@/db/sync/local-effects';
-import { insertPendingChange } from '@/db/sync/pending-changes';
+import { withLocalRowStore } from '@/db/sync/local-row-store';
+import { insertPendingChanges, type NewPendingChange } from '@/db/sync/pending-changes';
 import { splitChangeType, type Change, type ChangeInput } from '@/domain/changes/change';
-import type { Actor } from '@/domain/changes/change-handler';
+import type { Actor, RowReader } from '@/domain/changes/change-handler';
 import { getChangeHandler, validatePermission } from '@/domain/changes/change-handlers';
 import { pickEditableValues } from '@/domain/changes/editable-values';
 
@@ -15,12 +14,11 @@ export type QueueContext = {
 };
 
 async function getBase(
-  transaction: Transaction,
+  rows: RowReader,
   input: ChangeInput,
 ): Promise<Pick<Change, 'base_version' | 'base_values'>> {
   const { table, op } = splitChangeType(input.type);
-  const row =
-    op === 'insert' ? null : (input.base_row ?? (await findRow(transaction, table, input.record_id)));
+  const row = op === 'insert' ? null : (input.base_row ?? (await rows.findRow(table, input.record_id)));
   if (row === null || !('version' in row)) return { base_version: null, base_values: null };
   return { base_version: row.version, base_values: pickEditableValues(table, row) };
 }
@@ -39,22 +37,25 @@ export async function queueChanges(
   inputs: readonly ChangeInput[],
   { actor, currentTime, createUuid }: QueueContext,
 ): Promise<void> {
-  const rows = createLocalRowStore(transaction);
   const firstTime = await getFirstTime(transaction, currentTime);
-  for (const [index, input] of inputs.entries()) {
-    const change = {
-      id: createUuid(),
-      type: input.type,
-      record_id: input.record_id,
-      occurred_at: new Date(firstTime + index).toISOString(),
-      ...(await getBase(transaction, input)),
-      // The effect must see the payload that is stored and sent, which has no undefined properties.
-      payload: JSON.parse(JSON.stringify(input.payload)) as unknown,
-    } as Change;
-    const handler = getChangeHandler(change.type);
-    validatePermission(change, actor);
-    await handler.validate(rows, change, actor);
-    await insertPendingChange(transaction, change, handler.getSubjectId?.(change) ?? change.record_id);
-    await handler.apply(rows, change, actor);
-  }
+  const changes: NewPendingChange[] = [];
+  await withLocalRowStore(transaction, async (rows) => {
+    for (const [index, input] of inputs.entries()) {
+      const change = {
+        id: createUuid(),
+        type: input.type,
+        record_id: input.record_id,
+        occurred_at: new Date(firstTime + index).toISOString(),
+        ...(await getBase(rows, input)),
+        // The effect must see the payload that is stored and sent, which has no undefined properties.
+        payload: JSON.parse(JSON.stringify(input.payload)) as unknown,
+      } as Change;
+      const handler = getChangeHandler(change.type);
+      validatePermission(change, actor);
+      await handler.validate(rows, change, actor);
+      await handler.apply(rows, change, actor);
+      changes.push({ ...change, subject_id: handler.getSubjectId?.(change) ?? change.record_id });
+    }
+  });
+  await insertPendingChanges(transaction, changes);
 }

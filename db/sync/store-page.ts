@@ -1,8 +1,10 @@
 import { resetAssetIndex } from '@/db/assets/asset-index';
 import type { Transaction } from '@/db/database';
 import { deleteRows, JSON_ARRAY, upsertRows } from '@/db/rows';
+import { createDeferredIndexes, deferAssetIndexes } from '@/db/sync/deferred-indexes';
 import { withoutLocalEffects } from '@/db/sync/local-effects';
 import { listPendingChanges } from '@/db/sync/pending-changes';
+import { getSyncState } from '@/db/sync/sync-state';
 import { markTasksUnread } from '@/db/tasks/unread-tasks';
 import type { Actor } from '@/domain/changes/change-handler';
 import { TABLE_NAMES, type Schemas, type SyncStream } from '@/domain/rows';
@@ -31,6 +33,9 @@ export async function storePage(
   stream: SyncStream,
   page: SyncPage,
 ): Promise<void> {
+  if (stream === 'state' && !(await getSyncState(transaction)).is_state_complete) {
+    await (page.has_more ? deferAssetIndexes(transaction) : createDeferredIndexes(transaction));
+  }
   if (!isEmptyPage(page))
     await withoutLocalEffects(transaction, actor, () => writePageRows(transaction, actor, page));
   await transaction.execute(

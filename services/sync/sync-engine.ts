@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { isAssetIndexReady } from '@/db/assets/asset-index';
 import { resetServerState } from '@/db/sync/store-page';
 import { describeFailure, hasStatus, type FailureCode } from '@/services/api/errors';
 import type { Unsubscribe } from '@/services/services';
@@ -58,7 +59,8 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
     try {
       const hasMore = await pullChanges(context, (downloadRatio) => activity.setState({ downloadRatio }));
       if (pushResult.status === 'rejected') throw pushResult.reason;
-      return hasMore;
+      // In the background, the rest of the history waits for the search index, which it would slow down.
+      return hasMore && (!isStarted || (await database.read(isAssetIndexReady)));
     } catch (error) {
       if (!hasStatus(error, 410)) throw error;
       activity.setState({ downloadRatio: 0 });
@@ -113,6 +115,9 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
     start() {
       isStarted = true;
       subscriptions = [
+        database.subscribe((tableNames) => {
+          if (tableNames.has('asset_index_state')) requestSync();
+        }),
         services.network.subscribeToConnectivity((isConnected) => {
           activity.setState({ isConnected });
           updateLiveConnection();
