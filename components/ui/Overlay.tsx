@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -20,6 +20,8 @@ type OverlayProps = {
   readonly children: ReactNode;
 };
 
+const IsParentOpenContext = createContext(true);
+
 /** The modal window under `Sheet` and `ConfirmDialog`. */
 export function Overlay({
   isOpen,
@@ -32,6 +34,7 @@ export function Overlay({
 }: OverlayProps): ReactElement | null {
   const { colors } = useTheme();
   const isMounted = useOverlayPresence(isOpen, onClosed);
+  const isParentOpen = useContext(IsParentOpenContext);
   const progress = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const slideStyle = useAnimatedStyle(() => ({
@@ -50,7 +53,8 @@ export function Overlay({
     if (isOpen) Keyboard.dismiss();
   }, [isOpen]);
 
-  if (!isMounted) return null;
+  // A nested modal goes first: iOS leaves a modal on screen that is dismissed while it presents another.
+  if (!isMounted || !isParentOpen) return null;
   return (
     <Modal
       transparent
@@ -70,7 +74,7 @@ export function Overlay({
             style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
           />
           <Animated.View pointerEvents={isOpen ? 'box-none' : 'none'} style={[styles.fill, slideStyle]}>
-            {openChildren}
+            <IsParentOpenContext value={isOpen}>{openChildren}</IsParentOpenContext>
           </Animated.View>
         </Animated.View>
         {isOpen && foreground}
