@@ -1,6 +1,8 @@
 import { format } from 'date-fns/format';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { useServices } from '@/context/ServicesContext';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -25,25 +27,31 @@ export function DatePickerSheet({
   onSelect,
   onClose,
 }: DatePickerSheetProps): ReactElement | null {
+  const { t } = useTranslation();
   const { datePicker, getCurrentTime } = useServices();
   const language = useLanguage();
-  const picker = (
-    <datePicker.DatePicker
-      day={day ?? minimumDay ?? format(getCurrentTime(), 'yyyy-MM-dd')}
-      minimumDay={minimumDay}
-      locale={language}
-      onSelect={(selectedDay) => {
-        onSelect(selectedDay);
-        onClose();
-      }}
-      onCancel={onClose}
-    />
-  );
+  const [markedDay, setMarkedDay] = useState<string | null>(null);
+  const shownDay = markedDay ?? day ?? minimumDay ?? format(getCurrentTime(), 'yyyy-MM-dd');
+  const pickerProps = { day: shownDay, minimumDay, locale: language, onCancel: onClose };
 
-  if (datePicker.presentation === 'dialog') return isOpen ? picker : null;
+  function confirmDay(selectedDay: string): void {
+    onSelect(selectedDay);
+    onClose();
+  }
+
+  if (datePicker.presentation === 'dialog') {
+    return isOpen ? <datePicker.DatePicker {...pickerProps} onSelect={confirmDay} /> : null;
+  }
+  // The inline picker also reports a change of month or year, and never the day that it starts on.
   return (
-    <Sheet isOpen={isOpen} title={title} onClose={onClose}>
-      {picker}
+    <Sheet
+      isOpen={isOpen}
+      title={title}
+      footer={<Button label={t('actions.done')} onPress={() => confirmDay(shownDay)} />}
+      onClose={onClose}
+      onClosed={() => setMarkedDay(null)}
+    >
+      <datePicker.DatePicker {...pickerProps} onSelect={setMarkedDay} />
     </Sheet>
   );
 }

@@ -23,7 +23,7 @@ function BarcodeCamera({ onCodeRead }: BarcodeCameraProps): ReactElement {
   return <View testID="barcode-camera" />;
 }
 
-/** Select a day with `fireEvent(screen.getByTestId('date-picker'), 'select', day)`. */
+/** Select a day with `fireEvent(screen.getByTestId('date-picker'), 'select', day)`, then press Done. */
 function DatePicker(props: DatePickerProps): ReactElement {
   return <View testID="date-picker" {...props} />;
 }

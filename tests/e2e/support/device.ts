@@ -72,7 +72,10 @@ export class Device {
 
   /** Selects `day` (`YYYY-MM-DD`) in the open date picker. */
   async pickDate(day: string): Promise<void> {
-    await this.page.getByTestId('date-picker').fill(day);
+    const picker = this.page.getByTestId('date-picker');
+    await picker.fill(day);
+    await this.page.getByRole('button', { name: 'Done', exact: true }).last().click();
+    await picker.waitFor({ state: 'detached' });
   }
 
   async clearCacheDirectory(): Promise<void> {
