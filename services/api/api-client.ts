@@ -27,6 +27,15 @@ export async function getData<Data>(call: Promise<{ data?: Data }>): Promise<Dat
 
 type Transport = <Body>(url: string, options: RequestOptions<Body>) => Promise<Body>;
 
+const BODILESS_STATUSES = [202, 204];
+
+/** Parses the body so that a truncated one is a `NetworkError`: on Android a lost connection ends it without an error. */
+async function readJsonResponse(response: Response): Promise<Response> {
+  const { status } = response;
+  const body = BODILESS_STATUSES.includes(status) ? null : JSON.stringify(await response.json());
+  return new Response(body, { status });
+}
+
 function createJsonClient(serverUrl: string, send: Transport): JsonClient {
   return createClient<paths>({
     baseUrl: serverUrl,
@@ -36,9 +45,7 @@ function createJsonClient(serverUrl: string, send: Transport): JsonClient {
         ...(request.method === 'GET'
           ? {}
           : { headers: { 'Content-Type': 'application/json' }, body: await request.text() }),
-        // The body is read here so that the timeout covers it.
-        readBody: async (response) =>
-          new Response((await response.text()) || null, { status: response.status }),
+        readBody: readJsonResponse,
       }),
   });
 }

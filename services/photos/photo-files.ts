@@ -1,6 +1,7 @@
 import type { Database } from '@/db/database';
 import { listUnusedPhotoIds } from '@/db/photos/photo-uploads';
 import type { ApiClient } from '@/services/api/api-client';
+import { readBytes } from '@/services/api/read-bytes';
 import { createDownloadQueue } from '@/services/photos/download-queue';
 import type { CoreServices } from '@/services/services';
 
@@ -30,10 +31,8 @@ export function createPhotoFiles(
   const enqueueDownload = createDownloadQueue();
 
   async function downloadPhoto(photoId: string, size: PhotoSize, cachePath: string): Promise<string> {
-    const content = await api.sendRequest(`/photos/${photoId}?size=${size}`, {
-      readBody: (response) => response.arrayBuffer(),
-    });
-    await cacheFiles.writeFile(cachePath, new Uint8Array(content));
+    const content = await api.sendRequest(`/photos/${photoId}?size=${size}`, { readBody: readBytes });
+    await cacheFiles.writeFile(cachePath, content);
     const uri = await cacheFiles.findFileUri(cachePath);
     if (uri === null) throw new Error(`The cached file ${cachePath} is missing after it was written`);
     return uri;

@@ -1,5 +1,6 @@
 import type { Schemas } from '@/domain/rows';
 import { getAccountDirectory, type Account } from '@/services/account/open-account';
+import { readBytes } from '@/services/api/read-bytes';
 import type { CoreServices } from '@/services/services';
 import { TRANSFER_TIMEOUT_MS } from '@/services/transfer/import-file';
 
@@ -44,11 +45,11 @@ export async function downloadFile(
       body: JSON.stringify(body),
     }),
     timeoutMs: TRANSFER_TIMEOUT_MS,
-    readBody: (response) => response.arrayBuffer(),
+    readBody: readBytes,
   });
   const name = buildFileName(title, day, extension);
   const cachePath = `${getAccountDirectory(account.key)}/downloads/${name}`;
-  await cacheFiles.writeFile(cachePath, new Uint8Array(content));
+  await cacheFiles.writeFile(cachePath, content);
   const uri = await cacheFiles.findFileUri(cachePath);
   if (uri === null) throw new Error(`The cached file ${cachePath} is missing after it was written`);
   return { uri, name, mimeType: MIME_TYPES[extension] };
