@@ -6,6 +6,7 @@ import { useServices } from '@/context/ServicesContext';
 import type { DraftPhoto } from '@/domain/photos/draft-photo';
 import { useAction } from '@/hooks/useAction';
 import { useToast } from '@/hooks/useToast';
+import { trackPhotoPicker } from '@/store/photo-picker-store';
 
 export type PhotoSource = 'camera' | 'gallery';
 
@@ -44,9 +45,9 @@ export function usePhotoPicker({ remainingCount, onAdd }: PhotoPickerOptions): P
   }
 
   const { run, isPending } = useAction(async (source: PhotoSource) => {
-    const result = await (source === 'camera'
-      ? photoPicker.takePhoto()
-      : photoPicker.pickPhotos(remainingCount));
+    const result = await trackPhotoPicker(() =>
+      source === 'camera' ? photoPicker.takePhoto() : photoPicker.pickPhotos(remainingCount),
+    );
     if (result.status !== 'picked') {
       toast.showWarning(t(`denied.${source}`), {
         label: t('common:actions.openSettings'),

@@ -10,6 +10,7 @@ import { useCameraAccess, type CameraAccess } from '@/hooks/useCameraAccess';
 import { useFailureMessage } from '@/hooks/useFailureMessage';
 import { describeFailure } from '@/services/api/errors';
 import type { HapticPattern } from '@/services/services';
+import { useIsPhotoPickerOpen } from '@/store/photo-picker-store';
 
 /** `flagged` is a find that asks the user for a decision. `unknown` also covers a code that was refused. */
 export type ScanOutcome = 'found' | 'flagged' | 'repeated' | 'unknown';
@@ -43,7 +44,8 @@ export function useScanner(onScan: ScanHandler, isPaused: boolean): ScannerState
   const { playHaptic, getCurrentTime } = useServices();
   const getFailureMessage = useFailureMessage();
   const access = useCameraAccess();
-  const isActive = useIsFocused() && access.isInForeground && !isPaused;
+  const isPhotoPickerOpen = useIsPhotoPickerOpen();
+  const isActive = useIsFocused() && access.isInForeground && !isPaused && !isPhotoPickerOpen;
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [feedback, setFeedback] = useState<ScanFeedback | null>(null);
   const [isNewScan] = useState(createRepeatFilter);
