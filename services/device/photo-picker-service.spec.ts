@@ -4,6 +4,7 @@ import { photoPickerService } from './photo-picker-service';
 
 jest.mock('expo-image-picker', () => ({
   getCameraPermissionsAsync: async () => ({ granted: false, canAskAgain: false }),
+  requestCameraPermissionsAsync: async () => ({ granted: false, canAskAgain: false }),
   launchImageLibraryAsync: jest.fn(),
 }));
 jest.mock('./resize-photo', () => ({ resizePhoto: async (uri: string) => `resized-${uri}` }));

@@ -15,6 +15,15 @@ it('reports the text of a scanned code', () => {
   expect(onCodeRead).toHaveBeenCalledWith('00417');
 });
 
+it("reports the payload of a code instead of Android's display text", () => {
+  const onCodeRead = jest.fn();
+  render(<BarcodeCamera isTorchOn={false} onCodeRead={onCodeRead} />);
+
+  fireEvent(screen.root, 'barcodeScanned', { type: 'qr', data: '00417', raw: 'TEL:00417' });
+
+  expect(onCodeRead).toHaveBeenCalledWith('TEL:00417');
+});
+
 it('turns on the torch', () => {
   render(<BarcodeCamera isTorchOn onCodeRead={jest.fn()} />);
 

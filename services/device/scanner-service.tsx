@@ -30,7 +30,8 @@ function BarcodeCamera({ isTorchOn, onCodeRead, style }: BarcodeCameraProps): Re
       facing="back"
       enableTorch={isTorchOn}
       barcodeScannerSettings={BARCODE_SETTINGS}
-      onBarcodeScanned={({ data }) => onCodeRead(data)}
+      // On Android `data` is a display text that can omit parts of the payload. iOS has no `raw`.
+      onBarcodeScanned={({ raw, data }) => onCodeRead(raw ?? data)}
     />
   );
 }
