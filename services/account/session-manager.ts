@@ -78,8 +78,9 @@ export function createSessionManager(
     if (findAccount() !== null) return;
     try {
       const stored = await services.secureStorage.getItem(SESSION_KEY);
-      if (stored === null) {
-        const lastServerUrl = await services.settingsStorage.getItem(SERVER_URL_KEY);
+      const lastServerUrl = await services.settingsStorage.getItem(SERVER_URL_KEY);
+      // The iOS keychain outlives an uninstall, so a session without settings is from an earlier installation.
+      if (stored === null || lastServerUrl === null) {
         state.setState({ status: 'signed_out', lastServerUrl, wasSessionRejected: false }, true);
         return;
       }
