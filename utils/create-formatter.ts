@@ -1,4 +1,3 @@
-import { TZDate } from '@date-fns/tz';
 import type { Locale } from 'date-fns';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
@@ -9,6 +8,7 @@ import { fr } from 'date-fns/locale/fr';
 import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
 
+import { toZonedDate } from '@/domain/checkout/due-dates';
 import type { Language } from '@/locales/languages';
 
 /** An ISO 8601 timestamp, or milliseconds since the epoch. */
@@ -46,10 +46,6 @@ const DATE_LOCALES: Record<Language, Locale> = { en: enGB, fr, es };
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 const DAYS_PER_WEEK = 7;
-
-function toZonedDate(instant: Instant, timeZone: string): TZDate {
-  return new TZDate(new Date(instant).getTime(), timeZone);
-}
 
 export function createFormatter(language: Language, t: TFunction, getCurrentTime: () => number): Formatter {
   const options = { locale: DATE_LOCALES[language] };

@@ -1,15 +1,21 @@
 import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 
+import { resolveTimeZone } from '@/domain/checkout/resolve-time-zone';
+
+export function toZonedDate(instant: string | number, timeZone: string): TZDate {
+  return new TZDate(new Date(instant).getTime(), resolveTimeZone(timeZone));
+}
+
 /** The `YYYY-MM-DD` day in `timeZone` on which `instant` falls. */
 export function getDayInTimeZone(instant: string | number, timeZone: string): string {
-  return format(new TZDate(new Date(instant).getTime(), timeZone), 'yyyy-MM-dd');
+  return format(toZonedDate(instant, timeZone), 'yyyy-MM-dd');
 }
 
 /** The last millisecond in `timeZone` of the day that is `dayOffset` days after the `YYYY-MM-DD` `day`. */
 export function getDueAt(day: string, timeZone: string, dayOffset = 0): string {
   const [year = 0, month = 1, dayOfMonth = 1] = day.split('-').map(Number);
-  const nextMidnight = new TZDate(year, month - 1, dayOfMonth + dayOffset + 1, timeZone);
+  const nextMidnight = new TZDate(year, month - 1, dayOfMonth + dayOffset + 1, resolveTimeZone(timeZone));
   return new Date(nextMidnight.getTime() - 1).toISOString();
 }
 
