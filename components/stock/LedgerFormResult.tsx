@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { OUTCOME_STYLES } from '@/components/stock/outcome-styles';
 import { OnlineButton } from '@/components/stock/OnlineButton';
@@ -39,6 +39,13 @@ export function LedgerFormResult({
   const unconfirmedCall = useUnconfirmedCalls().find((stored) => stored.call.body.id === call.body.id);
   const outcome = balance === null ? (unconfirmedCall?.outcome ?? 'unknown') : 'applied';
   const quantity = getQuantityText(parseQuantity(form.quantityText).quantity ?? 0, unit);
+  const heading =
+    outcome === 'applied' ? t(`form.${kind}.done`, { quantity }) : t(`unconfirmed.${outcome}.title`);
+
+  // iOS has no live regions.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(heading);
+  }, [heading]);
 
   const acknowledgement = useAction(async (onDismissed: () => void) => {
     if (outcome !== 'unknown') await dismissStockCall(account, call.body.id);
@@ -74,10 +81,10 @@ export function LedgerFormResult({
 
   return (
     <FormScreen title={t(`form.${kind}.title`)} footer={footer}>
-      <View accessible role="alert" aria-live="polite" style={styles.summary}>
+      <View accessible role="alert" style={styles.summary}>
         <IconTile size="huge" {...OUTCOME_STYLES[outcome]} />
         <Text variant="title" isCentered>
-          {outcome === 'applied' ? t(`form.${kind}.done`, { quantity }) : t(`unconfirmed.${outcome}.title`)}
+          {heading}
         </Text>
         <Text tone="secondary" isCentered>
           {outcome === 'applied' ? item?.name : t(`unconfirmed.${outcome}.message`)}

@@ -31,12 +31,13 @@ export function Field({
   const viewRef = useRef<View>(null);
   const registerInvalidField = useContext(FieldErrorContext);
   const hasError = Boolean(error);
+  const announcement = hasError ? t('form.labelWithValue', { label, value: error }) : null;
   const note = warning || hint;
 
   useEffect(() => {
-    if (!hasError || viewRef.current === null) return undefined;
-    return registerInvalidField?.(viewRef.current);
-  }, [hasError, registerInvalidField]);
+    if (announcement === null || viewRef.current === null) return undefined;
+    return registerInvalidField?.(viewRef.current, announcement);
+  }, [announcement, registerInvalidField]);
 
   return (
     <View ref={viewRef} collapsable={false} style={[styles.field, style]}>
