@@ -83,6 +83,7 @@ export function NarrowAssetDetail({
         />
       </View>
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) => setIsPastGallery(nativeEvent.contentOffset.y > headerOverlapOffset)}
         contentContainerStyle={{ paddingBottom: primary ? 0 : insets.bottom }}

@@ -44,7 +44,10 @@ export function WideAssetDetail({ asset, navigation, onOpenSheet }: AssetDetailL
         />
         {primary && <Button {...primary} size="medium" />}
       </View>
-      <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}
+      >
         <AssetGallery
           asset={asset}
           height={
