@@ -1,3 +1,4 @@
+import { isAssetIndexReady } from '@/db/assets/asset-index';
 import type { Reader } from '@/db/database';
 import { IS_PRESENT } from '@/db/locations/location-contents';
 import type { Category, Location, Row, UserProfile } from '@/domain/rows';
@@ -35,12 +36,15 @@ export async function listManagedLocations(reader: Reader): Promise<ManagedLocat
 }
 
 export async function listManagedCategories(reader: Reader): Promise<ManagedCategory[]> {
+  const countsSql = (await isAssetIndexReady(reader))
+    ? `SELECT categories.id AS category_id, sum(asset_count) AS asset_count
+       FROM asset_counts JOIN categories ON categories.rowid = category_rowid
+       WHERE status NOT IN ('deleted', 'disposed') GROUP BY category_rowid`
+    : `SELECT category_id, count(*) AS asset_count FROM assets WHERE ${IS_PRESENT} GROUP BY category_id`;
   return sortByName(
     await reader.selectRows<Category & { asset_count: number }>(
       `SELECT categories.*, coalesce(usage.asset_count, 0) AS asset_count
-       FROM categories
-       LEFT JOIN (SELECT category_id, count(*) AS asset_count FROM assets WHERE ${IS_PRESENT} GROUP BY category_id) usage
-         ON usage.category_id = categories.id
+       FROM categories LEFT JOIN (${countsSql}) AS usage ON usage.category_id = categories.id
        WHERE merged_into_id IS NULL`,
     ),
   );
