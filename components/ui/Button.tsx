@@ -73,7 +73,7 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden size="small" color={getToneColor(theme, tone)} />}
       {icon && !isLoading && <Icon name={icon} size={iconSize} tone={tone} />}
-      <Text variant={LABEL_VARIANTS[size]} tone={tone} isCentered style={styles.label}>
+      <Text variant={LABEL_VARIANTS[size]} tone={tone} isCentered numberOfLines={3} style={styles.label}>
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={iconSize} tone={tone} />}
