@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 
+import { refreshStaleAssets } from '@/db/assets/asset-index';
 import { loadSchema, type Schema } from '@/db/load-schema';
 import { migrateDatabase } from '@/db/migrate-database';
 import { MIGRATIONS } from '@/db/migrations/migrations';
@@ -36,6 +37,15 @@ const WRITTEN_TABLE_PATTERN = /\b(?:INTO|UPDATE|DELETE\s+FROM)\s+(\w+)/g;
 
 function listTableNames(sql: string, pattern: RegExp): string[] {
   return Array.from(sql.matchAll(pattern), (match) => match[1] as string);
+}
+
+/** Adds the tables that `sql` writes, directly or through triggers. */
+function addWrittenTables(tableNames: Set<string>, sql: string, schema: Schema): void {
+  for (const name of listTableNames(sql, WRITTEN_TABLE_PATTERN)) {
+    if (tableNames.has(name)) continue;
+    tableNames.add(name);
+    addWrittenTables(tableNames, schema.getTriggerSql(name), schema);
+  }
 }
 
 function createReader(
@@ -86,17 +96,17 @@ export async function openDatabase(connection: SqliteConnection, migrations = MI
       ...createReader(connection, schema),
       schema,
       execute(sql, parameters = []) {
-        listTableNames(sql, WRITTEN_TABLE_PATTERN).forEach((name) => tableNames.add(name));
+        addWrittenTables(tableNames, sql, schema);
         return connection.execute(sql, parameters);
       },
     };
-    const result = await mutex.runExclusive(() => runInTransaction(connection, () => action(transaction)));
-    // The loop also visits the names that it adds, whose triggers may write further tables.
-    for (const table of tableNames) {
-      listTableNames(schema.getTriggerSql(table), WRITTEN_TABLE_PATTERN).forEach((name) =>
-        tableNames.add(name),
-      );
-    }
+    const result = await mutex.runExclusive(() =>
+      runInTransaction(connection, async () => {
+        const actionResult = await action(transaction);
+        if (tableNames.has('stale_assets')) await refreshStaleAssets(transaction);
+        return actionResult;
+      }),
+    );
     if (tableNames.size > 0) listeners.forEach((listener) => listener(tableNames));
     return result;
   }

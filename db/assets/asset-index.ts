@@ -18,6 +18,29 @@ export async function isAssetIndexReady(reader: Reader): Promise<boolean> {
   return (await reader.selectRow('SELECT 1 FROM asset_index_state WHERE is_ready')) !== null;
 }
 
+/** `rowidTest` completes a condition on the asset's rowid. */
+async function insertEntries(transaction: Transaction, rowidTest: string): Promise<void> {
+  await transaction.execute(
+    `INSERT INTO asset_list SELECT * FROM asset_list_source WHERE asset_rowid ${rowidTest}`,
+  );
+  await transaction.execute(
+    `INSERT INTO asset_search (rowid, tokens) SELECT * FROM asset_search_source WHERE asset_rowid ${rowidTest}`,
+  );
+}
+
+/**
+ * Indexes the changed assets again, each once and in rowid order. Doing it in the triggers is several times slower:
+ * FTS5 writes a new segment whenever a rowid is lower than the previous one.
+ */
+export async function refreshStaleAssets(transaction: Transaction): Promise<void> {
+  if ((await transaction.selectRow('SELECT 1 FROM stale_assets LIMIT 1')) === null) return;
+  const rowidTest = 'IN (SELECT asset_rowid FROM stale_assets)';
+  await transaction.execute(`DELETE FROM asset_list WHERE asset_rowid ${rowidTest}`);
+  await transaction.execute(`DELETE FROM asset_search WHERE rowid ${rowidTest}`);
+  await insertEntries(transaction, rowidTest);
+  await transaction.execute('DELETE FROM stale_assets');
+}
+
 /** Resolves to false when no asset is left. */
 async function indexNextAssets(transaction: Transaction, batchSize: number): Promise<boolean> {
   const batch = await transaction.selectRow<{ first_rowid: number; last_rowid: number }>(
@@ -29,16 +52,8 @@ async function indexNextAssets(transaction: Transaction, batchSize: number): Pro
     [batchSize],
   );
   if (batch === null) return false;
-  const range = [batch.first_rowid, batch.last_rowid];
   await transaction.execute('UPDATE asset_index_progress SET last_rowid = ?', [batch.last_rowid]);
-  await transaction.execute(
-    'INSERT INTO asset_list SELECT * FROM asset_list_source WHERE asset_rowid BETWEEN ? AND ?',
-    range,
-  );
-  await transaction.execute(
-    'INSERT INTO asset_search (rowid, tokens) SELECT * FROM asset_search_source WHERE asset_rowid BETWEEN ? AND ?',
-    range,
-  );
+  await insertEntries(transaction, `BETWEEN ${batch.first_rowid} AND ${batch.last_rowid}`);
   return true;
 }
 
@@ -67,6 +82,7 @@ export async function resetAssetIndex(transaction: Transaction): Promise<void> {
   await transaction.execute('UPDATE asset_index_progress SET last_rowid = 0');
   await transaction.execute('UPDATE asset_index_state SET is_ready = 0');
   for (const [name] of LIST_INDEXES) await transaction.execute(`DROP INDEX IF EXISTS ${name}`);
+  await transaction.execute('DELETE FROM stale_assets');
   await transaction.execute('DELETE FROM asset_list');
   await transaction.execute("INSERT INTO asset_search (asset_search) VALUES ('delete-all')");
 }

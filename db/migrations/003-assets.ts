@@ -120,9 +120,12 @@ CREATE VIRTUAL TABLE asset_search USING fts5 (
 );
 CREATE VIRTUAL TABLE asset_search_terms USING fts5vocab (asset_search, row);
 
--- Assets up to last_rowid are indexed, and triggers keep them current. It is the largest integer once all are.
+-- Assets up to last_rowid are indexed. It is the largest integer once all are.
 CREATE TABLE asset_index_progress (last_rowid INTEGER NOT NULL);
 INSERT INTO asset_index_progress VALUES (0);
+
+-- Indexed assets that the current transaction changed. Triggers fill it, and refreshStaleAssets empties it.
+CREATE TABLE stale_assets (asset_rowid INTEGER NOT NULL);
 
 -- Separate from the progress, so that screens reload once and not after every batch.
 CREATE TABLE asset_index_state (is_ready BOOLEAN NOT NULL);
@@ -131,19 +134,12 @@ INSERT INTO asset_index_state VALUES (0);
 
 const LAST_ROWID = '(SELECT last_rowid FROM asset_index_progress)';
 
-/** `rowidTest` completes a condition on the asset's rowid, such as `= new.rowid`. */
-const buildRemoval = (rowidTest: string): string => `
-  DELETE FROM asset_list WHERE asset_rowid ${rowidTest};
-  DELETE FROM asset_search WHERE rowid ${rowidTest};`;
-
-const buildInsertion = (rowidTest: string): string => `
-  INSERT INTO asset_list SELECT * FROM asset_list_source WHERE asset_rowid ${rowidTest};
-  INSERT INTO asset_search (rowid, tokens) SELECT * FROM asset_search_source WHERE asset_rowid ${rowidTest};`;
-
-/** Indexes an asset again when a row whose name it shows arrives or is renamed. */
+/** Marks an asset as stale when a row whose name it shows arrives or is renamed. */
 function buildNameTriggers(table: string, nameColumn: string, referenceColumn: string): string {
-  const rowidTest = `IN (SELECT rowid FROM assets WHERE ${referenceColumn} = new.id AND rowid <= ${LAST_ROWID})`;
-  const body = `BEGIN ${buildRemoval(rowidTest)} ${buildInsertion(rowidTest)} END;`;
+  const body = `
+BEGIN
+  INSERT INTO stale_assets SELECT rowid FROM assets WHERE ${referenceColumn} = new.id AND rowid <= ${LAST_ROWID};
+END;`;
   return `
 CREATE TRIGGER asset_index_after_${table}_insert AFTER INSERT ON ${table} WHEN ${LAST_ROWID} > 0 ${body}
 CREATE TRIGGER asset_index_after_${table}_rename AFTER UPDATE ON ${table}
@@ -164,13 +160,13 @@ BEGIN
 END;
 
 CREATE TRIGGER asset_index_after_insert AFTER INSERT ON assets WHEN new.rowid <= ${LAST_ROWID}
-BEGIN ${buildInsertion('= new.rowid')} END;
+BEGIN INSERT INTO stale_assets VALUES (new.rowid); END;
 
 CREATE TRIGGER asset_index_after_update AFTER UPDATE ON assets WHEN new.rowid <= ${LAST_ROWID}
-BEGIN ${buildRemoval('= new.rowid')} ${buildInsertion('= new.rowid')} END;
+BEGIN INSERT INTO stale_assets VALUES (new.rowid); END;
 
 CREATE TRIGGER asset_index_after_delete AFTER DELETE ON assets WHEN old.rowid <= ${LAST_ROWID}
-BEGIN ${buildRemoval('= old.rowid')} END;
+BEGIN INSERT INTO stale_assets VALUES (old.rowid); END;
 ${buildNameTriggers('locations', 'name', 'location_id')}
 ${buildNameTriggers('categories', 'name', 'category_id')}
 ${buildNameTriggers('user_profiles', 'display_name', 'holder_user_id')}
