@@ -58,3 +58,8 @@ export function useOverlayPresence(isOpen: boolean, onClosed?: () => void): bool
 
   return isRegistered && phase !== 'dismissing';
 }
+
+/** Whether any sheet or dialog is on screen. */
+export function useHasOverlay(): boolean {
+  return usePhaseStore((phases) => Object.keys(phases).length > 0);
+}

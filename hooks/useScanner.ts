@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { create } from 'zustand';
 
 import { useServices } from '@/context/ServicesContext';
 import { normaliseCode } from '@/domain/assets/normalise-code';
@@ -40,13 +41,16 @@ const HAPTIC_PATTERNS: Record<ScanOutcome, HapticPattern> = {
 
 const FEEDBACK_DURATION_MS = 4000;
 
+/** Shared by all scanners, so that the torch is still on for the next label in a dark room. */
+const useTorchStore = create(() => ({ isTorchOn: false }));
+
 export function useScanner(onScan: ScanHandler, isPaused: boolean): ScannerState {
   const { playHaptic, getCurrentTime } = useServices();
   const getFailureMessage = useFailureMessage();
   const access = useCameraAccess();
   const isPhotoPickerOpen = useIsPhotoPickerOpen();
   const isActive = useIsFocused() && access.isInForeground && !isPaused && !isPhotoPickerOpen;
-  const [isTorchOn, setIsTorchOn] = useState(false);
+  const { isTorchOn } = useTorchStore();
   const [feedback, setFeedback] = useState<ScanFeedback | null>(null);
   const [isNewScan] = useState(createRepeatFilter);
   const [mutex] = useState(() => new Mutex());
@@ -83,7 +87,7 @@ export function useScanner(onScan: ScanHandler, isPaused: boolean): ScannerState
     isActive,
     isTorchOn,
     feedback,
-    toggleTorch: () => setIsTorchOn(!isTorchOn),
+    toggleTorch: () => useTorchStore.setState({ isTorchOn: !isTorchOn }),
     submitCameraCode(code) {
       if (isNewScan(code, getCurrentTime())) void submitCode(code);
     },

@@ -6,6 +6,8 @@ import { Scanner } from '@/components/scan/Scanner';
 import { RuleError } from '@/domain/changes/rule-error';
 import type { ScanFeedback, ScanOutcome } from '@/hooks/useScanner';
 import type { PermissionStatus } from '@/services/services';
+import { requestConfirmation } from '@/store/feedback-store';
+import { trackPhotoPicker } from '@/store/photo-picker-store';
 import { renderScreen } from '@/tests/support/render-screen';
 import { createScreenServices, scanCode } from '@/tests/support/screen-services';
 
@@ -94,6 +96,25 @@ it('stops the camera below another screen', async () => {
   await act(async () => router.push('/asset/1'));
 
   expect(findCamera()).toBeNull();
+});
+
+it('stops the camera below a dialog', async () => {
+  await renderScanner();
+
+  await act(async () => void requestConfirmation({ title: 'Undo?', confirmLabel: 'Undo' }));
+
+  expect(findCamera()).toBeNull();
+});
+
+it('stops the camera until the photo picker returns', async () => {
+  await renderScanner();
+  let closePicker = (): void => undefined;
+
+  await act(async () => void trackPhotoPicker(() => new Promise<void>((resolve) => (closePicker = resolve))));
+  expect(findCamera()).toBeNull();
+
+  await act(async () => closePicker());
+  expect(findCamera()).not.toBeNull();
 });
 
 it('offers typed entry and the settings when the camera is blocked', async () => {

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CameraArea } from '@/components/scan/CameraArea';
@@ -12,6 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { DARK_THEME } from '@/constants/theme';
 import { isCameraRefused } from '@/hooks/useCameraAccess';
+import { useHasOverlay } from '@/hooks/useOverlayPresence';
 import { useScanner, type ScanHandler } from '@/hooks/useScanner';
 import { useTheme } from '@/hooks/useTheme';
 import { navigateBack } from '@/utils/navigate-back';
@@ -20,7 +22,7 @@ type ScannerProps = {
   readonly title: string;
   readonly hint?: string;
   readonly onScan: ScanHandler;
-  /** Stops the camera. Set it while a sheet covers the scanner. */
+  /** Stops the camera, which also stops by itself below a sheet, a dialog or the photo picker. */
   readonly isPaused?: boolean;
   /** Keeps the panel at one height, so that the viewfinder does not move between scans. */
   readonly isPanelFixed?: boolean;
@@ -50,7 +52,8 @@ export function Scanner({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const scanner = useScanner(onScan, isPaused);
+  const hasOverlay = useHasOverlay();
+  const scanner = useScanner(onScan, isPaused || hasOverlay);
   const [isEntryOpen, setIsEntryOpen] = useState(false);
   const panelRef = useRef<ScrollView>(null);
   const isRefused = isCameraRefused(scanner.access);
@@ -67,7 +70,12 @@ export function Scanner({
   }, [scanner.feedback]);
 
   return (
-    <View style={[styles.screen, isLandscape && styles.row]}>
+    // Typed entry keeps the keyboard open, which would hide the result.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.screen, isLandscape && styles.row]}
+    >
       <FocusedStatusBar />
       <CameraArea scanner={scanner} hint={hint ?? t('hint')} style={[styles.fill, cameraPadding]}>
         <View style={styles.controls}>
@@ -100,10 +108,12 @@ export function Scanner({
           </View>
           {toolbar}
           {(isEntryOpen || isRefused) && (
-            <CodeEntry
-              isFocusRequested={isEntryOpen && scanner.isActive}
-              onSubmit={scanner.submitTypedCode}
-            />
+            <View style={styles.entry}>
+              <CodeEntry
+                isFocusRequested={isEntryOpen && scanner.isActive}
+                onSubmit={scanner.submitTypedCode}
+              />
+            </View>
           )}
         </View>
       </CameraArea>
@@ -125,7 +135,7 @@ export function Scanner({
           {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
         </View>
       )}
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 
@@ -138,6 +148,7 @@ const styles = StyleSheet.create({
   side: { flex: 1, minWidth: SIZES.touchTarget, flexDirection: 'row', gap: SPACING.sm },
   actions: { minWidth: 2 * SIZES.touchTarget + SPACING.sm, justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
+  entry: { width: '100%', maxWidth: SIZES.formMaxWidth, alignSelf: 'center' },
   bottomPanel: {
     maxHeight: '58%',
     marginTop: -RADII.sheet,

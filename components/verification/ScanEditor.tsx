@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,31 +18,18 @@ type ScanEditorProps = {
   readonly item: RunItem;
   readonly fix: PositionFix;
   readonly onUndone: () => void;
-  /** Tells a scanner when one of this component's sheets covers it. */
-  readonly onSheetToggle?: (isOpen: boolean) => void;
   /** Offers to correct the current room, for a user who walked on without changing it. */
   readonly onRoomCorrected?: (roomId: string) => void;
 };
 
 /** Everything that can follow a scan: condition, move, photo, note and undo. Give it the item's id as its key. */
-export function ScanEditor({
-  item,
-  fix,
-  onUndone,
-  onSheetToggle,
-  onRoomCorrected,
-}: ScanEditorProps): ReactElement {
+export function ScanEditor({ item, fix, onUndone, onRoomCorrected }: ScanEditorProps): ReactElement {
   const { t } = useTranslation(['verification', 'common']);
   const actions = useItemActions(item, fix);
   const isOwnScan = useProfile().id === item.by_user_id;
   const [openSheet, setOpenSheet] = useState<'photo' | 'note' | null>(null);
   const { asset } = item;
   const room = asset.location_name ?? t('item.unknownRoom');
-
-  useEffect(() => {
-    onSheetToggle?.(openSheet !== null);
-    return () => onSheetToggle?.(false);
-  }, [openSheet, onSheetToggle]);
 
   async function correctRoom(): Promise<void> {
     if (await actions.saveValues({ found_location_id: asset.location_id }))

@@ -42,7 +42,7 @@ export function ScanScreen(): ReactElement {
 
   return (
     <>
-      <Scanner title={t('title')} isPaused={linkedCode !== null} onScan={scanCode}>
+      <Scanner title={t('title')} onScan={scanCode}>
         {lookup && (
           <LookupResult
             lookup={lookup}

@@ -36,7 +36,6 @@ function RunScanner({ run }: { readonly run: RunWithProgress }): ReactElement {
   const room = useRow('locations', roomId).data?.name;
   const lastItem = useRunItem(scanning.lastItemId);
   const [isRoomPickerOpen, setIsRoomPickerOpen] = useState(false);
-  const [isEditorSheetOpen, setIsEditorSheetOpen] = useState(false);
   const [linkedCode, setLinkedCode] = useState<string | null>(null);
   const [openItemId, setOpenItemId] = useState<string | null>(null);
   const progress = t('run.progress', { found: run.found_count, expected: run.expected_count });
@@ -46,7 +45,6 @@ function RunScanner({ run }: { readonly run: RunWithProgress }): ReactElement {
       <Scanner
         title={run.name}
         hint={t('scanner.hint')}
-        isPaused={isRoomPickerOpen || isEditorSheetOpen || linkedCode !== null || openItemId !== null}
         isPanelFixed
         onScan={scanning.scanCode}
         toolbar={
@@ -87,7 +85,6 @@ function RunScanner({ run }: { readonly run: RunWithProgress }): ReactElement {
               item={lastItem}
               fix={fix}
               onUndone={scanning.clearLastScan}
-              onSheetToggle={setIsEditorSheetOpen}
               onRoomCorrected={scanning.changeRoom}
             />
           </>
