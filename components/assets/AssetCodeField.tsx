@@ -8,9 +8,10 @@ import { TextField } from '@/components/ui/TextField';
 import { SPACING } from '@/constants/layout';
 import { useAccount } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
-import { findCodeOwner } from '@/db/assets/find-code-owner';
+import { findCodeOwner, findLabelOwner } from '@/db/assets/find-code-owner';
 import { generateCode } from '@/domain/assets/generate-code';
 import type { Asset } from '@/domain/rows';
+import { parseLocationLabel } from '@/domain/scan/match-code';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useFailureMessage } from '@/hooks/useFailureMessage';
 import type { ScanFeedback } from '@/hooks/useScanner';
@@ -46,7 +47,8 @@ export function AssetCodeField({
 
   // The camera often still points at the label that was just saved, so a used code keeps the scanner open.
   async function acceptScan(scannedCode: string): Promise<ScanFeedback | void> {
-    const scannedOwner = await database.read((reader) => findCodeOwner(reader, scannedCode, assetId));
+    if (parseLocationLabel(scannedCode) !== null) return { outcome: 'unknown', message: t('form.roomLabel') };
+    const scannedOwner = await database.read((reader) => findLabelOwner(reader, scannedCode, assetId));
     if (scannedOwner !== null) return { outcome: 'repeated', message: describeDuplicate(scannedOwner) };
     onChange(scannedCode);
   }

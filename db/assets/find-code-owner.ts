@@ -10,6 +10,12 @@ export async function findCodeOwner(reader: Reader, code: string, assetId: strin
   return assets.find(({ id }) => id !== assetId) ?? null;
 }
 
+/** An asset other than `assetId` that scanning `label` opens, also by an alternate code, a GTIN or a URL. */
+export async function findLabelOwner(reader: Reader, label: string, assetId: string): Promise<Asset | null> {
+  const { matches } = await lookUpCode(reader, label, ['asset']);
+  return matches.find(({ row }) => row.id !== assetId)?.row ?? null;
+}
+
 /** An asset other than `assetId` that has `serialNumber`. */
 export async function findSerialNumberOwner(
   reader: Reader,

@@ -12,6 +12,7 @@ import {
   LAPTOP,
   listQueuedChanges,
   pressControl,
+  ROOM_ID,
   storeRegister,
 } from '@/tests/support/asset-screens';
 import { renderScreen, type RenderedScreen } from '@/tests/support/render-screen';
@@ -83,6 +84,32 @@ it('keeps scanning when the camera still sees the label that was just saved', as
   await scanCode('A-0003');
 
   expect(await screen.findByDisplayValue('A-0003')).toBeOnTheScreen();
+});
+
+it.each([
+  ['another form of a registered label', 'https://assets.example/t/A-0001', /already in use/],
+  ['the label of a room', `tagstead:location:${ROOM_ID}`, 'This is a room’s label'],
+])('does not take %s as the code', async (_name, label, expectedMessage) => {
+  await renderDuplicate();
+  await pressControl('Scan the label');
+  await screen.findByTestId('barcode-camera');
+
+  await scanCode(label);
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  expect(screen.queryByDisplayValue(label, { includeHiddenElements: true })).toBeNull();
+});
+
+it('keeps the torch on for the next asset', async () => {
+  await renderDuplicate();
+  await pressControl('Scan the label');
+  await pressControl('Turn torch on');
+  await scanCode('A-0002');
+  await advanceTimers();
+
+  await pressControl('Save and add next');
+
+  expect(await screen.findByRole('button', { name: 'Turn torch off' })).toBeOnTheScreen();
 });
 
 it('asks before a scanned code replaces an unfinished asset', async () => {
