@@ -43,6 +43,13 @@ export function AssetOverview({ asset, onVerify }: AssetOverviewProps): ReactEle
       {asset.status === 'disposed' && (
         <Banner tone="neutral" icon="lock-closed" message={t('errors:asset_disposed')} />
       )}
+      {asset.status === 'missing' && asset.deleted_at === null && (
+        <Banner
+          tone="warning"
+          message={t('detail.missing')}
+          action={{ label: t('detail.markFound'), onPress: onVerify }}
+        />
+      )}
       <CustodyCard asset={asset} />
       <AssetFacts asset={asset} onVerify={onVerify} />
     </>

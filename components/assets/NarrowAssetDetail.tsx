@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AssetDetails } from '@/components/assets/AssetDetails';
@@ -33,6 +33,8 @@ export type AssetDetailLayoutProps = {
 const SECTIONS = ['history', 'details', 'tasks'] as const;
 /** Below the status bar. */
 const GALLERY_HEIGHTS = { withPhoto: 230, withoutPhoto: 170 };
+/** Of the window's height, so that a short phone shows the asset's facts without scrolling. */
+const MAX_GALLERY_RATIO = 0.28;
 
 /** One column: the photos under a floating header, a sheet over them, and the actions at the bottom. */
 export function NarrowAssetDetail({
@@ -44,11 +46,15 @@ export function NarrowAssetDetail({
   const { t } = useTranslation(['assets', 'common']);
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
   const { primary, move, edit } = useAssetActions(asset);
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('history');
   const [isPastGallery, setIsPastGallery] = useState(false);
   const hasPhoto = asset.thumbnail_photo_id !== null;
-  const galleryHeight = hasPhoto ? GALLERY_HEIGHTS.withPhoto : GALLERY_HEIGHTS.withoutPhoto;
+  const galleryHeight = Math.min(
+    hasPhoto ? GALLERY_HEIGHTS.withPhoto : GALLERY_HEIGHTS.withoutPhoto,
+    windowHeight * MAX_GALLERY_RATIO,
+  );
   const headerOverlapOffset = galleryHeight - RADII.sheet - SIZES.touchTarget - SPACING.lg;
 
   return (

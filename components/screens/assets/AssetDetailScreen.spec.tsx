@@ -44,6 +44,25 @@ it('says that history is still downloading', async () => {
   expect(await screen.findByText(/History is still downloading/)).toBeOnTheScreen();
 });
 
+it('verifies a missing asset from its banner', async () => {
+  const { account } = await renderDetail([{ ...LAPTOP, status: 'missing' }]);
+  await pressControl('I found it');
+  await pressControl('Mark as verified');
+  expect(await listQueuedChanges(account)).toMatchObject([{ payload: { kind: 'verify' } }]);
+});
+
+it.each([
+  ['officer', 0],
+  ['controller', 0],
+  ['supervisor', 2],
+] as const)('offers the field actions to the role %s, and %i ways to retire', async (role, expectedCount) => {
+  await renderScreen(<AssetDetailScreen assetId={LAPTOP.id} />, { role, arrange: storeRegister });
+  expect(await screen.findAllByRole('button', { name: /^(Edit|Move|Check out|Add photo)$/ })).toHaveLength(4);
+
+  await pressControl('More actions');
+  expect(screen.queryAllByRole('button', { name: /Delete|Dispose/ })).toHaveLength(expectedCount);
+});
+
 it('deletes and restores', async () => {
   const { account } = await renderDetail();
   await pressControl('More actions');

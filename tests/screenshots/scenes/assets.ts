@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import {
   chooseOption,
   insertLaptop,
+  insertReferences,
   openAsset,
   openAssetsTab,
   takePhoto,
@@ -59,7 +60,11 @@ export const scenes = [
     async ({ page }) => {
       await openAsset(page, 'A-0003');
     },
-    { ...SUPERVISOR, displayName: 'tablet-landscape', variants: ['tablet-light', 'tablet-dark', 'tablet-portrait'] },
+    {
+      ...SUPERVISOR,
+      displayName: 'tablet-landscape',
+      variants: ['tablet-light', 'tablet-dark', 'tablet-portrait'],
+    },
   ),
   createScene(
     'empty',
@@ -113,6 +118,28 @@ export const scenes = [
       await chooseMenuAction(context, /^Delete /);
       await tapButton(context.page, 'Delete');
       await context.page.getByRole('button', { name: 'Restore' }).waitFor();
+    },
+    NEW_ORGANISATION,
+  ),
+  createScene(
+    'detail-missing',
+    async ({ api, page }) => {
+      const references = await insertReferences(api);
+      await api.insertRow('assets', {
+        ...references,
+        code: 'COUNCIL-2019-FURNITURE-000184273',
+        description: 'Height-adjustable conference table with integrated cable management, oak veneer',
+        condition: 'fair',
+      });
+      const runId = await api.insertRow('verification_runs', {
+        name: 'Audit',
+        location_id: references.location_id,
+      });
+      await api.pushChanges([
+        { table: 'verification_runs', op: 'update', record_id: runId, payload: { status: 'submitted' } },
+      ]);
+      await openAsset(page, 'COUNCIL');
+      await page.getByText('I found it').waitFor();
     },
     NEW_ORGANISATION,
   ),
