@@ -25,7 +25,7 @@ export type ItemActions = {
 export function useItemActions(item: RunItem, fix: PositionFix): ItemActions {
   const { t } = useTranslation('verification');
   const { createUuid } = useServices();
-  const { database } = useAccount();
+  const { database, userId } = useAccount();
   const { queueChanges } = useQueueChanges();
   const confirmDistance = useDistanceConfirmation();
   const toast = useToast();
@@ -65,7 +65,8 @@ export function useItemActions(item: RunItem, fix: PositionFix): ItemActions {
 
   async function undoScan(): Promise<boolean> {
     const photoIds = await database.read((reader) => listScanPhotoIds(reader, item.id, item.by_user_id));
-    if ((photoIds.length > 0 || item.note !== '') && !(await confirmUndo())) return false;
+    const isRepeatable = item.by_user_id === userId && photoIds.length === 0 && item.note === '';
+    if (!isRepeatable && !(await confirmUndo())) return false;
     const photoDeletions = photoIds.map((record_id): ChangeInput => ({
       type: 'photos.delete',
       record_id,

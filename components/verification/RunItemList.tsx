@@ -25,6 +25,7 @@ type RunItemListProps = {
 };
 
 const EMPTY_TITLE_KEYS = {
+  anyResult: 'empty.other',
   missing: 'empty.missing',
   unaccounted: 'empty.missing',
   found: 'empty.found',

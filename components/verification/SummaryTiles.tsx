@@ -12,7 +12,7 @@ import type { GroupCounts, ItemGroup } from '@/db/verification/item-groups';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsCompact } from '@/hooks/useIsCompact';
 
-export type SummaryGroup = Exclude<ItemGroup, 'missing'>;
+export type SummaryGroup = Exclude<ItemGroup, 'anyResult' | 'missing'>;
 
 type SummaryTilesProps = {
   readonly counts: GroupCounts;

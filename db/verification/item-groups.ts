@@ -33,6 +33,8 @@ export const PHOTO_COUNT = `(
 const IS_SEEN = "items.result IN ('found', 'unexpected')";
 
 export const GROUP_CONDITIONS = {
+  // Naming every result lets the room follow it in `verification_items_by_room`.
+  anyResult: "items.result IN ('pending', 'missing', 'accounted_elsewhere', 'found', 'unexpected')",
   missing: "items.result IN ('pending', 'missing')",
   found: "items.result = 'found'",
   unexpected: "items.result = 'unexpected'",

@@ -1,6 +1,6 @@
 import { findRow } from '@/db/rows';
 import { countItemGroups, type ItemGroup } from '@/db/verification/item-groups';
-import { listRunItems } from '@/db/verification/run-items';
+import { listRemainingItems, listRunItems } from '@/db/verification/run-items';
 import { findRun } from '@/db/verification/runs';
 import type { ChangeInput } from '@/domain/changes/change';
 import type { Asset, Schemas } from '@/domain/rows';
@@ -80,6 +80,21 @@ it('searches without regard to accents', async () => {
   await account.database.write(completeAssetIndex);
 
   expect(await listLabels('missing', { searchText: 'etagere' })).toEqual(['Room 10: A-1']);
+});
+
+it('searches found and missing assets together', async () => {
+  await account.database.write(completeAssetIndex);
+  await queueChanges(buildScanChange(runId, chairs[0]!.record_id));
+
+  expect(await listLabels('anyResult', { searchText: 'chair' })).toEqual(['Room 2: A-3', 'Room 10: A-2']);
+});
+
+it('no longer expects an asset in a room that it was moved out of', async () => {
+  await queueMovement(desk.record_id, { kind: 'move', to_location_id: room10.record_id });
+
+  expect(
+    await account.database.read((reader) => listRemainingItems(reader, runId, room2.record_id, 10)),
+  ).toMatchObject({ itemCount: 1, items: [{ asset: { code: 'A-3' } }] });
 });
 
 it('keeps the progress counts through scans and an undo', async () => {

@@ -146,8 +146,8 @@ export async function listRemainingItems(
 ): Promise<{ itemCount: number; items: RunItem[] }> {
   const remainingItems = await reader.selectRows<{ id: string }>(
     `SELECT id FROM (
-       SELECT id, ${ITEM_CODE_KEY} AS code_key FROM verification_items AS items
-       WHERE run_id = ? AND ${GROUP_CONDITIONS.missing} AND ${ITEM_ROOM_ID} = ?
+       SELECT items.id, ${ITEM_CODE_KEY} AS code_key FROM ${ITEM_SOURCE}
+       WHERE items.run_id = ? AND ${GROUP_CONDITIONS.unaccounted} AND ${ITEM_ROOM_ID} = ?
        LIMIT ${MAX_REMAINING_COUNT}
      )
      ORDER BY code_key`,

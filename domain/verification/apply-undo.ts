@@ -16,7 +16,9 @@ type ScanHistory = {
 
 /** Undoes the actor's own scans. A supervisor who has none undoes everyone's. */
 function splitHistory(movements: readonly Movement[], runId: string, actor: Actor): ScanHistory {
-  const sortedMovements = [...movements].sort((first, second) => first.at.localeCompare(second.at));
+  const sortedMovements = [...movements].sort(
+    (first, second) => first.at.localeCompare(second.at) || first.id.localeCompare(second.id),
+  );
   const scans = sortedMovements.filter(({ run_id }) => run_id === runId);
   const ownScans = scans.filter(({ by_user_id }) => by_user_id === actor.id);
   const undone = ownScans.length === 0 && hasPermission(actor.role, 'manageRuns') ? scans : ownScans;

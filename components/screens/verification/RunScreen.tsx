@@ -56,6 +56,7 @@ export function RunScreen({ runId, isPane = false }: RunScreenProps): ReactEleme
   const [group, setGroup] = useState<(typeof GROUPS)[number]>('missing');
   const [searchText, setSearchText] = useState<string | null>(null);
   const isSearching = searchText !== null;
+  const trimmedText = searchText?.trim() ?? '';
 
   return (
     <StackScreen
@@ -90,21 +91,23 @@ export function RunScreen({ runId, isPane = false }: RunScreenProps): ReactEleme
         {(loadedRun) => (
           <RunItemList
             run={loadedRun}
-            group={group}
-            searchText={searchText?.trim()}
+            group={trimmedText === '' ? group : 'anyResult'}
+            searchText={trimmedText}
             header={
-              <View style={styles.header}>
-                {!isSearching && <RunCard run={loadedRun} />}
-                <Segmented
-                  label={t('run.filterLabel')}
-                  options={GROUPS.map((value) => ({
-                    value,
-                    label: t(`run.tabs.${value}`, { count: loadedRun[`${value}_count`] }),
-                  }))}
-                  value={group}
-                  onChange={setGroup}
-                />
-              </View>
+              trimmedText !== '' ? undefined : (
+                <View style={styles.header}>
+                  {!isSearching && <RunCard run={loadedRun} />}
+                  <Segmented
+                    label={t('run.filterLabel')}
+                    options={GROUPS.map((value) => ({
+                      value,
+                      label: t(`run.tabs.${value}`, { count: loadedRun[`${value}_count`] }),
+                    }))}
+                    value={group}
+                    onChange={setGroup}
+                  />
+                </View>
+              )
             }
           />
         )}

@@ -63,6 +63,16 @@ export const scenes = [
     },
   },
   {
+    name: 'run-search',
+    role: 'officer',
+    async steps(context) {
+      await openRun(context, OPEN_RUN);
+      await pressButton(context.page, 'Search this run');
+      await context.page.getByRole('searchbox').fill('latitude');
+      await context.page.getByText('Found', { exact: true }).first().waitFor();
+    },
+  },
+  {
     name: 'run-not-found',
     role: 'officer',
     variants: ['phone-light'],
