@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/IconButton';
@@ -24,6 +24,9 @@ type TabScreenProps = {
   readonly children: ReactNode;
 };
 
+/** Below this width, a large title does not fit between a back button and two actions. */
+const LARGE_TITLE_MIN_WIDTH = 380;
+
 export function TabScreen({
   title,
   detail,
@@ -36,18 +39,21 @@ export function TabScreen({
   const insets = useSafeAreaInsets();
   const isTablet = useIsTablet();
   const { clearance } = useTabBarLayout();
+  const { width, fontScale } = useWindowDimensions();
+  const hasBackButton = isRailOnly && !isTablet;
+  const isTitleSmall = hasBackButton && width / fontScale < LARGE_TITLE_MIN_WIDTH;
 
   return (
     <View style={styles.screen}>
       <View style={[styles.header, { paddingTop: insets.top + SPACING.md }]}>
         <View style={styles.titleRow}>
-          {isRailOnly && !isTablet && (
+          {hasBackButton && (
             <IconButton icon="chevron-back" label={t('actions.back')} onPress={navigateBack} />
           )}
           <View style={styles.titles}>
             <Text
               role="heading"
-              variant="largeTitle"
+              variant={isTitleSmall ? 'headline' : 'largeTitle'}
               numberOfLines={1}
               adjustsFontSizeToFit
               maxFontSizeMultiplier={1.4}
