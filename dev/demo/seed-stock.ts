@@ -33,9 +33,10 @@ const ITEMS = [
 
 type ItemCode = (typeof ITEMS)[number][0];
 
-/** Code, store, quantity, recipient and reason. */
+/** Code, store, quantity, recipient and reason. A reason that is the title of a service job makes it a part. */
 const DISBURSEMENTS: readonly (readonly [ItemCode, StoreName, number, string, string])[] = [
-  ['S-1044', 'Depot store', 4, 'Water services', 'Pump overhaul'],
+  ['S-1044', 'Depot store', 3, 'Water services', 'Pump overhaul'],
+  ['S-1044', 'Depot store', 1, 'Water services', 'Service the borehole pump'],
   ['S-1102', 'Depot store', 12, 'Parks and gardens', 'Seasonal staff'],
   ['S-1102', 'Depot store', 2, 'Thabo Khumalo', 'Replacement pair'],
   ['S-1210', 'Depot store', 12.5, 'Roads and transport', 'Tipper service'],
@@ -79,8 +80,10 @@ async function seedLedger({ api, locationIds }: DemoData): Promise<ItemIdsByCode
       await requireData(client.POST('/stock/receive', { body }));
     }
   }
+  const tasks = await api.officer.pullRows('tasks');
   for (const [code, store, qty, recipient, reason] of DISBURSEMENTS) {
-    const body = { item_id: itemIds[code], location_id: locationIds[store], qty, recipient, reason };
+    const task_id = tasks.find(({ title }) => title === reason)?.id;
+    const body = { item_id: itemIds[code], location_id: locationIds[store], qty, recipient, reason, task_id };
     await requireData(api.officer.client.POST('/stock/disburse', { body }));
   }
   const stores = { from_location_id: locationIds['Depot store'], to_location_id: locationIds['IT store'] };
