@@ -27,8 +27,11 @@ export function TakeBanners({ take }: { readonly take: StockTake }): ReactElemen
   const merge = useAction(async () => {
     const takeId = await database.write((transaction) => mergeDuplicateTake(transaction, profile, take));
     sync.requestSync();
+    if (takeId === take.id) return showSuccess(t('refused.resent'));
     showSuccess(t('refused.merged'));
-    router.replace(`/take/${takeId}`);
+    // The count screen of the duplicate may lie below its review.
+    router.dismissTo('/stock-takes');
+    router.push(`/take/${takeId}`);
   });
 
   return (

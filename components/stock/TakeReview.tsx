@@ -32,7 +32,7 @@ export function TakeReview({ take }: { readonly take: TakeSummary }): ReactEleme
   const canDecide = usePermission('approveTakes') && take.status === 'submitted';
   const decision = useTakeDecision(take.id);
   const { lateCounts, isDuplicate } = useTakeRefusals(take.id);
-  const [group, setGroup] = useState<TakeLineGroup>(take.variance_count > 0 ? 'variances' : 'matches');
+  const [chosenGroup, setChosenGroup] = useState<TakeLineGroup | null>(null);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   async function endCounting(status: 'submitted' | 'rejected'): Promise<void> {
@@ -79,6 +79,9 @@ export function TakeReview({ take }: { readonly take: TakeSummary }): ReactEleme
     return take.status === 'submitted' && !canDecide ? t('review.readOnlyNotice') : null;
   }
 
+  const groups: TakeLineGroup[] =
+    take.uncounted_count > 0 ? ['variances', 'matches', 'uncounted'] : ['variances', 'matches'];
+  const defaultGroup = take.variance_count > 0 ? 'variances' : 'matches';
   const notice = getNotice();
   const recountNames = decision.recountItems.map(({ name }) => name).join(', ');
   return (
@@ -100,9 +103,9 @@ export function TakeReview({ take }: { readonly take: TakeSummary }): ReactEleme
     >
       <TakeLineList
         take={take}
-        groups={take.uncounted_count > 0 ? ['variances', 'matches', 'uncounted'] : ['variances', 'matches']}
-        group={group}
-        onGroupChange={setGroup}
+        groups={groups}
+        group={groups.find((group) => group === chosenGroup) ?? defaultGroup}
+        onGroupChange={setChosenGroup}
         onLinePress={({ item_id }) => router.push(`/stock-item/${item_id}`)}
       >
         <Card>

@@ -26,13 +26,17 @@ function isCount(change: PendingChange): change is PendingCount {
   return change.type === 'stock_counts.insert';
 }
 
+function isDuplicateInsert({ problem }: PendingChange): boolean {
+  return problem?.error_code === 'take_already_open';
+}
+
 export async function getTakeRefusals(reader: Reader, takeId: string): Promise<TakeRefusals> {
   const changes = (await listPendingChanges(reader, ['rejected'])).filter(
     ({ subject_id }) => subject_id === takeId,
   );
   return {
     lateCounts: changes.filter(isCount).filter(({ problem }) => problem?.error_code === 'take_not_open'),
-    isDuplicate: changes.some(({ problem }) => problem?.error_code === 'take_already_open'),
+    isDuplicate: changes.some(isDuplicateInsert),
   };
 }
 
@@ -42,7 +46,10 @@ export async function requeueLateCounts(transaction: Transaction, takeId: string
   for (const change of lateCounts) await requeueChange(transaction, change);
 }
 
-/** Moves the counts of a duplicate take to its store's take on the server, and resolves to the id of that take. */
+/**
+ * Moves the counts of a duplicate take to its store's take on the server, and resolves to the id of that take. When
+ * that take has ended meanwhile, `duplicate` is queued again and the result is its own id.
+ */
 export async function mergeDuplicateTake(
   transaction: Transaction,
   actor: Actor,
@@ -50,11 +57,16 @@ export async function mergeDuplicateTake(
 ): Promise<string> {
   const activeTakes = await findActiveTakes(createRowReader(transaction), duplicate.location_id);
   const takeId = activeTakes.find(({ id }) => id !== duplicate.id)?.id;
-  const { isDuplicate } = await getTakeRefusals(transaction, duplicate.id);
-  if (!isDuplicate || takeId === undefined) throw new RuleError('take_not_open');
+  const changes = await listTakeChanges(transaction, duplicate.id);
+  const refusedInsert = changes.find(isDuplicateInsert);
+  if (refusedInsert === undefined) throw new RuleError('take_not_open');
+  if (takeId === undefined) {
+    await requeueChange(transaction, refusedInsert);
+    return duplicate.id;
+  }
 
   await withoutLocalEffects(transaction, actor, async () => {
-    for (const change of (await listTakeChanges(transaction, duplicate.id)).filter(isCount)) {
+    for (const change of changes.filter(isCount)) {
       const count = buildCountInsert({ ...change.payload, take_id: takeId });
       await requeueChange(transaction, { ...change, ...count, subject_id: takeId });
     }

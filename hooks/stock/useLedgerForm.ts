@@ -90,6 +90,8 @@ export function useLedgerForm(options: LedgerFormOptions): LedgerFormState {
   };
 
   function updateValues(changedValues: Partial<LedgerFormValues>): void {
+    // An edit would store the draft again, and the sent quantity could then be sent under another id.
+    if (sendAction.isPending) return;
     const isNewItem = changedValues.itemId !== undefined;
     const newValues = { ...values, sourceId: isNewItem ? null : sourceId, ...changedValues };
     if (isNewItem || changedValues.sourceId !== undefined) setServerAvailable(null);

@@ -6,6 +6,7 @@ import {
   loseDisbursementResponses,
   openDisburseForm,
   openStockItem,
+  openStockTakes,
 } from './support/stock';
 
 test('a double tap whose response is lost disburses once, and the app says so after a restart', async ({
@@ -114,4 +115,43 @@ test('an approval that would go below zero names the item, and rejecting asks fo
 
   await expect(page.getByText('Sent back by a supervisor')).toBeVisible();
   await expect(page.getByText('Please count again: Shaft seal')).toBeVisible();
+});
+
+test('a controller cancels a take from its review', async ({ api, openDevice }) => {
+  await (await TestStock.create(api, 20)).openTake();
+  const { page } = await openDevice('controller');
+  await openStockTakes(page);
+  await page.getByRole('button', { name: /^Depot store.*Started/ }).click();
+  await page.getByRole('button', { name: 'Review and submit' }).click();
+
+  await page.getByRole('button', { name: 'More actions' }).click();
+  await page.getByRole('button', { name: 'Cancel stock take' }).click();
+  await page.getByText('Cancel this stock take?').waitFor();
+  await page.getByRole('button', { name: 'Cancel stock take' }).last().click();
+
+  await expect(page.getByText('Cancelled', { exact: true }).filter({ visible: true })).toBeVisible();
+  await expect.poll(() => api.pullRows('stock_takes')).toMatchObject([{ status: 'rejected' }]);
+});
+
+test('counts of a take started offline are added to the take of a colleague', async ({ api, openDevice }) => {
+  const stock = await TestStock.create(api, 20);
+  const device = await openDevice('controller');
+  const { page } = device;
+  await openStockTakes(page);
+  await device.setOffline(true);
+  await page.getByRole('button', { name: 'Start a stock take' }).click();
+  await page.getByRole('dialog').getByText('Depot store').click();
+  await page.getByRole('button', { name: /^Shaft seal.*expected/ }).click();
+  await page.getByRole('textbox', { name: 'Counted quantity' }).fill('17');
+  await page.getByRole('button', { name: 'Save and go to next' }).click();
+  await page.getByText('Every expected item is counted').waitFor();
+  await page.getByRole('button', { name: 'Review and submit' }).click();
+  const takeId = await stock.openTake();
+  await device.setOffline(false);
+
+  await page.getByRole('button', { name: 'Add counts' }).click();
+
+  await expect.poll(() => stock.pullCounts()).toMatchObject([{ take_id: takeId, counted_qty: 17 }]);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('button', { name: 'Start a stock take' })).toBeVisible();
 });

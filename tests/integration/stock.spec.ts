@@ -153,23 +153,44 @@ describe('an offline count', () => {
   });
 });
 
-it('moves the counts of a take that a colleague started first', async () => {
-  await arrangeStock(20);
-  const duplicate = { id: randomUUID(), location_id: stock.storeId };
-  await device.queueChanges(
-    { type: 'stock_takes.insert', record_id: duplicate.id, payload: { location_id: stock.storeId } },
-    buildCountInsert(stock.buildCount(duplicate.id, 20, 17)),
-  );
-  const takeId = await stock.openTake();
-  await device.sync();
+describe('a take that a colleague started first', () => {
+  let duplicate: { id: string; location_id: string };
+  let takeId: string;
 
-  const actor = organisation.api.controller.profile;
-  await device.account.database.write((transaction) => mergeDuplicateTake(transaction, actor, duplicate));
-  await device.sync();
+  beforeEach(async () => {
+    await arrangeStock(20);
+    duplicate = { id: randomUUID(), location_id: stock.storeId };
+    await device.queueChanges(
+      { type: 'stock_takes.insert', record_id: duplicate.id, payload: { location_id: stock.storeId } },
+      buildCountInsert(stock.buildCount(duplicate.id, 20, 17)),
+    );
+    takeId = await stock.openTake();
+    await device.sync();
+  });
 
-  expect(await stock.pullCounts()).toMatchObject([{ take_id: takeId, counted_qty: 17 }]);
-  expect(await device.findRows('stock_takes', { location_id: stock.storeId })).toMatchObject([
-    { id: takeId },
-  ]);
-  expect(await device.listPendingChanges()).toEqual([]);
+  async function mergeAndSync(): Promise<void> {
+    const actor = organisation.api.controller.profile;
+    await device.account.database.write((transaction) => mergeDuplicateTake(transaction, actor, duplicate));
+    await device.sync();
+  }
+
+  it('receives the counts of the duplicate', async () => {
+    await mergeAndSync();
+
+    expect(await stock.pullCounts()).toMatchObject([{ take_id: takeId, counted_qty: 17 }]);
+    expect(await device.findRows('stock_takes', { location_id: stock.storeId })).toMatchObject([
+      { id: takeId },
+    ]);
+    expect(await device.listPendingChanges()).toEqual([]);
+  });
+
+  it('no longer blocks the duplicate once it has ended', async () => {
+    await stock.submitTake(takeId);
+    await stock.approveTake(takeId);
+    await device.sync();
+
+    await mergeAndSync();
+
+    expect(await stock.pullCounts()).toMatchObject([{ take_id: duplicate.id, counted_qty: 17 }]);
+  });
 });
