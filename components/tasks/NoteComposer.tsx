@@ -9,19 +9,20 @@ import { IconButton } from '@/components/ui/IconButton';
 import { SIZES, SPACING } from '@/constants/layout';
 import { MAX_FONT_SCALE, TEXT_VARIANTS } from '@/constants/typography';
 import { LIMITS } from '@/domain/limits';
+import type { Task } from '@/domain/rows';
 import { useNoteDraft } from '@/hooks/tasks/useNoteDraft';
 import { useTheme } from '@/hooks/useTheme';
 
 type NoteComposerProps = {
-  readonly taskId: string;
+  readonly task: Task;
   /** Called when the field gets the focus, and before a note is sent. */
   readonly onCompose: () => void;
 };
 
-export function NoteComposer({ taskId, onCompose }: NoteComposerProps): ReactElement {
+export function NoteComposer({ task, onCompose }: NoteComposerProps): ReactElement {
   const { t } = useTranslation(['tasks', 'photos']);
   const theme = useTheme();
-  const { note, isLoaded, canSend, updateNote, sendNote } = useNoteDraft(taskId);
+  const { note, isLoaded, canSend, updateNote, sendNote } = useNoteDraft(task);
   const [isFocused, setIsFocused] = useState(false);
   const [isSourceSheetOpen, setIsSourceSheetOpen] = useState(false);
 

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { OrphanedDrafts } from '@/components/tasks/OrphanedDrafts';
 import { TaskCard } from '@/components/tasks/TaskCard';
 import { QueryState } from '@/components/ui/QueryState';
 import { ScreenList } from '@/components/ui/ScreenList';
@@ -62,13 +63,17 @@ export function TaskList({ tab, filter, selectedId, emptyState, onOpen }: TaskLi
     <QueryState query={query}>
       {(tasks) =>
         tasks.length === 0 ? (
-          <ScreenScrollView>{emptyState}</ScreenScrollView>
+          <ScreenScrollView>
+            <OrphanedDrafts />
+            {emptyState}
+          </ScreenScrollView>
         ) : (
           <ScreenList
             data={buildItems(tasks)}
             keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
             getItemType={(item) => typeof item}
             renderItem={renderItem}
+            ListHeaderComponent={OrphanedDrafts}
             onEndReached={() => query.hasNextPage && !query.isFetching && void query.fetchNextPage()}
           />
         )

@@ -3,6 +3,10 @@ import { attachPhotos, type DraftPhoto } from '@/domain/photos/draft-photo';
 
 export type NoteValues = { id: string; text: string; photos: DraftPhoto[] };
 
+export function hasNoteContent({ text, photos }: NoteValues): boolean {
+  return text.trim() !== '' || photos.length > 0;
+}
+
 /** The change and the photos that add `note` to a task. */
 export function buildNoteAction(
   taskId: string,

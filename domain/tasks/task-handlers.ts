@@ -14,6 +14,7 @@ import { hasPermission } from '@/domain/has-permission';
 import { LIMITS } from '@/domain/limits';
 import type { Schemas, Task, TaskNote } from '@/domain/rows';
 import {
+  formatReportText,
   isAssignable,
   isAssigneeUpdate,
   isForbiddenReopening,
@@ -24,12 +25,11 @@ function canSeeTask(actor: Actor, task: Task): boolean {
   return task.assignee_id === actor.id || hasPermission(actor.role, 'manageTasks');
 }
 
-/** The task, if `actor` sees it or was once its assignee: a former assignee's queued work is still accepted. */
-async function findContributableTask(rows: RowReader, taskId: string, actor: Actor): Promise<Task | null> {
-  const task = await rows.findRow('tasks', taskId);
-  if (task === null || canSeeTask(actor, task)) return task;
-  const assignments = await rows.findRows('task_notes', { task_id: taskId, assignee_id: actor.id });
-  return assignments.length > 0 ? task : null;
+/** Whether `actor` sees `task` or was once its assignee: a former assignee's work is still accepted. */
+async function canContribute(rows: RowReader, task: Task, actor: Actor): Promise<boolean> {
+  if (canSeeTask(actor, task)) return true;
+  const assignments = await rows.findRows('task_notes', { task_id: task.id, assignee_id: actor.id });
+  return assignments.length > 0;
 }
 
 async function validateFields(rows: RowReader, values: Schemas['TaskUpdate']): Promise<void> {
@@ -87,9 +87,8 @@ function insertEntry(
 
 /** A former assignee's update becomes a note with the requested status, and leaves the task unchanged. */
 async function recordLateUpdate(rows: RowStore, change: Change<'tasks.update'>, actor: Actor): Promise<void> {
-  const { status = null, work_description, signoff_name } = change.payload;
-  const lines = [work_description?.trim() && work_description, signoff_name?.trim() && `— ${signoff_name}`];
-  const text = lines.filter(Boolean).join('\n');
+  const { status = null } = change.payload;
+  const text = formatReportText(change.payload);
   if (status !== null || text !== '') await insertEntry(rows, change, actor, { kind: 'note', status, text });
 }
 
@@ -111,8 +110,8 @@ export const TASK_HANDLERS = {
   'tasks.update': {
     getPermission: ({ payload }) => (isAssigneeUpdate(payload) ? undefined : 'manageTasks'),
     async validate(rows, { record_id, payload }, actor) {
-      const task = await findContributableTask(rows, record_id, actor);
-      if (task === null) throw new RuleError('not_found');
+      const task = await rows.findRow('tasks', record_id);
+      if (task === null || !(await canContribute(rows, task, actor))) throw new RuleError('not_found');
       await validateFields(rows, payload);
       if (!canSeeTask(actor, task)) return;
 
@@ -146,7 +145,9 @@ export const TASK_HANDLERS = {
         throw new RuleError('limit_exceeded', { field: 'photo_count', limit: LIMITS.photoCount });
       }
       if (photo_count === 0 && text.trim() === '') throw new RuleError('invalid_value', { field: 'text' });
-      if ((await findContributableTask(rows, task_id, actor)) === null) {
+      // A reassigned task has left the device, so only the server can tell it from an unknown one.
+      const task = await rows.findRow('tasks', task_id);
+      if (task !== null && !(await canContribute(rows, task, actor))) {
         throw new RuleError('unknown_reference', { field: 'task_id' });
       }
       await validateNewRecord(rows, 'task_notes', record_id);

@@ -35,6 +35,12 @@ export function isSignoffMissing(task: Pick<Task, 'type' | 'work_description' | 
   return task.type === 'service' && !(task.work_description.trim() && task.signoff_name?.trim());
 }
 
+/** A former assignee's service report as the text of a note. */
+export function formatReportText({ work_description, signoff_name }: Schemas['TaskUpdate']): string {
+  const lines = [work_description?.trim() && work_description, signoff_name?.trim() && `— ${signoff_name}`];
+  return lines.filter(Boolean).join('\n');
+}
+
 export function validateServiceJob(task: Task): void {
   if (task.type === 'service' && task.asset_id === null) {
     throw new RuleError('invalid_value', { field: 'asset_id' });

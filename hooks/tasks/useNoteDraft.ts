@@ -1,7 +1,9 @@
 import { useState } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
-import { buildNoteAction, type NoteValues } from '@/domain/tasks/build-note-action';
+import type { Task } from '@/domain/rows';
+import { buildNoteAction, hasNoteContent, type NoteValues } from '@/domain/tasks/build-note-action';
+import { NOTE_DRAFT_PREFIX, type NoteDraftValues } from '@/domain/tasks/task-drafts';
 import { useDraft } from '@/hooks/useDraft';
 import { useQueueChanges } from '@/hooks/useQueueChanges';
 
@@ -13,15 +15,11 @@ export type NoteDraft = {
   sendNote(): Promise<void>;
 };
 
-function hasContent({ text, photos }: NoteValues): boolean {
-  return text.trim() !== '' || photos.length > 0;
-}
-
 /** The unsent note of a task. It is stored on each edit, so it survives leaving the screen and a restart. */
-export function useNoteDraft(taskId: string): NoteDraft {
+export function useNoteDraft(task: Task): NoteDraft {
   const { createUuid, playHaptic } = useServices();
-  const draftKey = `task-note:${taskId}`;
-  const { isLoaded, initialValue, saveDraft } = useDraft<NoteValues>(draftKey);
+  const draftKey = NOTE_DRAFT_PREFIX + task.id;
+  const { isLoaded, initialValue, saveDraft } = useDraft<NoteDraftValues>(draftKey);
   const createEmptyNote = (): NoteValues => ({ id: createUuid(), text: '', photos: [] });
   const [emptyNote] = useState(createEmptyNote);
   const [editedNote, setEditedNote] = useState<NoteValues | null>(null);
@@ -35,19 +33,19 @@ export function useNoteDraft(taskId: string): NoteDraft {
 
   function storeNote(nextNote: NoteValues): void {
     setEditedNote(nextNote);
-    saveDraft(hasContent(nextNote) ? nextNote : null);
+    saveDraft(hasNoteContent(nextNote) ? { ...nextNote, taskTitle: task.title } : null);
   }
 
   async function sendNote(): Promise<void> {
     // The composer empties first, so that text typed during the save starts the next note. A failure refills it.
     setEditedNote(createEmptyNote());
-    if (await queueChanges({ ...buildNoteAction(taskId, note), draftKey })) playHaptic('success');
+    if (await queueChanges({ ...buildNoteAction(task.id, note), draftKey })) playHaptic('success');
   }
 
   return {
     note,
     isLoaded,
-    canSend: hasContent(note) && !isSaving,
+    canSend: hasNoteContent(note) && !isSaving,
     updateNote: (values) => storeNote({ ...note, ...values }),
     sendNote,
   };

@@ -110,3 +110,24 @@ test('an unsent note survives a restart with its photo', async ({ organisation, 
   await expect(page.getByRole('textbox', { name: 'Add a note' })).toHaveValue('Half written');
   await expect(page.getByRole('button', { name: 'Photo 1 of 1', exact: true }).locator('img')).toBeVisible();
 });
+
+test('an unsent note can be sent after its task is reassigned', async ({ organisation, openDevice }) => {
+  const record_id = await assignTask(organisation);
+  const { supervisor, controller } = organisation.api;
+  const { page } = await openDevice('officer');
+  await openTasksTab(page);
+  await openTask(page, TITLE);
+  await writeNoteWithPhoto(page, 'Half written');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await supervisor.pushChanges([
+    { table: 'tasks', op: 'update', record_id, payload: { assignee_id: controller.profile.id } },
+  ]);
+
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+
+  await expect.poll(() => controller.pullRows('photos')).toHaveLength(1);
+  expect(await controller.pullRows('task_notes')).toContainEqual(
+    expect.objectContaining({ text: 'Half written' }),
+  );
+  await expect(page.getByText('You have an unsent draft')).toBeHidden();
+});

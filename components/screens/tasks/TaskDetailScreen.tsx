@@ -47,7 +47,7 @@ function TaskDetail({ task, navigation }: TaskDetailProps): ReactElement {
       title={t('types.general')}
       navigation={navigation}
       actions={isSupervisor && <TaskMenu task={task} />}
-      footer={<NoteComposer taskId={task.id} onCompose={() => (isFollowingEndRef.current = true)} />}
+      footer={<NoteComposer task={task} onCompose={() => (isFollowingEndRef.current = true)} />}
     >
       <ScreenScrollView
         ref={scrollViewRef}

@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OrphanedDrafts } from '@/components/tasks/OrphanedDrafts';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryState } from '@/components/ui/QueryState';
 import type { ScreenHeaderProps } from '@/components/ui/ScreenHeader';
@@ -17,6 +18,8 @@ export function TaskUnavailableScreen({ query, ...headerProps }: TaskUnavailable
     <StackScreen {...headerProps}>
       {query.data === null ? (
         <ScreenScrollView>
+          {/* A pane has no navigation, and the list beside it shows the drafts. */}
+          {headerProps.navigation !== 'none' && <OrphanedDrafts />}
           <EmptyState
             icon="swap-horizontal"
             tone="neutral"

@@ -54,6 +54,9 @@ function applyChange(caller: Caller, pushedChange: Change): Promise<void> {
     // A cancelled task is a conflict for the assignee who finished it offline, before it is a broken rule.
     if (change.type === 'tasks.update') validateBaseVersion(caller, change);
     await handler.validate(rows, change, actor);
+    if (change.type === 'task_notes.insert' && !store.findEntry('tasks', change.payload.task_id)) {
+      throw new RuleError('unknown_reference', { field: 'task_id' });
+    }
     validateBaseVersion(caller, change);
     await handler.apply(rows, change, actor);
     if (change.type === 'stock_counts.insert') await refreshCount(rows, change.record_id);
