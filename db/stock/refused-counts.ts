@@ -1,5 +1,6 @@
 import type { Reader, Transaction } from '@/db/database';
 import { createRowReader } from '@/db/rows';
+import { moveCountDraft } from '@/db/stock/count-drafts';
 import { withoutLocalEffects } from '@/db/sync/local-effects';
 import { listPendingChanges, requeueChange } from '@/db/sync/pending-changes';
 import type { PendingChange } from '@/domain/changes/change';
@@ -73,5 +74,6 @@ export async function mergeDuplicateTake(
     // The rest never reached the server: the refused insert blocked it.
     await transaction.execute('DELETE FROM pending_changes WHERE record_id = ?', [duplicate.id]);
   });
+  await moveCountDraft(transaction, duplicate.id, takeId);
   return takeId;
 }

@@ -1,6 +1,7 @@
 import { resetAssetIndex } from '@/db/assets/asset-index';
 import type { Transaction } from '@/db/database';
 import { deleteRows, JSON_ARRAY, upsertRows } from '@/db/rows';
+import { deleteEndedTakeDrafts } from '@/db/stock/count-drafts';
 import { createDeferredIndexes, deferAssetIndexes } from '@/db/sync/deferred-indexes';
 import { withoutLocalEffects } from '@/db/sync/local-effects';
 import { listPendingChanges } from '@/db/sync/pending-changes';
@@ -22,6 +23,7 @@ async function writePageRows(transaction: Transaction, actor: Actor, page: SyncP
   for (const table of TABLE_NAMES) {
     await deleteRows(transaction, table, page.removed_ids[table] ?? []);
     if (table === 'task_notes') await markTasksUnread(transaction, actor.id, page.tables.task_notes ?? []);
+    if (table === 'stock_takes') await deleteEndedTakeDrafts(transaction, page.tables.stock_takes ?? []);
     await upsertRows(transaction, table, page.tables[table] ?? []);
   }
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@/context/AccountContext';
+import { getCountDraftKey } from '@/db/stock/count-drafts';
 import { findNextUncountedLine, findTakeLine, type TakeLine } from '@/db/stock/stock-takes';
 import { parseQuantity, type QuantityError } from '@/domain/stock/quantity';
 import { buildCountInsert } from '@/domain/stock/stock-count';
@@ -27,10 +28,6 @@ export type CountEntryState = {
   /** Resolves to whether the count was saved. An item picked from the list is followed by the next uncounted one. */
   saveCount(): Promise<boolean>;
 };
-
-export function getCountDraftKey(takeId: string): string {
-  return `count:${takeId}`;
-}
 
 export function useCountEntry(takeId: string, draft: Draft<CountEntry>): CountEntryState {
   const { t } = useTranslation(['stock', 'common']);

@@ -155,3 +155,18 @@ test('counts of a take started offline are added to the take of a colleague', as
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByRole('button', { name: 'Start a stock take' })).toBeVisible();
 });
+
+test('the form ignores an edit while its disbursement is being sent', async ({ api, openDevice }) => {
+  await TestStock.create(api, 5);
+  const { page } = await openDevice('officer');
+  await openDisburseForm(page);
+  await fillDisburseForm(page, '2');
+  await page.route('**/stock/disburse', async (route) => {
+    await page.getByRole('button', { name: 'One more' }).click();
+    await route.continue();
+  });
+
+  await page.getByRole('button', { name: 'Disburse 2 each' }).click();
+
+  await expect(page.getByText('Disbursed 2 each')).toBeVisible();
+});

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { findLocalValue, saveLocalValue } from '@/db/local-values';
+import { getCountDraftKey } from '@/db/stock/count-drafts';
 import { getTakeRefusals, mergeDuplicateTake, requeueLateCounts } from '@/db/stock/refused-counts';
 import { listUnconfirmedCalls } from '@/db/stock/unconfirmed-calls';
 import type { StockCall } from '@/domain/stock/stock-call';
@@ -26,6 +28,16 @@ async function arrangeStock(onHand: number): Promise<void> {
   clockOffsetMs = 0;
   const services = createNodeServices({ getCurrentTime: () => Date.now() + clockOffsetMs });
   device = await signInDevice(organisation, 'controller', services);
+}
+
+function saveCountDraft(takeId: string): Promise<void> {
+  return device.account.database.write((transaction) =>
+    saveLocalValue(transaction, 'drafts', getCountDraftKey(takeId), { quantityText: '4' }),
+  );
+}
+
+function findCountDraft(takeId: string): Promise<unknown> {
+  return device.account.database.read((reader) => findLocalValue(reader, 'drafts', getCountDraftKey(takeId)));
 }
 
 describe('a disbursement without a response', () => {
@@ -153,6 +165,18 @@ describe('an offline count', () => {
   });
 });
 
+it('deletes the count draft of a take that was approved', async () => {
+  await arrangeStock(20);
+  const takeId = await stock.openTake();
+  await saveCountDraft(takeId);
+  await stock.submitTake(takeId);
+  await stock.approveTake(takeId);
+
+  await device.sync();
+
+  expect(await findCountDraft(takeId)).toBeNull();
+});
+
 describe('a take that a colleague started first', () => {
   let duplicate: { id: string; location_id: string };
   let takeId: string;
@@ -182,6 +206,14 @@ describe('a take that a colleague started first', () => {
       { id: takeId },
     ]);
     expect(await device.listPendingChanges()).toEqual([]);
+  });
+
+  it('receives the count draft of the duplicate', async () => {
+    await saveCountDraft(duplicate.id);
+
+    await mergeAndSync();
+
+    expect(await findCountDraft(takeId)).toEqual({ quantityText: '4' });
   });
 
   it('no longer blocks the duplicate once it has ended', async () => {
