@@ -17,7 +17,7 @@ export type PhotoPickerOptions = {
   readonly onAdd: (photos: DraftPhoto[]) => void;
 };
 
-export type PhotoPicker = { addPhotos(source: PhotoSource): void; isAdding: boolean };
+export type PhotoPicker = { addPhotos(source: PhotoSource): void };
 
 /** Opens the camera or the gallery. A denied permission is shown as a toast with a link to the settings. */
 export function usePhotoPicker({ remainingCount, onAdd }: PhotoPickerOptions): PhotoPicker {
@@ -44,7 +44,7 @@ export function usePhotoPicker({ remainingCount, onAdd }: PhotoPickerOptions): P
     );
   }
 
-  const { run, isPending } = useAction(async (source: PhotoSource) => {
+  const { run } = useAction(async (source: PhotoSource) => {
     const result = await trackPhotoPicker(() =>
       source === 'camera' ? photoPicker.takePhoto() : photoPicker.pickPhotos(remainingCount),
     );
@@ -61,5 +61,5 @@ export function usePhotoPicker({ remainingCount, onAdd }: PhotoPickerOptions): P
     if (photos.length > 0) onAddRef.current(photos);
   });
 
-  return { addPhotos: (source) => void run(source), isAdding: isPending };
+  return { addPhotos: (source) => void run(source) };
 }
