@@ -36,6 +36,7 @@ func Open(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	if config.ConnConfig.ConnectTimeout == 0 {
 		config.ConnConfig.ConnectTimeout = defaultConnectTimeout
 	}
+	config.AfterConnect = registerUUIDCodec
 	pool, err := pgxpool.NewWithConfig(ctx, config)
 	if err != nil {
 		return nil, fmt.Errorf("create the connection pool: %w", err)
