@@ -8,6 +8,8 @@ export type StoredCall = {
   attemptedAt: string;
   /** False while the request is in flight, and after the app was killed during it. */
   hasFailed: boolean;
+  /** Set by `markCallsChecked`. */
+  isChecked?: boolean;
 };
 
 export type UnconfirmedCall = StoredCall & {
@@ -26,13 +28,27 @@ export function deleteCall(transaction: Transaction, callId: string): Promise<vo
   return deleteLocalValue(transaction, 'drafts', KEY_PREFIX + callId);
 }
 
+/** Ends a complete pull that began after each of `calls` ended. A call that was repeated meanwhile is left alone. */
+export async function markCallsChecked(
+  transaction: Transaction,
+  calls: readonly StoredCall[],
+): Promise<void> {
+  for (const { call, attemptedAt } of calls) {
+    await transaction.execute(
+      `UPDATE drafts SET json_value = json_set(json_value, '$.isChecked', json('true'))
+       WHERE key = ? AND json_value ->> 'attemptedAt' = ?`,
+      [KEY_PREFIX + call.body.id, attemptedAt],
+    );
+  }
+}
+
 /** The calls that have no response, oldest first, each with what the pulled ledger says about it. */
 export async function listUnconfirmedCalls(reader: Reader): Promise<UnconfirmedCall[]> {
   const rows = await reader.selectRows<{ json_value: StoredCall } & Omit<UnconfirmedCall, keyof StoredCall>>(
     `SELECT json_value, item.name AS item_name, item.unit,
        CASE
          WHEN EXISTS (SELECT 1 FROM stock_transactions WHERE id = json_value ->> '$.call.body.id') THEN 'applied'
-         WHEN (SELECT is_history_complete AND last_synced_at >= json_value ->> 'attemptedAt' FROM sync_state)
+         WHEN (SELECT is_history_complete AND json_value ->> 'isChecked' FROM sync_state)
            THEN 'not_applied'
          ELSE 'unknown'
        END AS outcome

@@ -9,6 +9,6 @@ export type StockCall =
 
 /**
  * What is known of a call that got no response: `applied` once a pull delivers its transaction, and `not_applied` once
- * a complete pull after the call lacks it.
+ * a complete pull that began after the call lacks it.
  */
 export type CallOutcome = 'unknown' | 'applied' | 'not_applied';

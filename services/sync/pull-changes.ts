@@ -1,7 +1,9 @@
 import { listPhotoUploads } from '@/db/photos/photo-uploads';
+import { listUnconfirmedCalls, markCallsChecked } from '@/db/stock/unconfirmed-calls';
 import { confirmSentWork, storePage, type SyncPage } from '@/db/sync/store-page';
 import { getSyncState } from '@/db/sync/sync-state';
 import type { SyncStream } from '@/domain/rows';
+import { isCallInFlight } from '@/services/stock/send-stock-call';
 import type { SyncContext } from '@/services/sync/sync-context';
 
 /** A full page on a slow mobile connection takes longer than the default timeout. */
@@ -50,12 +52,17 @@ export async function pullChanges(
   const sentPhotoIds = (await database.read((reader) => listPhotoUploads(reader, ['sent']))).map(
     ({ id }) => id,
   );
+  // Timestamps cannot order a pull and a call, because the clock offset lags by the duration of a response.
+  const endedCalls = (await database.read(listUnconfirmedCalls)).filter(
+    (storedCall) => !storedCall.isChecked && !isCallInFlight(storedCall),
+  );
 
   await pullState(context, state_cursor, onProgress);
   const historyPage = await fetchPage(context, 'history', history_cursor);
   await database.write(async (transaction) => {
     await storePage(transaction, context.getActor(), 'history', historyPage);
     await confirmSentWork(transaction, context.getActor(), sentPhotoIds, historyPage.server_time);
+    if (!historyPage.has_more) await markCallsChecked(transaction, endedCalls);
   });
   return historyPage.has_more;
 }

@@ -65,6 +65,15 @@ describe('a disbursement without a response', () => {
     expect(await listOutcomes()).toEqual(['unknown']);
   });
 
+  it('is unknown before the next pull when the device clock lags', async () => {
+    clockOffsetMs = -60_000;
+    loseNextResponse(device.services.network, '/stock/disburse');
+
+    await sendStockCall(device.account, call);
+
+    expect(await listOutcomes()).toEqual(['unknown']);
+  });
+
   it('is found by the next pull when it was applied', async () => {
     loseNextResponse(device.services.network, '/stock/disburse');
     await sendStockCall(device.account, call);
