@@ -43,6 +43,9 @@ func (p *assetPlanner) readCustody(r *record, current *asset) custodyChange {
 	change := custodyChange{location: p.readLocation(r, current)}
 
 	id, currentHolder := p.people.readIdentity(r, api.ImportFieldHolder), p.people.byID[valueOrZero(current.HolderID)]
+	if _, isUnheld := terms.NoHolder.FindKey(id.name); isUnheld {
+		id.name = ""
+	}
 	isCurrentHolder := currentHolder != nil && codes.ToNameKey(currentHolder.Name) == codes.ToNameKey(id.name) && currentHolder.isCompatible(id)
 	if id != (identity{}) && !isCurrentHolder {
 		holder := p.people.findPerson(r, api.ImportFieldHolder, id)
@@ -118,6 +121,7 @@ func (p *assetPlanner) applyCustody(target *asset, change custodyChange) {
 		if holder == nil {
 			holder = p.people.createPerson(*change.holderIdentity)
 		}
+		p.people.addStaffNumber(holder, change.holderIdentity.staffNumber)
 		isTransfer := target.CheckedOutAt != nil
 		if !isTransfer {
 			target.ReturnLocationID = new(target.LocationID)

@@ -130,7 +130,7 @@ func (p *assetPlanner) readDetails(r *record, current *asset) assetDetails {
 		details.description = description
 	}
 	serialNumber := r.readCode(api.ImportFieldSerialNumber, func(code string) bool { return code == current.SerialNumber })
-	if serialNumber != current.SerialNumber && !isPlaceholder(serialNumber) {
+	if serialNumber != current.SerialNumber {
 		details.serialNumber = serialNumber
 	}
 	if condition := api.Condition(r.readTerm(r.getIndex(api.ImportFieldCondition), terms.Condition)); condition != current.Condition {

@@ -1,6 +1,7 @@
 package importer
 
 import (
+	"regexp"
 	"slices"
 	"strings"
 
@@ -14,7 +15,12 @@ var (
 	dateOrders        = [2]api.DateOrder{api.DateOrderDayFirst, api.DateOrderMonthFirst}
 	decimalSeparators = [2]api.DecimalSeparator{api.DecimalSeparatorPoint, api.DecimalSeparatorComma}
 	// placeholders stand for an empty cell in a column that does not hold free text.
-	placeholders = []string{"", "-", "--", "–", "—", "?", "n/a", "na", "#n/a", "null", "none", "unknown", "tbc", "tbd"}
+	placeholders = []string{
+		"", "-", "--", "–", "—", "?", "n/a", "n.a.", "na", "#n/a", "null", "none", "unknown", "tbc", "tbd",
+		"s/o", "néant", "aucun", "aucune", "inconnu", "n/d", "s/n", "ninguno", "ninguna", "desconocido",
+	}
+	// errorValuePattern matches the result of a failed formula, such as #N/A, #DIV/0!, #NAME? or NaN.
+	errorValuePattern = regexp.MustCompile(`^(#[\pL/0¡¿]+[!?]|#N/[AD]|NaN)$`)
 )
 
 func isPlaceholder(text string) bool {

@@ -2,7 +2,6 @@ package importer
 
 import (
 	"math"
-	"regexp"
 	"slices"
 	"strings"
 
@@ -20,9 +19,6 @@ const (
 	// A longer run of digits is an order or phone number, not an amount.
 	maxAmountDigitCount = 8
 )
-
-// errorValuePattern matches the result of a failed calculation, such as #DIV/0!, #NAME? or NaN.
-var errorValuePattern = regexp.MustCompile(`^(#[\pL/0¡¿]+[!?]|NaN)$`)
 
 // customColumn is a column whose header is the label of a custom field.
 type customColumn struct {
@@ -150,7 +146,7 @@ func (r *record) readCustomValue(index int, field api.FormField) any {
 	text := r.GetText(index)
 	switch field.Type {
 	case api.FormFieldTypeText:
-		if text != "" && r.validateLength(index, text, maxCustomTextLength) {
+		if text != "" && !errorValuePattern.MatchString(text) && r.validateLength(index, text, maxCustomTextLength) {
 			return text
 		}
 	case api.FormFieldTypeNumber:

@@ -123,7 +123,7 @@ func (r *record) readPath(fields ...api.ImportField) []string {
 	var names []string
 	for _, field := range fields {
 		index := r.getIndex(field)
-		if text := r.GetText(index); !isPlaceholder(text) {
+		if text := r.GetText(index); !isPlaceholder(text) && !errorValuePattern.MatchString(text) {
 			for _, name := range splitPath(text) {
 				r.validateLength(index, name, maxNameLength)
 				names = append(names, name)

@@ -30,6 +30,8 @@ var (
 	scientificPattern = regexp.MustCompile(`^-?\d([.,]\d+)?[Ee][-+]0?\d$`)
 	// damagedCodePattern matches what a spreadsheet leaves of a long number, such as 8.93901E+18.
 	damagedCodePattern = regexp.MustCompile(`^\d([.,]\d+)?[Ee]\+\d+$`)
+	// amountFormatPattern matches an integer in a worksheet's amount format, such as 12,345 or 12345.00.
+	amountFormatPattern = regexp.MustCompile(`^(\d{1,3}(,\d{3})+(\.0+)?|\d+\.0+)$`)
 )
 
 // parseNumber reads a number as a person writes it, with thousands separators or a currency symbol.

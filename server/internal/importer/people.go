@@ -88,9 +88,6 @@ func (i *peopleIndex) readIdentity(r *record, nameField api.ImportField) identit
 		r.refuse(api.ImportFieldEmail, api.RefusalReasonInvalidEmail)
 	}
 	staffNumber := r.readCode(api.ImportFieldStaffNumber, func(code string) bool { return i.byStaffNumber[codes.ToKey(code)] != nil })
-	if isPlaceholder(staffNumber) {
-		staffNumber = ""
-	}
 	return identity{name: truncateText(joinName(firstName, name, lastName), maxNameLength), staffNumber: staffNumber, email: email}
 }
 
@@ -120,12 +117,17 @@ func (p *person) isCompatible(id identity) bool {
 		(id.email == "" || len(p.Emails) == 0 || slices.Contains(p.Emails, id.email))
 }
 
+// isOtherPerson reports whether both the name and the staff number differ, as between users of a shared mailbox.
+func (p *person) isOtherPerson(id identity) bool {
+	return id.name != "" && codes.ToNameKey(id.name) != codes.ToNameKey(p.Name) && !p.isCompatible(identity{staffNumber: id.staffNumber})
+}
+
 // findPerson returns nil for a person who does not exist. It refuses nameField when several people fit.
 func (i *peopleIndex) findPerson(r *record, nameField api.ImportField, id identity) *person {
 	if found := i.byStaffNumber[codes.ToKey(id.staffNumber)]; found != nil {
 		return found
 	}
-	if found := i.byEmail[id.email]; found != nil {
+	if found := i.byEmail[id.email]; found != nil && !found.isOtherPerson(id) {
 		return found
 	}
 	candidates := slices.DeleteFunc(slices.Clone(i.byName[codes.ToNameKey(id.name)]), func(p *person) bool { return !p.isCompatible(id) })
@@ -145,6 +147,17 @@ func (i *peopleIndex) createPerson(id identity) *person {
 	i.addToIndexes(created, created)
 	i.addEmail(created, id.email)
 	return created
+}
+
+// addStaffNumber numbers a person who has no number, so that a namesake with another number is a different person.
+func (i *peopleIndex) addStaffNumber(target *person, staffNumber string) {
+	if staffNumber == "" || target.StaffNumber != "" || i.byStaffNumber[codes.ToKey(staffNumber)] != nil {
+		return
+	}
+	target.StaffNumber, i.byStaffNumber[codes.ToKey(staffNumber)] = staffNumber, target
+	if !target.isNew {
+		i.edited = append(i.edited, target)
+	}
 }
 
 // addEmail reports whether email is new. It grants no access: only an invitation puts an address on a profile.

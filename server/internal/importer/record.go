@@ -61,9 +61,10 @@ func (r *record) validateLength(index int, text string, maxLength int) bool {
 	return isValid
 }
 
+// readText reads the error value of a formula as an empty cell, so that it replaces nothing.
 func (r *record) readText(field api.ImportField, maxLength int) string {
 	index := r.getIndex(field)
-	if text := r.GetText(index); r.validateLength(index, text, maxLength) {
+	if text := r.GetText(index); !errorValuePattern.MatchString(text) && r.validateLength(index, text, maxLength) {
 		return text
 	}
 	return ""
@@ -77,12 +78,16 @@ func (r *record) readName(field api.ImportField) string {
 	return ""
 }
 
-// readCode refuses scientific notation, unless isKnown reports that a record has exactly this code.
+// readCode refuses scientific notation and reads a placeholder as an empty cell, unless isKnown reports that a
+// record has exactly this code.
 func (r *record) readCode(field api.ImportField, isKnown func(code string) bool) string {
 	code, stored := r.readText(field, maxCodeLength), r.GetStoredValue(r.getIndex(field))
 	isDisplayDamaged := damagedCodePattern.MatchString(code)
-	if isDisplayDamaged && isDigits(stored) && len(stored) <= maxExactDigitCount {
+	if (isDisplayDamaged || amountFormatPattern.MatchString(code)) && isDigits(stored) && len(stored) <= maxExactDigitCount {
 		return stored
+	}
+	if isPlaceholder(code) && !isKnown(code) {
+		return ""
 	}
 	if (isDisplayDamaged || damagedCodePattern.MatchString(stored)) && !isKnown(code) {
 		r.refuse(field, api.RefusalReasonDamagedCode)

@@ -22,6 +22,7 @@ const (
 	Header             Group = "header"
 	Condition          Group = "condition"
 	Status             Group = "status"
+	NoHolder           Group = "no_holder"
 	LocationKind       Group = "location_kind"
 	Boolean            Group = "boolean"
 	Month              Group = "month"

@@ -87,6 +87,12 @@ status:
   missing: [Missing, Manquant, Extraviado, Lost, Stolen, Lost/Stolen, Perdu, Volé, Perdido, Robado]
   disposed: [Disposed, Réformé, Dado de baja, Disposed of, Sold, Scrapped, Written off, Retired, Cédé, Vendu, Baja, Vendido]
 
+# What a holder column says of an asset that nobody has.
+no_holder:
+  unassigned:
+    [Unassigned, Non affecté, Sin asignar, Not assigned, Nobody, No one, Vacant, Spare, Available, In stock,
+     Non attribué, En stock, Disponible, Libre, No asignado, Nadie, Vacante]
+
 location_kind:
   site: [Site, Site, Sede, Campus, Sitio]
   building: [Building, Bâtiment, Edificio, Floor, Étage, Planta]
