@@ -7,6 +7,7 @@ import { AccountProvider } from '@/context/AccountContext';
 import { useSessionState } from '@/context/SessionContext';
 import { getSyncState } from '@/db/sync/sync-state';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useLanguageReport } from '@/hooks/useLanguageReport';
 
 export function SignedInLayout(): ReactElement | null {
   const session = useSessionState();
@@ -23,7 +24,12 @@ function DownloadGuard(): ReactElement {
   const query = useDatabaseQuery(['syncState'], getSyncState);
   return (
     <QueryState query={query} skeleton={false}>
-      {({ is_state_complete }) => (is_state_complete ? <AppStack /> : <FirstDownloadScreen />)}
+      {({ is_state_complete }) => (is_state_complete ? <DownloadedApp /> : <FirstDownloadScreen />)}
     </QueryState>
   );
+}
+
+function DownloadedApp(): ReactElement {
+  useLanguageReport();
+  return <AppStack />;
 }

@@ -7,9 +7,9 @@ import { useAccount } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
 import { useAction } from '@/hooks/useAction';
 import { useLanguage } from '@/hooks/useLanguage';
-import { useProfile } from '@/hooks/useProfile';
 import { saveLanguage } from '@/locales/i18n';
 import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@/locales/languages';
+import { reportLanguage } from '@/services/account/report-language';
 
 const OPTIONS = LANGUAGES.map((language) => ({ id: language, title: LANGUAGE_NAMES[language] }));
 
@@ -17,17 +17,12 @@ export function LanguageRow(): ReactElement {
   const { t } = useTranslation('sync');
   const { settingsStorage } = useServices();
   const account = useAccount();
-  const profile = useProfile();
   const currentLanguage = useLanguage();
   const [isOpen, setIsOpen] = useState(false);
 
   const changeLanguage = useAction(async (language: Language) => {
     await saveLanguage(settingsStorage, language);
-    if (language === profile.language) return;
-    // The server writes its e-mails in the profile's language.
-    await account.queueChanges({
-      changes: [{ type: 'user_profiles.update', record_id: profile.id, payload: { language } }],
-    });
+    await reportLanguage(account, language);
   });
 
   return (
