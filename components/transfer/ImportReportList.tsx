@@ -58,13 +58,14 @@ function RefusalRow({ type, refusal: { cell, field, reason, limit } }: RefusalRo
   const { t } = useTranslation('transfer');
   const column = cell.column === '' ? getFieldLabel(t, type, field) : cell.column;
   const isWholeRow = reason === 'extra_cells';
+  const reasonKey = reason === 'invalid_choice' && field === 'condition' ? 'invalid_condition' : reason;
   return (
     <ListRow
       title={isWholeRow ? t('import.row', { row: cell.row }) : t('import.cell', { row: cell.row, column })}
     >
       {cell.value !== '' && <Text variant="code">{cell.value}</Text>}
       <Text variant="caption" tone="danger">
-        {t(`import.reasons.${reason}`, { limit })}
+        {t(`import.reasons.${reasonKey}`, { limit })}
       </Text>
     </ListRow>
   );
