@@ -9,7 +9,6 @@ export type AssetEdit = Schemas['AssetEdit'];
 export type AssetStatus = Schemas['AssetStatus'];
 export type Category = Schemas['Category'];
 export type Condition = Schemas['Condition'];
-export type CostCentre = Schemas['CostCentre'];
 export type ErrorCode = Schemas['ErrorCode'];
 export type FormField = Schemas['FormField'];
 export type FormTemplate = Schemas['FormTemplate'];

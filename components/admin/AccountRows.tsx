@@ -13,7 +13,7 @@ import type { Role, Schemas, UserProfile } from '@/domain/rows';
 import { useSheetSubject } from '@/hooks/admin/useSheetSubject';
 import { useAction } from '@/hooks/useAction';
 import { useQueueChanges } from '@/hooks/useQueueChanges';
-import { useIsOnline } from '@/hooks/useSyncStatus';
+import { useIsOnline } from '@/hooks/sync/useSyncStatus';
 import { useToast } from '@/hooks/useToast';
 import { getData } from '@/services/api/api-client';
 import { requestConfirmation } from '@/store/feedback-store';

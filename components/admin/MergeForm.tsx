@@ -16,7 +16,7 @@ import type { Row } from '@/domain/rows';
 import { useAction } from '@/hooks/useAction';
 import { useFormFailure } from '@/hooks/useFormFailure';
 import { useRow } from '@/hooks/useRow';
-import { useIsOnline } from '@/hooks/useSyncStatus';
+import { useIsOnline } from '@/hooks/sync/useSyncStatus';
 import { useToast } from '@/hooks/useToast';
 import { requestConfirmation } from '@/store/feedback-store';
 import { navigateBack } from '@/utils/navigate-back';

@@ -14,7 +14,7 @@ import type { Asset } from '@/domain/rows';
 import { parseLocationLabel } from '@/domain/scan/match-code';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useFailureMessage } from '@/hooks/useFailureMessage';
-import type { ScanFeedback } from '@/hooks/useScanner';
+import type { ScanFeedback } from '@/hooks/scan/useScanner';
 
 type AssetCodeFieldProps = {
   readonly assetId: string;

@@ -6,8 +6,8 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import type { AssetSummary } from '@/db/assets/asset-summaries';
 import { getLocationPath } from '@/db/locations/location-tree';
 import { getCategoryFields } from '@/domain/assets/custom-inputs';
-import { useCategoryForms } from '@/hooks/useCategoryForms';
-import { useCustomValueText } from '@/hooks/useCustomValueText';
+import { useCategoryForms } from '@/hooks/assets/useCategoryForms';
+import { useCustomValueText } from '@/hooks/assets/useCustomValueText';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useFormat } from '@/hooks/useFormat';
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui/Text';
 import { TimelineItem } from '@/components/ui/TimelineItem';
 import type { Asset, AssetEdit } from '@/domain/rows';
-import { useCategoryForms } from '@/hooks/useCategoryForms';
-import { useCustomValueText } from '@/hooks/useCustomValueText';
+import { useCategoryForms } from '@/hooks/assets/useCategoryForms';
+import { useCustomValueText } from '@/hooks/assets/useCustomValueText';
 import { useFormat } from '@/hooks/useFormat';
 import { useRow } from '@/hooks/useRow';
 

@@ -12,7 +12,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { RADII, SPACING } from '@/constants/layout';
 import type { AssetSummary } from '@/db/assets/asset-summaries';
 import { isAssetEditable } from '@/domain/assets/is-asset-editable';
-import { useAssetPhotos } from '@/hooks/useAssetPhotos';
+import { useAssetPhotos } from '@/hooks/assets/useAssetPhotos';
 import { useTheme } from '@/hooks/useTheme';
 
 type AssetGalleryProps = {

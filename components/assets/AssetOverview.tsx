@@ -8,8 +8,8 @@ import { Banner } from '@/components/ui/Banner';
 import { useAccount } from '@/context/AccountContext';
 import type { AssetSummary } from '@/db/assets/asset-summaries';
 import { useAction } from '@/hooks/useAction';
-import { usePhotos } from '@/hooks/usePhotos';
-import { useRecordSyncState } from '@/hooks/useRecordSyncState';
+import { usePhotos } from '@/hooks/photos/usePhotos';
+import { useRecordSyncState } from '@/hooks/sync/useRecordSyncState';
 
 type AssetOverviewProps = { readonly asset: AssetSummary; readonly onVerify: () => void };
 

@@ -7,7 +7,7 @@ import type { FieldAction } from '@/components/ui/TextField';
 import type { AssetSummary } from '@/db/assets/asset-summaries';
 import { NO_FILTERS } from '@/domain/assets/asset-query';
 import type { AssetStatus } from '@/domain/rows';
-import { useAssetList } from '@/hooks/useAssetList';
+import { useAssetList } from '@/hooks/assets/useAssetList';
 
 type AssetPickerSheetProps = {
   readonly isOpen: boolean;

@@ -11,8 +11,8 @@ import type { AssetSummary } from '@/db/assets/asset-summaries';
 import { isAssetEditable } from '@/domain/assets/is-asset-editable';
 import { hasOpenCheckOut } from '@/domain/checkout/apply-movement';
 import { LIMITS } from '@/domain/limits';
-import { useAssetDeletion } from '@/hooks/useAssetDeletion';
-import { useAssetPhotos } from '@/hooks/useAssetPhotos';
+import { useAssetDeletion } from '@/hooks/assets/useAssetDeletion';
+import { useAssetPhotos } from '@/hooks/assets/useAssetPhotos';
 import { usePermission } from '@/hooks/useProfile';
 
 export type AssetSheetName = 'menu' | 'photo' | 'verify' | 'label' | 'dispose';

@@ -12,7 +12,7 @@ import { SkeletonList } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { listTimelineEntries, type TimelineEntry } from '@/db/assets/asset-timeline';
 import { usePagedDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { useSyncState } from '@/hooks/useSyncStatus';
+import { useSyncState } from '@/hooks/sync/useSyncStatus';
 
 function renderEntry(entry: TimelineEntry, isLast: boolean): ReactElement {
   const key = `${entry.kind}-${entry.id}`;

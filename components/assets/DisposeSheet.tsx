@@ -13,7 +13,7 @@ import { findTextError } from '@/domain/assets/custom-inputs';
 import { LIMITS } from '@/domain/limits';
 import type { Asset } from '@/domain/rows';
 import { useInputErrorMessage } from '@/hooks/useInputErrorMessage';
-import { usePositionFix } from '@/hooks/usePositionFix';
+import { usePositionFix } from '@/hooks/position/usePositionFix';
 import { useQueueChanges } from '@/hooks/useQueueChanges';
 import { useToast } from '@/hooks/useToast';
 

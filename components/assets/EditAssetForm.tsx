@@ -18,10 +18,10 @@ import { buildEditChanges, listExtraPhotos, type AssetEditDraft } from '@/domain
 import { getCategoryFields, type CategoryForms } from '@/domain/assets/custom-inputs';
 import { attachPhotos, type DraftPhoto } from '@/domain/photos/draft-photo';
 import type { Asset } from '@/domain/rows';
-import { useDistanceConfirmation } from '@/hooks/useDistanceConfirmation';
+import { useDistanceConfirmation } from '@/hooks/position/useDistanceConfirmation';
 import type { Draft } from '@/hooks/useDraft';
 import { useDraftForm } from '@/hooks/useDraftForm';
-import { usePositionFix } from '@/hooks/usePositionFix';
+import { usePositionFix } from '@/hooks/position/usePositionFix';
 import { useQueueChanges } from '@/hooks/useQueueChanges';
 import { useToast } from '@/hooks/useToast';
 import { trackSingleFix, type PositionTracker } from '@/services/position/track-position';

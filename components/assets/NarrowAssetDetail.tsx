@@ -21,7 +21,7 @@ import { Segmented } from '@/components/ui/Segmented';
 import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { FIXED_COLORS } from '@/constants/theme';
 import type { AssetSummary } from '@/db/assets/asset-summaries';
-import { useAssetActions } from '@/hooks/useAssetActions';
+import { useAssetActions } from '@/hooks/assets/useAssetActions';
 import { useTheme } from '@/hooks/useTheme';
 
 export type AssetDetailLayoutProps = {

@@ -11,9 +11,9 @@ import { useServices } from '@/context/ServicesContext';
 import { buildAssetPayload, findAssetFormErrors, type AssetFormValues } from '@/domain/assets/asset-form';
 import { getCategoryFields, type CategoryForms } from '@/domain/assets/custom-inputs';
 import { attachPhotos } from '@/domain/photos/draft-photo';
-import { useDistanceConfirmation } from '@/hooks/useDistanceConfirmation';
+import { useDistanceConfirmation } from '@/hooks/position/useDistanceConfirmation';
 import { useDraftForm } from '@/hooks/useDraftForm';
-import type { PositionFix } from '@/hooks/usePositionFix';
+import type { PositionFix } from '@/hooks/position/usePositionFix';
 import { useQueueChanges } from '@/hooks/useQueueChanges';
 import { confirmDiscard } from '@/store/confirm-discard';
 

@@ -10,7 +10,7 @@ import { EMPTY_ASSET_FORM, getNextAssetFormValues, type AssetFormValues } from '
 import { getCategoryFields, type CategoryForms } from '@/domain/assets/custom-inputs';
 import type { Draft } from '@/hooks/useDraft';
 import { useToast } from '@/hooks/useToast';
-import { useWatchedPosition } from '@/hooks/useWatchedPosition';
+import { useWatchedPosition } from '@/hooks/position/useWatchedPosition';
 import { navigateBack } from '@/utils/navigate-back';
 
 type RegisterAssetSeriesProps = {

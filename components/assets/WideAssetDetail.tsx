@@ -14,7 +14,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SPACING } from '@/constants/layout';
-import { useAssetActions } from '@/hooks/useAssetActions';
+import { useAssetActions } from '@/hooks/assets/useAssetActions';
 import { navigateBack } from '@/utils/navigate-back';
 
 const MAX_WIDTH = 960;

@@ -7,7 +7,7 @@ import { AuthScreen } from '@/components/auth/AuthScreen';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { RADII, SPACING } from '@/constants/layout';
-import { useServerUrl } from '@/hooks/useServerUrl';
+import { useServerUrl } from '@/hooks/auth/useServerUrl';
 
 type PasswordScreenProps = {
   readonly title: string;

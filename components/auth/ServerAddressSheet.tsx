@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
-import { chooseServerUrl, useServerUrl } from '@/hooks/useServerUrl';
+import { chooseServerUrl, useServerUrl } from '@/hooks/auth/useServerUrl';
 import { formatServerUrl, parseServerUrl } from '@/utils/parse-server-url';
 
 type ServerAddressSheetProps = { readonly isOpen: boolean; readonly onClose: () => void };

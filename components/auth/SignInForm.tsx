@@ -12,7 +12,7 @@ import { TextField } from '@/components/ui/TextField';
 import { RADII, SPACING } from '@/constants/layout';
 import { useSessionManager } from '@/context/SessionContext';
 import { useFailureMessage } from '@/hooks/useFailureMessage';
-import { useServerUrl } from '@/hooks/useServerUrl';
+import { useServerUrl } from '@/hooks/auth/useServerUrl';
 import { describeFailure, hasStatus } from '@/services/api/errors';
 
 type SignInFormProps = { readonly onServerRequired: () => void };

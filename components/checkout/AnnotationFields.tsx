@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { TextField } from '@/components/ui/TextField';
 import { LIMITS } from '@/domain/limits';
-import type { MovementEditor } from '@/hooks/useMovementEditor';
+import type { MovementEditor } from '@/hooks/checkout/useMovementEditor';
 
 type AnnotationFieldsProps = { readonly editor: MovementEditor; readonly recipientName: string | null };
 

@@ -14,9 +14,9 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import type { AssetSummary } from '@/db/assets/asset-summaries';
 import { hasAsset, removeItem } from '@/domain/checkout/movement-draft';
-import { useBatchScanning } from '@/hooks/useBatchScanning';
-import type { AssetEntry, MovementEditor } from '@/hooks/useMovementEditor';
-import type { MovementSubmission } from '@/hooks/useMovementSubmission';
+import { useBatchScanning } from '@/hooks/checkout/useBatchScanning';
+import type { AssetEntry, MovementEditor } from '@/hooks/checkout/useMovementEditor';
+import type { MovementSubmission } from '@/hooks/checkout/useMovementSubmission';
 
 type BatchScannerProps = {
   readonly editor: MovementEditor;

@@ -6,7 +6,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { useIsCompact } from '@/hooks/useIsCompact';
-import type { MovementEditor } from '@/hooks/useMovementEditor';
+import type { MovementEditor } from '@/hooks/checkout/useMovementEditor';
 
 type BatchSummaryProps = { readonly editor: MovementEditor; readonly onPress: () => void };
 

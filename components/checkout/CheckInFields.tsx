@@ -6,8 +6,8 @@ import { Field } from '@/components/ui/Field';
 import { Segmented } from '@/components/ui/Segmented';
 import { CONDITIONS } from '@/domain/assets/conditions';
 import { getEntryCondition, setEntryCondition } from '@/domain/checkout/draft-entries';
-import type { MovementEditor } from '@/hooks/useMovementEditor';
-import { useReturnLocation } from '@/hooks/useReturnLocation';
+import type { MovementEditor } from '@/hooks/checkout/useMovementEditor';
+import { useReturnLocation } from '@/hooks/checkout/useReturnLocation';
 
 /** With several assets, each one's condition is on its row instead. */
 export function CheckInFields({ editor }: { readonly editor: MovementEditor }): ReactElement {

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { hasAnnotations } from '@/domain/checkout/movement-draft';
-import type { MovementEditor } from '@/hooks/useMovementEditor';
-import { useReturnLocation } from '@/hooks/useReturnLocation';
+import type { MovementEditor } from '@/hooks/checkout/useMovementEditor';
+import { useReturnLocation } from '@/hooks/checkout/useReturnLocation';
 
 type CheckInOptionsProps = {
   readonly editor: MovementEditor;

@@ -11,7 +11,7 @@ import { useAccount } from '@/context/AccountContext';
 import { listRecentLocationIds } from '@/db/checkout/recent-recipients';
 import { getDestination } from '@/domain/checkout/movement-draft';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import type { MovementEditor } from '@/hooks/useMovementEditor';
+import type { MovementEditor } from '@/hooks/checkout/useMovementEditor';
 
 type CheckOutFieldsProps = { readonly editor: MovementEditor; readonly isRecipientMissing: boolean };
 

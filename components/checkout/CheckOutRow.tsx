@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { AssetRow } from '@/components/assets/AssetRow';
 import { Pill } from '@/components/ui/Pill';
 import type { AssetSummary } from '@/db/assets/asset-summaries';
-import { useDueStatus } from '@/hooks/useDueStatus';
+import { useDueStatus } from '@/hooks/checkout/useDueStatus';
 
 type CheckOutRowProps = {
   readonly asset: AssetSummary;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PickerSheet } from '@/components/ui/PickerSheet';
 import { CONDITIONS } from '@/domain/assets/conditions';
 import { getEntryCondition, setEntryCondition } from '@/domain/checkout/draft-entries';
-import type { AssetEntry, MovementEditor } from '@/hooks/useMovementEditor';
+import type { AssetEntry, MovementEditor } from '@/hooks/checkout/useMovementEditor';
 
 type ConditionSheetProps = {
   readonly editor: MovementEditor;

@@ -11,7 +11,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { hasOpenCheckOut } from '@/domain/checkout/apply-movement';
 import type { Asset } from '@/domain/rows';
-import { useDueStatus } from '@/hooks/useDueStatus';
+import { useDueStatus } from '@/hooks/checkout/useDueStatus';
 import { useRow } from '@/hooks/useRow';
 
 /** Who has the asset and until when. Renders nothing unless it is checked out. */

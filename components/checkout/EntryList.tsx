@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EntryRow } from '@/components/checkout/EntryRow';
 import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
-import type { AssetEntry, MovementEditor } from '@/hooks/useMovementEditor';
+import type { AssetEntry, MovementEditor } from '@/hooks/checkout/useMovementEditor';
 
 type EntryListProps = {
   readonly editor: MovementEditor;

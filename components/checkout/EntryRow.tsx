@@ -10,8 +10,8 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { getEntryCondition, needsRepair } from '@/domain/checkout/draft-entries';
 import { includeItem, removeItem } from '@/domain/checkout/movement-draft';
-import type { AssetEntry, MovementEditor } from '@/hooks/useMovementEditor';
-import { useProblemMessage } from '@/hooks/useProblemMessage';
+import type { AssetEntry, MovementEditor } from '@/hooks/checkout/useMovementEditor';
+import { useProblemMessage } from '@/hooks/checkout/useProblemMessage';
 
 type EntryRowProps = {
   readonly entry: AssetEntry;

@@ -11,7 +11,7 @@ import { LIMITS } from '@/domain/limits';
 import type { Asset } from '@/domain/rows';
 import { useFormat } from '@/hooks/useFormat';
 import { useTimeZone } from '@/hooks/useOrganisation';
-import { usePositionFix } from '@/hooks/usePositionFix';
+import { usePositionFix } from '@/hooks/position/usePositionFix';
 import { useQueueChanges } from '@/hooks/useQueueChanges';
 import { useToast } from '@/hooks/useToast';
 

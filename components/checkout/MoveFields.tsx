@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RecentLocations } from '@/components/checkout/RecentLocations';
 import { LocationField } from '@/components/pickers/LocationField';
-import type { MovementEditor } from '@/hooks/useMovementEditor';
+import type { MovementEditor } from '@/hooks/checkout/useMovementEditor';
 import { useRecentIds } from '@/hooks/useRecentIds';
 
 type MoveFieldsProps = { readonly editor: MovementEditor; readonly isDestinationMissing: boolean };

@@ -9,8 +9,8 @@ import { Text } from '@/components/ui/Text';
 import { TimelineItem } from '@/components/ui/TimelineItem';
 import type { Tone } from '@/constants/theme';
 import type { Movement } from '@/domain/rows';
-import { useMovementText } from '@/hooks/useMovementText';
-import { usePhotos } from '@/hooks/usePhotos';
+import { useMovementText } from '@/hooks/checkout/useMovementText';
+import { usePhotos } from '@/hooks/photos/usePhotos';
 
 type MovementEntryProps = {
   readonly movement: Movement;

@@ -11,8 +11,8 @@ import { MoveFields } from '@/components/checkout/MoveFields';
 import { SubmitBar } from '@/components/checkout/SubmitBar';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { isDestinationMissing } from '@/domain/checkout/movement-draft';
-import type { AssetEntry, MovementEditor } from '@/hooks/useMovementEditor';
-import type { MovementSubmission } from '@/hooks/useMovementSubmission';
+import type { AssetEntry, MovementEditor } from '@/hooks/checkout/useMovementEditor';
+import type { MovementSubmission } from '@/hooks/checkout/useMovementSubmission';
 
 type MovementFormProps = {
   readonly editor: MovementEditor;

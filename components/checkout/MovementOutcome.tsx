@@ -14,7 +14,7 @@ import { getEntryCondition, needsRepair } from '@/domain/checkout/draft-entries'
 import type { DraftKind } from '@/domain/checkout/movement-draft';
 import { LIMITS } from '@/domain/limits';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import type { AssetEntry } from '@/hooks/useMovementEditor';
+import type { AssetEntry } from '@/hooks/checkout/useMovementEditor';
 import { usePermission } from '@/hooks/useProfile';
 import { navigateBack } from '@/utils/navigate-back';
 

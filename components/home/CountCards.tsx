@@ -11,7 +11,7 @@ import { getHomeCounts } from '@/db/home/home-counts';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsTablet } from '@/hooks/useIsTablet';
-import { useUnsyncedCounts } from '@/hooks/useSyncStatus';
+import { useUnsyncedCounts } from '@/hooks/sync/useSyncStatus';
 
 const CARDS = [
   { key: 'task_count', icon: 'checkmark-circle-outline', tone: 'brand', path: '/tasks' },

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { PhotoPlaceholder } from '@/components/photos/PhotoPlaceholder';
-import { usePhotoUri } from '@/hooks/usePhotoUri';
+import { usePhotoUri } from '@/hooks/photos/usePhotoUri';
 import { hasStatus, NetworkError } from '@/services/api/errors';
 import type { PhotoSize } from '@/services/photos/photo-files';
 

@@ -6,7 +6,7 @@ import Animated from 'react-native-reanimated';
 
 import { PhotoImage } from '@/components/photos/PhotoImage';
 import type { DisplayedPhoto } from '@/components/photos/PhotoTile';
-import { usePhotoGestures } from '@/hooks/usePhotoGestures';
+import { usePhotoGestures } from '@/hooks/photos/usePhotoGestures';
 
 type PhotoPagerProps = {
   readonly photos: readonly DisplayedPhoto[];

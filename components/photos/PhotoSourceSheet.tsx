@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '@/components/ui/ActionSheet';
-import { usePhotoPicker, type PhotoPickerOptions } from '@/hooks/usePhotoPicker';
+import { usePhotoPicker, type PhotoPickerOptions } from '@/hooks/photos/usePhotoPicker';
 
 type PhotoSourceSheetProps = PhotoPickerOptions & { readonly isOpen: boolean; readonly onClose: () => void };
 

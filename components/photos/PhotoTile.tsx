@@ -10,7 +10,7 @@ import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { FIXED_COLORS } from '@/constants/theme';
 import { MAX_CONSTRAINED_FONT_SCALE } from '@/constants/typography';
 import type { UploadState } from '@/db/photos/photo-uploads';
-import { useSyncActivity } from '@/hooks/useSyncStatus';
+import { useSyncActivity } from '@/hooks/sync/useSyncStatus';
 import { useTheme } from '@/hooks/useTheme';
 
 /** A `ListedPhoto`, or a `DraftPhoto`, which has no upload state. */

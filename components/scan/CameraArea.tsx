@@ -12,8 +12,8 @@ import { RADII, SPACING } from '@/constants/layout';
 import { DARK_THEME, FIXED_COLORS, type Tone } from '@/constants/theme';
 import { ColorSchemeContext } from '@/context/ColorSchemeContext';
 import { useServices } from '@/context/ServicesContext';
-import { isCameraRefused, type CameraAccess } from '@/hooks/useCameraAccess';
-import type { ScannerState, ScanOutcome } from '@/hooks/useScanner';
+import { isCameraRefused, type CameraAccess } from '@/hooks/scan/useCameraAccess';
+import type { ScannerState, ScanOutcome } from '@/hooks/scan/useScanner';
 
 type CameraAreaProps = {
   readonly scanner: ScannerState;

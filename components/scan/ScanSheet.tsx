@@ -7,8 +7,8 @@ import { CodeEntry } from '@/components/scan/CodeEntry';
 import { TorchButton } from '@/components/scan/TorchButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { RADII, SPACING } from '@/constants/layout';
-import { isCameraRefused } from '@/hooks/useCameraAccess';
-import { useScanner, type ScanFeedback, type ScanHandler } from '@/hooks/useScanner';
+import { isCameraRefused } from '@/hooks/scan/useCameraAccess';
+import { useScanner, type ScanFeedback, type ScanHandler } from '@/hooks/scan/useScanner';
 
 type ScanSheetProps = {
   readonly isOpen: boolean;

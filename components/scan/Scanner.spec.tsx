@@ -4,7 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { Scanner } from '@/components/scan/Scanner';
 import { RuleError } from '@/domain/changes/rule-error';
-import type { ScanFeedback, ScanOutcome } from '@/hooks/useScanner';
+import type { ScanFeedback, ScanOutcome } from '@/hooks/scan/useScanner';
 import type { PermissionStatus } from '@/services/services';
 import { requestConfirmation } from '@/store/feedback-store';
 import { trackPhotoPicker } from '@/store/photo-picker-store';

@@ -12,9 +12,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { DARK_THEME } from '@/constants/theme';
-import { isCameraRefused } from '@/hooks/useCameraAccess';
+import { isCameraRefused } from '@/hooks/scan/useCameraAccess';
 import { useHasOverlay } from '@/hooks/useOverlayPresence';
-import { useScanner, type ScanHandler } from '@/hooks/useScanner';
+import { useScanner, type ScanHandler } from '@/hooks/scan/useScanner';
 import { useTheme } from '@/hooks/useTheme';
 import { navigateBack } from '@/utils/navigate-back';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { ColorSchemeContext } from '@/context/ColorSchemeContext';
-import type { ScannerState } from '@/hooks/useScanner';
+import type { ScannerState } from '@/hooks/scan/useScanner';
 
 export function TorchButton({ scanner }: { readonly scanner: ScannerState }): ReactElement {
   const { t } = useTranslation('scan');

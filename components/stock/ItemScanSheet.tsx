@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScanSheet } from '@/components/scan/ScanSheet';
 import { useAccount } from '@/context/AccountContext';
 import { lookUpCode } from '@/db/scan/look-up-code';
-import type { ScanFeedback } from '@/hooks/useScanner';
+import type { ScanFeedback } from '@/hooks/scan/useScanner';
 
 type ItemScanSheetProps = {
   readonly isOpen: boolean;

@@ -16,7 +16,7 @@ import { LIMITS } from '@/domain/limits';
 import { parseQuantity } from '@/domain/stock/quantity';
 import { useLedgerForm, type LedgerFormOptions } from '@/hooks/stock/useLedgerForm';
 import { useQuantityText } from '@/hooks/stock/useQuantityText';
-import { useIsOnline } from '@/hooks/useSyncStatus';
+import { useIsOnline } from '@/hooks/sync/useSyncStatus';
 
 /** Disburse, Receive or Transfer, followed by its result. */
 export function LedgerForm(options: LedgerFormOptions): ReactElement {

@@ -8,8 +8,8 @@ import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { LIMITS } from '@/domain/limits';
 import type { TakeDecision } from '@/hooks/stock/useTakeDecision';
-import { useRecordSyncState } from '@/hooks/useRecordSyncState';
-import { useIsOnline } from '@/hooks/useSyncStatus';
+import { useRecordSyncState } from '@/hooks/sync/useRecordSyncState';
+import { useIsOnline } from '@/hooks/sync/useSyncStatus';
 
 type TakeDecisionButtonsProps = { readonly takeId: string; readonly decision: TakeDecision };
 

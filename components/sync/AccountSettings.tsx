@@ -12,7 +12,7 @@ import { SettingsRow } from '@/components/ui/SettingsRow';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/context/AccountContext';
 import { usePermission, useProfile } from '@/hooks/useProfile';
-import { useSignOut } from '@/hooks/useSignOut';
+import { useSignOut } from '@/hooks/auth/useSignOut';
 import { formatServerUrl } from '@/utils/parse-server-url';
 
 export function AccountSettings(): ReactElement {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Pill } from '@/components/ui/Pill';
-import { useRecordSyncState } from '@/hooks/useRecordSyncState';
+import { useRecordSyncState } from '@/hooks/sync/useRecordSyncState';
 
 /** "Waiting to sync" or "Needs attention" for any record; nothing once it is synced. */
 export function SyncStatePill({ recordId }: { readonly recordId: string }): ReactElement | null {

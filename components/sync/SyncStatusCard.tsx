@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useSyncSummary } from '@/hooks/sync/useSyncSummary';
 import { useFailureMessage } from '@/hooks/useFailureMessage';
 import { useFormat } from '@/hooks/useFormat';
-import { useIsOnline, useSyncActivity, useSyncState } from '@/hooks/useSyncStatus';
+import { useIsOnline, useSyncActivity, useSyncState } from '@/hooks/sync/useSyncStatus';
 
 export function SyncStatusCard(): ReactElement {
   const { t } = useTranslation('sync');

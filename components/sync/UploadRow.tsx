@@ -15,7 +15,7 @@ import { useDescriptionContext } from '@/hooks/sync/useDescriptionContext';
 import { useAction } from '@/hooks/useAction';
 import { useFailureMessage } from '@/hooks/useFailureMessage';
 import { useQueueChanges } from '@/hooks/useQueueChanges';
-import { useSyncActivity } from '@/hooks/useSyncStatus';
+import { useSyncActivity } from '@/hooks/sync/useSyncStatus';
 import { MAX_UPLOAD_FAILURES } from '@/services/sync/upload-photos';
 import { requestConfirmation } from '@/store/feedback-store';
 

@@ -6,7 +6,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text, type TextTone } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import type { ActivityEntry } from '@/db/tasks/get-task-activity';
-import { useSyncActivity } from '@/hooks/useSyncStatus';
+import { useSyncActivity } from '@/hooks/sync/useSyncStatus';
 
 type EntryState = 'waiting' | 'uploading' | 'failed' | 'synced';
 

@@ -15,7 +15,7 @@ import { useAccount } from '@/context/AccountContext';
 import { findAssetSummary } from '@/db/assets/asset-summaries';
 import { lookUpCode } from '@/db/scan/look-up-code';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import type { ScanFeedback } from '@/hooks/useScanner';
+import type { ScanFeedback } from '@/hooks/scan/useScanner';
 
 type LinkedAssetCardProps = { readonly assetId: string; readonly isScanOffered: boolean };
 

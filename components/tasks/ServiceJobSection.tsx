@@ -11,7 +11,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import type { Task } from '@/domain/rows';
 import { isActiveStatus } from '@/domain/tasks/task-rules';
-import { usePhotos } from '@/hooks/usePhotos';
+import { usePhotos } from '@/hooks/photos/usePhotos';
 
 /** The work done, the customer's sign-off and the parts used. */
 export function ServiceJobSection({ task }: { readonly task: Task }): ReactElement {

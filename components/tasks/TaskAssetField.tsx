@@ -11,7 +11,7 @@ import { SIZES, SPACING } from '@/constants/layout';
 import { useAccount } from '@/context/AccountContext';
 import { lookUpCode } from '@/db/scan/look-up-code';
 import { useRow } from '@/hooks/useRow';
-import type { ScanFeedback } from '@/hooks/useScanner';
+import type { ScanFeedback } from '@/hooks/scan/useScanner';
 
 type TaskAssetFieldProps = FieldProps & {
   readonly assetId: string | null;

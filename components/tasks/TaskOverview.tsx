@@ -8,7 +8,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import type { TaskSummary } from '@/db/tasks/list-tasks';
-import { usePhotos } from '@/hooks/usePhotos';
+import { usePhotos } from '@/hooks/photos/usePhotos';
 import { usePermission } from '@/hooks/useProfile';
 
 /** What is to be done, by whom and by when. */

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonProps } from '@/components/ui/Button';
-import { useIsOnline } from '@/hooks/useSyncStatus';
+import { useIsOnline } from '@/hooks/sync/useSyncStatus';
 
 /** A button whose action needs the server. */
 export function TransferButton(props: ButtonProps): ReactElement {

@@ -15,13 +15,13 @@ import type { RunItem } from '@/db/verification/run-items';
 import { findMovementRefusal } from '@/domain/checkout/apply-movement';
 import type { VerificationRun } from '@/domain/rows';
 import { useFormat } from '@/hooks/useFormat';
-import { useItemActions } from '@/hooks/useItemActions';
-import { usePhotos } from '@/hooks/usePhotos';
-import { usePositionLabel } from '@/hooks/usePositionLabel';
+import { useItemActions } from '@/hooks/verification/useItemActions';
+import { usePhotos } from '@/hooks/photos/usePhotos';
+import { usePositionLabel } from '@/hooks/position/usePositionLabel';
 import { usePermission, useProfile } from '@/hooks/useProfile';
-import { useRunItem } from '@/hooks/useRun';
+import { useRunItem } from '@/hooks/verification/useRun';
 import { useToast } from '@/hooks/useToast';
-import { useWatchedPosition } from '@/hooks/useWatchedPosition';
+import { useWatchedPosition } from '@/hooks/position/useWatchedPosition';
 
 type RunItemSheetProps = {
   readonly run: VerificationRun;

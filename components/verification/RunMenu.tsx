@@ -7,7 +7,7 @@ import { ActionSheet } from '@/components/ui/ActionSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import type { VerificationRun } from '@/domain/rows';
 import { usePermission } from '@/hooks/useProfile';
-import { useRunStatusChange } from '@/hooks/useRun';
+import { useRunStatusChange } from '@/hooks/verification/useRun';
 import { requestConfirmation } from '@/store/feedback-store';
 
 export function RunMenu({ run }: { readonly run: VerificationRun }): ReactElement {

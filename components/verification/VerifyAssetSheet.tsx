@@ -8,7 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { NoteField } from '@/components/verification/NoteField';
 import { useServices } from '@/context/ServicesContext';
 import type { Asset, Condition } from '@/domain/rows';
-import { usePositionFix } from '@/hooks/usePositionFix';
+import { usePositionFix } from '@/hooks/position/usePositionFix';
 import { useQueueChanges } from '@/hooks/useQueueChanges';
 import { useToast } from '@/hooks/useToast';
 

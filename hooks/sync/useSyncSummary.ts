@@ -4,7 +4,7 @@ import type { IconName } from '@/components/ui/Icon';
 import type { Tone } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormat } from '@/hooks/useFormat';
-import { useIsOnline, useSyncActivity, useSyncState, useUnsyncedCounts } from '@/hooks/useSyncStatus';
+import { useIsOnline, useSyncActivity, useSyncState, useUnsyncedCounts } from '@/hooks/sync/useSyncStatus';
 
 export type SyncSummary = { label: string; icon: IconName; tone: Tone };
 

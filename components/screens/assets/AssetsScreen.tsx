@@ -14,7 +14,7 @@ import { TabScreen } from '@/components/ui/TabScreen';
 import { hasAnyAsset } from '@/db/assets/asset-summaries';
 import { MAX_COUNTED_MATCHES } from '@/db/assets/list-assets';
 import { NO_FILTERS, type AssetQuery } from '@/domain/assets/asset-query';
-import { useAssetList } from '@/hooks/useAssetList';
+import { useAssetList } from '@/hooks/assets/useAssetList';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsTablet } from '@/hooks/useIsTablet';

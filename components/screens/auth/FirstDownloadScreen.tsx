@@ -11,8 +11,8 @@ import { Text } from '@/components/ui/Text';
 import { RADII, SPACING } from '@/constants/layout';
 import { useAccount } from '@/context/AccountContext';
 import { useFormat } from '@/hooks/useFormat';
-import { useSignOut } from '@/hooks/useSignOut';
-import { useIsOnline, useSyncActivity } from '@/hooks/useSyncStatus';
+import { useSignOut } from '@/hooks/auth/useSignOut';
+import { useIsOnline, useSyncActivity } from '@/hooks/sync/useSyncStatus';
 
 export function FirstDownloadScreen(): ReactElement {
   const { t } = useTranslation(['auth', 'common', 'errors']);

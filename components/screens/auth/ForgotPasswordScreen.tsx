@@ -8,7 +8,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { useServices } from '@/context/ServicesContext';
 import { useAction } from '@/hooks/useAction';
-import { useCredentialErrors } from '@/hooks/useCredentialErrors';
+import { useCredentialErrors } from '@/hooks/auth/useCredentialErrors';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useFormFailure } from '@/hooks/useFormFailure';
 import { createPublicClient } from '@/services/api/api-client';

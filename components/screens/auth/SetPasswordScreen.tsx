@@ -12,7 +12,7 @@ import { TextField } from '@/components/ui/TextField';
 import { useServices } from '@/context/ServicesContext';
 import { useSessionManager } from '@/context/SessionContext';
 import { useAction } from '@/hooks/useAction';
-import { useCredentialErrors } from '@/hooks/useCredentialErrors';
+import { useCredentialErrors } from '@/hooks/auth/useCredentialErrors';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useFormFailure } from '@/hooks/useFormFailure';
 import { signInWithCode, type CodeCredentials } from '@/services/account/sign-in-with-code';

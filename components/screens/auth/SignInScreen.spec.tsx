@@ -3,7 +3,7 @@ import { createStore } from 'zustand';
 
 import { SignInScreen } from '@/components/screens/auth/SignInScreen';
 import { SessionContext } from '@/context/SessionContext';
-import { chooseServerUrl } from '@/hooks/useServerUrl';
+import { chooseServerUrl } from '@/hooks/auth/useServerUrl';
 import type { SessionManager } from '@/services/account/session-manager';
 import { ApiError, NetworkError } from '@/services/api/errors';
 import { renderScreen } from '@/tests/support/render-screen';

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SIZES } from '@/constants/layout';
 import { useSessionState } from '@/context/SessionContext';
-import { useServerUrl } from '@/hooks/useServerUrl';
+import { useServerUrl } from '@/hooks/auth/useServerUrl';
 import { formatServerUrl } from '@/utils/parse-server-url';
 
 export function SignInScreen(): ReactElement {

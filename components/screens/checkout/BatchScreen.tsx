@@ -16,9 +16,9 @@ import {
   type MovementDraft,
 } from '@/domain/checkout/movement-draft';
 import { useDraft, type Draft } from '@/hooks/useDraft';
-import { useMovementEditor } from '@/hooks/useMovementEditor';
-import { useMovementSubmission } from '@/hooks/useMovementSubmission';
-import { useWatchedPosition } from '@/hooks/useWatchedPosition';
+import { useMovementEditor } from '@/hooks/checkout/useMovementEditor';
+import { useMovementSubmission } from '@/hooks/checkout/useMovementSubmission';
+import { useWatchedPosition } from '@/hooks/position/useWatchedPosition';
 import { requestConfirmation } from '@/store/feedback-store';
 import { navigateBack } from '@/utils/navigate-back';
 

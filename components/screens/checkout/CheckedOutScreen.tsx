@@ -24,7 +24,7 @@ import {
 } from '@/db/checkout/open-check-outs';
 import { DUE_SOON_DAY_COUNT } from '@/domain/checkout/due-dates';
 import { useDatabaseQuery, usePagedDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { useDueBounds } from '@/hooks/useDueBounds';
+import { useDueBounds } from '@/hooks/checkout/useDueBounds';
 
 const FILTERS: readonly DueFilter[] = ['overdue', 'dueSoon', 'all'];
 const GROUPINGS: readonly CheckOutGrouping[] = ['person', 'location', 'dueDate'];

@@ -19,9 +19,9 @@ import { NO_POSITION } from '@/domain/position/position-stamp';
 import type { Asset } from '@/domain/rows';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useDraft, type Draft } from '@/hooks/useDraft';
-import { useMovementEditor } from '@/hooks/useMovementEditor';
-import { useMovementSubmission } from '@/hooks/useMovementSubmission';
-import { usePositionFix } from '@/hooks/usePositionFix';
+import { useMovementEditor } from '@/hooks/checkout/useMovementEditor';
+import { useMovementSubmission } from '@/hooks/checkout/useMovementSubmission';
+import { usePositionFix } from '@/hooks/position/usePositionFix';
 import { requestConfirmation } from '@/store/feedback-store';
 import { navigateBack } from '@/utils/navigate-back';
 

@@ -25,9 +25,9 @@ import {
 } from '@/db/people/person-custody';
 import type { UserProfile } from '@/domain/rows';
 import { useDatabaseQuery, usePagedDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { useDueBounds } from '@/hooks/useDueBounds';
+import { useDueBounds } from '@/hooks/checkout/useDueBounds';
 import { useRow } from '@/hooks/useRow';
-import { useSyncState } from '@/hooks/useSyncStatus';
+import { useSyncState } from '@/hooks/sync/useSyncStatus';
 
 export function PersonScreen({ id }: { readonly id: string }): ReactElement {
   const { t } = useTranslation('checkout');

@@ -7,7 +7,7 @@ import { LookupResult } from '@/components/scan/LookupResult';
 import { Scanner } from '@/components/scan/Scanner';
 import { useAccount } from '@/context/AccountContext';
 import { lookUpCode, type CodeLookup, type CodeMatch, type MatchKind } from '@/db/scan/look-up-code';
-import type { ScanFeedback } from '@/hooks/useScanner';
+import type { ScanFeedback } from '@/hooks/scan/useScanner';
 
 const ROUTE_PREFIXES: Record<MatchKind, string> = {
   asset: '/asset',

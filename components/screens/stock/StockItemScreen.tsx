@@ -15,7 +15,7 @@ import { listLedgerEntries, type LedgerEntry } from '@/db/stock/ledger-entries';
 import { usePagedDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { usePermission } from '@/hooks/useProfile';
 import { useRow } from '@/hooks/useRow';
-import { useSyncState } from '@/hooks/useSyncStatus';
+import { useSyncState } from '@/hooks/sync/useSyncStatus';
 
 type StockItemScreenProps = { readonly itemId: string; readonly isInPane?: boolean };
 

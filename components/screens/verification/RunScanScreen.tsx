@@ -23,9 +23,9 @@ import type { RunWithProgress } from '@/db/verification/runs';
 import { getProgressRatio } from '@/domain/verification/get-progress-ratio';
 import { useAction } from '@/hooks/useAction';
 import { useRow } from '@/hooks/useRow';
-import { useRun, useRunItem } from '@/hooks/useRun';
-import { useRunScanning } from '@/hooks/useRunScanning';
-import { useWatchedPosition } from '@/hooks/useWatchedPosition';
+import { useRun, useRunItem } from '@/hooks/verification/useRun';
+import { useRunScanning } from '@/hooks/verification/useRunScanning';
+import { useWatchedPosition } from '@/hooks/position/useWatchedPosition';
 
 function RunScanner({ run }: { readonly run: RunWithProgress }): ReactElement {
   const { t } = useTranslation('verification');

@@ -16,7 +16,7 @@ import { RunMenu } from '@/components/verification/RunMenu';
 import { SPACING } from '@/constants/layout';
 import type { VerificationRun } from '@/domain/rows';
 import { usePermission } from '@/hooks/useProfile';
-import { useRun } from '@/hooks/useRun';
+import { useRun } from '@/hooks/verification/useRun';
 
 type RunScreenProps = {
   readonly runId: string;

@@ -18,7 +18,7 @@ import { findRun } from '@/db/verification/runs';
 import type { VerificationRun } from '@/domain/rows';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { usePermission } from '@/hooks/useProfile';
-import { useRunStatusChange } from '@/hooks/useRun';
+import { useRunStatusChange } from '@/hooks/verification/useRun';
 import { requestConfirmation } from '@/store/feedback-store';
 import { navigateBack } from '@/utils/navigate-back';
 

@@ -1,6 +1,6 @@
 import { useServices } from '@/context/ServicesContext';
 import { MAX_FIX_AGE_MS, NO_POSITION } from '@/domain/position/position-stamp';
-import { usePositionFix, type PositionFix } from '@/hooks/usePositionFix';
+import { usePositionFix, type PositionFix } from '@/hooks/position/usePositionFix';
 import { trackContinuousFixes } from '@/services/position/track-position';
 
 /** Watches the position while the component is mounted. `getStamp` uses no fix older than 2 minutes. */

@@ -2,7 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useAccount } from '@/context/AccountContext';
-import { useIsOnline } from '@/hooks/useSyncStatus';
+import { useIsOnline } from '@/hooks/sync/useSyncStatus';
 import type { PhotoSize } from '@/services/photos/photo-files';
 
 /** The URI of a photo's local file, downloaded when needed. A failed download is repeated on reconnecting. */

@@ -5,7 +5,7 @@ import type { Movement } from '@/domain/rows';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useFormat } from '@/hooks/useFormat';
 import { useTimeZone } from '@/hooks/useOrganisation';
-import { usePositionLabel } from '@/hooks/usePositionLabel';
+import { usePositionLabel } from '@/hooks/position/usePositionLabel';
 
 /** "Checked out to Tunde Okafor", "Mon 08:12 · Sam Dlamini · GPS ±8 m" and "Due back Fri 15 Jan". */
 export type MovementText = { title: string; subtitle: string; detail: string };

@@ -7,7 +7,7 @@ import { create } from 'zustand';
 import { useServices } from '@/context/ServicesContext';
 import { normaliseCode } from '@/domain/assets/normalise-code';
 import { createRepeatFilter } from '@/domain/scan/create-repeat-filter';
-import { useCameraAccess, type CameraAccess } from '@/hooks/useCameraAccess';
+import { useCameraAccess, type CameraAccess } from '@/hooks/scan/useCameraAccess';
 import { useFailureMessage } from '@/hooks/useFailureMessage';
 import { describeFailure } from '@/services/api/errors';
 import type { HapticPattern } from '@/services/services';

@@ -5,7 +5,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { isAssetEditable } from '@/domain/assets/is-asset-editable';
 import { hasOpenCheckOut } from '@/domain/checkout/apply-movement';
 import type { Asset } from '@/domain/rows';
-import { useAssetDeletion } from '@/hooks/useAssetDeletion';
+import { useAssetDeletion } from '@/hooks/assets/useAssetDeletion';
 import { usePermission } from '@/hooks/useProfile';
 
 type AssetAction = { label: string; icon: IconName; onPress(): void };

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { AssetSummary } from '@/db/assets/asset-summaries';
 import type { ListedPhoto } from '@/db/photos/list-photos';
 import { attachPhotos, type DraftPhoto } from '@/domain/photos/draft-photo';
-import { usePhotos } from '@/hooks/usePhotos';
+import { usePhotos } from '@/hooks/photos/usePhotos';
 import { useQueueChanges } from '@/hooks/useQueueChanges';
 import { useToast } from '@/hooks/useToast';
 import { requestConfirmation } from '@/store/feedback-store';

@@ -1,6 +1,6 @@
 import { listTargetLocationIds } from '@/domain/checkout/draft-entries';
 import type { Location } from '@/domain/rows';
-import type { MovementEditor } from '@/hooks/useMovementEditor';
+import type { MovementEditor } from '@/hooks/checkout/useMovementEditor';
 import { useRow } from '@/hooks/useRow';
 
 /** The location to which every asset of a check-in returns. Null when they return to different ones. */

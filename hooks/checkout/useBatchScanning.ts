@@ -9,10 +9,10 @@ import { findItemProblem } from '@/domain/checkout/draft-entries';
 import { addItem, createItem, hasAsset } from '@/domain/checkout/movement-draft';
 import type { Location } from '@/domain/rows';
 import { parseLocationLabel } from '@/domain/scan/match-code';
-import type { MovementEditor } from '@/hooks/useMovementEditor';
-import type { PositionFix } from '@/hooks/usePositionFix';
-import { useProblemMessage } from '@/hooks/useProblemMessage';
-import type { ScanFeedback } from '@/hooks/useScanner';
+import type { MovementEditor } from '@/hooks/checkout/useMovementEditor';
+import type { PositionFix } from '@/hooks/position/usePositionFix';
+import { useProblemMessage } from '@/hooks/checkout/useProblemMessage';
+import type { ScanFeedback } from '@/hooks/scan/useScanner';
 
 export type BatchScanning = {
   /** The last code, when it matched no asset or several. */
