@@ -4,53 +4,234 @@
 
 header:
   code:
-    [Code, Code, Código, Asset code, Asset tag, Tag, Tag number, Tag no, Asset number, Asset no, Asset ID, 'Asset #',
-     Asset ref, Item code, Stock code, SKU, Item number, Item no, Part number, Part no, Inventory number, Inventory no,
-     Numéro d'inventaire, N° d'inventaire, N° inventaire, Code article, Code immobilisation, Número de inventario,
-     N.º de inventario, Código de activo, Código de artículo, Barcode, Code-barres, Code-barre, Código de barras,
-     Label, Étiquette, Etiqueta, Reference, Referencia, Ref, Legacy ID, ID]
+    [
+      Code,
+      Code,
+      Código,
+      Asset code,
+      Asset tag,
+      Tag,
+      Tag number,
+      Tag no,
+      Asset number,
+      Asset no,
+      Asset ID,
+      'Asset #',
+      Asset ref,
+      Item code,
+      Stock code,
+      SKU,
+      Item number,
+      Item no,
+      Part number,
+      Part no,
+      Inventory number,
+      Inventory no,
+      Numéro d'inventaire,
+      N° d'inventaire,
+      N° inventaire,
+      Code article,
+      Code immobilisation,
+      Número de inventario,
+      N.º de inventario,
+      Código de activo,
+      Código de artículo,
+      Barcode,
+      Code-barres,
+      Code-barre,
+      Código de barras,
+      Label,
+      Étiquette,
+      Etiqueta,
+      Reference,
+      Referencia,
+      Ref,
+      Legacy ID,
+      ID,
+    ]
   description:
-    [Description, Description, Descripción, Asset description, Item description, Asset name, Item name, Name, Nom,
-     Nombre, Désignation, Libellé, Denominación, Title, Asset, Item, Equipment, Équipement, Equipo, Activo, Model]
+    [
+      Description,
+      Description,
+      Descripción,
+      Asset description,
+      Item description,
+      Asset name,
+      Item name,
+      Name,
+      Nom,
+      Nombre,
+      Désignation,
+      Libellé,
+      Denominación,
+      Title,
+      Asset,
+      Item,
+      Equipment,
+      Équipement,
+      Equipo,
+      Activo,
+      Model,
+    ]
   category:
-    [Category, Catégorie, Categoría, Asset category, Category name, Asset class, Asset type, Class, Famille, Familia,
-     Type, Tipo]
+    [
+      Category,
+      Catégorie,
+      Categoría,
+      Asset category,
+      Category name,
+      Asset class,
+      Asset type,
+      Class,
+      Famille,
+      Familia,
+      Type,
+      Tipo,
+    ]
   site: [Site, Site, Sede, Campus]
   building: [Building, Bâtiment, Edificio]
   location:
-    [Location, Emplacement, Ubicación, Location path, Location name, Current location, Nom de l'emplacement, Room,
-     Salle, Local, Sala, Localisation, Localización, Lieu, Lugar, Where, Place]
+    [
+      Location,
+      Emplacement,
+      Ubicación,
+      Location path,
+      Location name,
+      Current location,
+      Nom de l'emplacement,
+      Room,
+      Salle,
+      Local,
+      Sala,
+      Localisation,
+      Localización,
+      Lieu,
+      Lugar,
+      Where,
+      Place,
+    ]
   condition: [Condition, État, Estado, Asset condition, Condición]
   status: [Status, Statut, Situación, Asset status]
-  serial_number: [Serial number, Numéro de série, Número de serie, Serial no, Serial, S/N, N° de série, N.º de serie]
-  alternate_codes: [Other codes, Autres codes, Otros códigos, Alternate codes, Alternate code, Old code, Old tag, Barcode]
+  serial_number:
+    [Serial number, Numéro de série, Número de serie, Serial no, Serial, S/N, N° de série, N.º de serie]
+  alternate_codes:
+    [Other codes, Autres codes, Otros códigos, Alternate codes, Alternate code, Old code, Old tag, Barcode]
   holder:
-    [Holder, Détenteur, Responsable, Current holder, Held by, Checked out to, Assigned to, Issued to, Custodian,
-     Who has it, User, Utilisateur, Affecté à, Asignado a, Usuario, Custodio]
+    [
+      Holder,
+      Détenteur,
+      Responsable,
+      Current holder,
+      Held by,
+      Checked out to,
+      Assigned to,
+      Issued to,
+      Custodian,
+      Who has it,
+      User,
+      Utilisateur,
+      Affecté à,
+      Asignado a,
+      Usuario,
+      Custodio,
+    ]
   due_date: [Due date, Date de retour, Fecha de devolución, Due, Due back, Return date, Expected checkin]
   name:
-    [Name, Nom, Nombre, Full name, Display name, Employee name, Item name, Location name, Nom complet,
-     Nombre completo, Nom de l'emplacement, Description, Descripción, Désignation, Libellé, Item, Article, Artículo,
-     Employee, Person, Path, Location path, Location, Emplacement, Ubicación, Room, Salle, Sala]
+    [
+      Name,
+      Nom,
+      Nombre,
+      Full name,
+      Display name,
+      Employee name,
+      Item name,
+      Location name,
+      Nom complet,
+      Nombre completo,
+      Nom de l'emplacement,
+      Description,
+      Descripción,
+      Désignation,
+      Libellé,
+      Item,
+      Article,
+      Artículo,
+      Employee,
+      Person,
+      Path,
+      Location path,
+      Location,
+      Emplacement,
+      Ubicación,
+      Room,
+      Salle,
+      Sala,
+    ]
   first_name: [First name, Prénom, Nombre de pila, Given name, Forename, 'Checked out to: First name']
-  last_name: [Last name, Nom de famille, Apellidos, Surname, Family name, Apellido, 'Checked out to: Last name']
+  last_name:
+    [Last name, Nom de famille, Apellidos, Surname, Family name, Apellido, 'Checked out to: Last name']
   staff_number:
-    [Staff number, Matricule, Número de empleado, Staff no, Staff ID, Employee number, Employee no, Employee ID,
-     Payroll number, Holder staff number, N.º de empleado]
+    [
+      Staff number,
+      Matricule,
+      Número de empleado,
+      Staff no,
+      Staff ID,
+      Employee number,
+      Employee no,
+      Employee ID,
+      Payroll number,
+      Holder staff number,
+      N.º de empleado,
+    ]
   email:
-    [E-mail, E-mail, Correo electrónico, E-mail address, Holder e-mail, 'Checked out to: Email', Courriel,
-     Adresse e-mail, Correo]
+    [
+      E-mail,
+      E-mail,
+      Correo electrónico,
+      E-mail address,
+      Holder e-mail,
+      'Checked out to: Email',
+      Courriel,
+      Adresse e-mail,
+      Correo,
+    ]
   parent: [Parent, Emplacement parent, Ubicación superior, Parent location, Parent path, Parent name, Inside]
   kind: [Kind, Type, Tipo, Location type]
   latitude: [Latitude, Latitude, Latitud, Lat]
   longitude: [Longitude, Longitude, Longitud, Lng, Lon, Long]
   unit: [Unit, Unité, Unidad, Units, Unit of measure, UOM]
   reorder_level:
-    [Reorder level, Seuil de réapprovisionnement, Punto de pedido, Reorder point, Minimum quantity, Min qty, Minimum,
-     Stock minimum, Seuil, Stock mínimo, Mínimo]
+    [
+      Reorder level,
+      Seuil de réapprovisionnement,
+      Punto de pedido,
+      Reorder point,
+      Minimum quantity,
+      Min qty,
+      Minimum,
+      Stock minimum,
+      Seuil,
+      Stock mínimo,
+      Mínimo,
+    ]
   quantity:
-    [Quantity, Quantité, Cantidad, Opening balance, Opening quantity, On hand, Quantity on hand, Balance, Qty, Qté,
-     Stock initial, Saldo inicial, Existencias, Stock]
+    [
+      Quantity,
+      Quantité,
+      Cantidad,
+      Opening balance,
+      Opening quantity,
+      On hand,
+      Quantity on hand,
+      Balance,
+      Qty,
+      Qté,
+      Stock initial,
+      Saldo inicial,
+      Existencias,
+      Stock,
+    ]
   store: [Store, Magasin, Almacén, Warehouse, Entrepôt, Location, Emplacement, Ubicación]
   last_verified: [Last verified, Dernière vérification, Última verificación]
   time: [Date and time, Date et heure, Fecha y hora]
@@ -76,7 +257,22 @@ header:
 
 condition:
   new: [New, Neuf, Nuevo, Brand new, Neuve, Nueva]
-  good: [Good, Bon, Bueno, Very good, Excellent, OK, Working, Bon état, Très bon, Bonne, Buena, Buen estado, Excelente]
+  good:
+    [
+      Good,
+      Bon,
+      Bueno,
+      Very good,
+      Excellent,
+      OK,
+      Working,
+      Bon état,
+      Très bon,
+      Bonne,
+      Buena,
+      Buen estado,
+      Excelente,
+    ]
   fair: [Fair, Moyen, Regular, Average, Used, Satisfactory, Correct, Passable, Usagé, Aceptable, Usado]
   poor: [Poor, Mauvais, Malo, Bad, Worn, Mauvais état, Mauvaise, Usé, Mala, Mal estado, Deficiente]
   broken: [Broken, Hors service, Averiado, Damaged, Faulty, Not working, Cassé, En panne, HS, Roto, Dañado]
@@ -85,13 +281,44 @@ status:
   available: [Available, Disponible, Disponible]
   checked_out: [Checked out, Sorti, Prestado]
   missing: [Missing, Manquant, Extraviado, Lost, Stolen, Lost/Stolen, Perdu, Volé, Perdido, Robado]
-  disposed: [Disposed, Réformé, Dado de baja, Disposed of, Sold, Scrapped, Written off, Retired, Cédé, Vendu, Baja, Vendido]
+  disposed:
+    [
+      Disposed,
+      Réformé,
+      Dado de baja,
+      Disposed of,
+      Sold,
+      Scrapped,
+      Written off,
+      Retired,
+      Cédé,
+      Vendu,
+      Baja,
+      Vendido,
+    ]
 
 # What a holder column says of an asset that nobody has.
 no_holder:
   unassigned:
-    [Unassigned, Non affecté, Sin asignar, Not assigned, Nobody, No one, Vacant, Spare, Available, In stock,
-     Non attribué, En stock, Disponible, Libre, No asignado, Nadie, Vacante]
+    [
+      Unassigned,
+      Non affecté,
+      Sin asignar,
+      Not assigned,
+      Nobody,
+      No one,
+      Vacant,
+      Spare,
+      Available,
+      In stock,
+      Non attribué,
+      En stock,
+      Disponible,
+      Libre,
+      No asignado,
+      Nadie,
+      Vacante,
+    ]
 
 location_kind:
   site: [Site, Site, Sede, Campus, Sitio]
