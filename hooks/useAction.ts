@@ -7,10 +7,12 @@ import { describeFailure, type Failure } from '@/services/api/errors';
 export type ActionOptions = {
   /** Returns true when the screen shows the failure itself, such as beside a field. Otherwise a toast does. */
   onFailure?(failure: Failure): boolean;
+  /** For a choice, where a second call is a new decision and not a double tap. */
+  allowsOverlap?: boolean;
 };
 
 export type Action<Arguments extends unknown[]> = {
-  /** Resolves to whether the action succeeded, and never rejects. A call during another one is ignored. */
+  /** Resolves to whether the action succeeded, and never rejects. By default it ignores a call during another. */
   run(...values: Arguments): Promise<boolean>;
   isPending: boolean;
 };
@@ -18,7 +20,7 @@ export type Action<Arguments extends unknown[]> = {
 /** Wraps what a button does, so that a double tap runs it once and a failure is always shown. */
 export function useAction<Arguments extends unknown[]>(
   action: (...values: Arguments) => Promise<unknown>,
-  { onFailure }: ActionOptions = {},
+  { onFailure, allowsOverlap = false }: ActionOptions = {},
 ): Action<Arguments> {
   const toast = useToast();
   const getFailureMessage = useFailureMessage();
@@ -27,7 +29,7 @@ export function useAction<Arguments extends unknown[]>(
   const isRunningRef = useRef(false);
 
   async function run(...values: Arguments): Promise<boolean> {
-    if (isRunningRef.current) return false;
+    if (isRunningRef.current && !allowsOverlap) return false;
     isRunningRef.current = true;
     setIsPending(true);
     try {

@@ -8,8 +8,9 @@ export type ChangeQueue = {
   isSaving: boolean;
 };
 
-export function useQueueChanges({ onFailure }: ActionOptions = {}): ChangeQueue {
+export function useQueueChanges({ onFailure, allowsOverlap }: ActionOptions = {}): ChangeQueue {
   const { run, isPending } = useAction(useAccount().queueChanges, {
+    allowsOverlap,
     // A form fixes its record id when it opens, so a duplicate record is a second tap after the first one saved.
     onFailure: (failure) => failure.error_code === 'duplicate_record' || (onFailure?.(failure) ?? false),
   });

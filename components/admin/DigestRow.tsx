@@ -8,7 +8,7 @@ import { useQueueChanges } from '@/hooks/useQueueChanges';
 export function DigestRow(): ReactElement {
   const { t } = useTranslation('admin');
   const profile = useProfile();
-  const { queueChanges } = useQueueChanges();
+  const { queueChanges } = useQueueChanges({ allowsOverlap: true });
 
   return (
     <SwitchRow

@@ -15,13 +15,13 @@ import { useAccount } from '@/context/AccountContext';
 import { findTextError } from '@/domain/assets/custom-inputs';
 import { LIMITS } from '@/domain/limits';
 import type { Role, Schemas } from '@/domain/rows';
-import { useAction } from '@/hooks/useAction';
 import { useCredentialErrors } from '@/hooks/auth/useCredentialErrors';
+import { useIsOnline } from '@/hooks/sync/useSyncStatus';
+import { useAction } from '@/hooks/useAction';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useFormFailure } from '@/hooks/useFormFailure';
 import { useInputErrorMessage } from '@/hooks/useInputErrorMessage';
 import { useLanguage } from '@/hooks/useLanguage';
-import { useIsOnline } from '@/hooks/sync/useSyncStatus';
 import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@/locales/languages';
 import { getData } from '@/services/api/api-client';
 

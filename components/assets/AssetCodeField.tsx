@@ -12,9 +12,9 @@ import { findCodeOwner, findLabelOwner } from '@/db/assets/find-code-owner';
 import { generateCode } from '@/domain/assets/generate-code';
 import type { Asset } from '@/domain/rows';
 import { parseLocationLabel } from '@/domain/scan/match-code';
+import type { ScanFeedback } from '@/hooks/scan/useScanner';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useFailureMessage } from '@/hooks/useFailureMessage';
-import type { ScanFeedback } from '@/hooks/scan/useScanner';
 
 type AssetCodeFieldProps = {
   readonly assetId: string;

@@ -7,9 +7,9 @@ import { CustodyCard } from '@/components/checkout/CustodyCard';
 import { Banner } from '@/components/ui/Banner';
 import { useAccount } from '@/context/AccountContext';
 import type { AssetSummary } from '@/db/assets/asset-summaries';
-import { useAction } from '@/hooks/useAction';
 import { usePhotos } from '@/hooks/photos/usePhotos';
 import { useRecordSyncState } from '@/hooks/sync/useRecordSyncState';
+import { useAction } from '@/hooks/useAction';
 
 type AssetOverviewProps = { readonly asset: AssetSummary; readonly onVerify: () => void };
 

@@ -11,8 +11,8 @@ import { QueryState } from '@/components/ui/QueryState';
 import { SkeletonList } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { listTimelineEntries, type TimelineEntry } from '@/db/assets/asset-timeline';
-import { usePagedDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useSyncState } from '@/hooks/sync/useSyncStatus';
+import { usePagedDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
 function renderEntry(entry: TimelineEntry, isLast: boolean): ReactElement {
   const key = `${entry.kind}-${entry.id}`;

@@ -12,8 +12,8 @@ import { useServices } from '@/context/ServicesContext';
 import { findTextError } from '@/domain/assets/custom-inputs';
 import { LIMITS } from '@/domain/limits';
 import type { Asset } from '@/domain/rows';
-import { useInputErrorMessage } from '@/hooks/useInputErrorMessage';
 import { usePositionFix } from '@/hooks/position/usePositionFix';
+import { useInputErrorMessage } from '@/hooks/useInputErrorMessage';
 import { useQueueChanges } from '@/hooks/useQueueChanges';
 import { useToast } from '@/hooks/useToast';
 

@@ -19,9 +19,9 @@ import { getCategoryFields, type CategoryForms } from '@/domain/assets/custom-in
 import { attachPhotos, type DraftPhoto } from '@/domain/photos/draft-photo';
 import type { Asset } from '@/domain/rows';
 import { useDistanceConfirmation } from '@/hooks/position/useDistanceConfirmation';
+import { usePositionFix } from '@/hooks/position/usePositionFix';
 import type { Draft } from '@/hooks/useDraft';
 import { useDraftForm } from '@/hooks/useDraftForm';
-import { usePositionFix } from '@/hooks/position/usePositionFix';
 import { useQueueChanges } from '@/hooks/useQueueChanges';
 import { useToast } from '@/hooks/useToast';
 import { trackSingleFix, type PositionTracker } from '@/services/position/track-position';

@@ -12,8 +12,8 @@ import { buildAssetPayload, findAssetFormErrors, type AssetFormValues } from '@/
 import { getCategoryFields, type CategoryForms } from '@/domain/assets/custom-inputs';
 import { attachPhotos } from '@/domain/photos/draft-photo';
 import { useDistanceConfirmation } from '@/hooks/position/useDistanceConfirmation';
-import { useDraftForm } from '@/hooks/useDraftForm';
 import type { PositionFix } from '@/hooks/position/usePositionFix';
+import { useDraftForm } from '@/hooks/useDraftForm';
 import { useQueueChanges } from '@/hooks/useQueueChanges';
 import { confirmDiscard } from '@/store/confirm-discard';
 

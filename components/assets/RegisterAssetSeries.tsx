@@ -8,9 +8,9 @@ import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { EMPTY_ASSET_FORM, getNextAssetFormValues, type AssetFormValues } from '@/domain/assets/asset-form';
 import { getCategoryFields, type CategoryForms } from '@/domain/assets/custom-inputs';
+import { useWatchedPosition } from '@/hooks/position/useWatchedPosition';
 import type { Draft } from '@/hooks/useDraft';
 import { useToast } from '@/hooks/useToast';
-import { useWatchedPosition } from '@/hooks/position/useWatchedPosition';
 import { navigateBack } from '@/utils/navigate-back';
 
 type RegisterAssetSeriesProps = {

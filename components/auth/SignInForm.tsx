@@ -11,8 +11,8 @@ import { Card } from '@/components/ui/Card';
 import { TextField } from '@/components/ui/TextField';
 import { RADII, SPACING } from '@/constants/layout';
 import { useSessionManager } from '@/context/SessionContext';
-import { useFailureMessage } from '@/hooks/useFailureMessage';
 import { useServerUrl } from '@/hooks/auth/useServerUrl';
+import { useFailureMessage } from '@/hooks/useFailureMessage';
 import { describeFailure, hasStatus } from '@/services/api/errors';
 
 type SignInFormProps = { readonly onServerRequired: () => void };

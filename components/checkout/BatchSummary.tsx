@@ -5,8 +5,8 @@ import { AssetThumbnail } from '@/components/assets/AssetThumbnail';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { useIsCompact } from '@/hooks/useIsCompact';
 import type { MovementEditor } from '@/hooks/checkout/useMovementEditor';
+import { useIsCompact } from '@/hooks/useIsCompact';
 
 type BatchSummaryProps = { readonly editor: MovementEditor; readonly onPress: () => void };
 

@@ -10,8 +10,8 @@ import { Segmented } from '@/components/ui/Segmented';
 import { useAccount } from '@/context/AccountContext';
 import { listRecentLocationIds } from '@/db/checkout/recent-recipients';
 import { getDestination } from '@/domain/checkout/movement-draft';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { MovementEditor } from '@/hooks/checkout/useMovementEditor';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
 type CheckOutFieldsProps = { readonly editor: MovementEditor; readonly isRecipientMissing: boolean };
 

@@ -9,9 +9,9 @@ import { TextField } from '@/components/ui/TextField';
 import { useServices } from '@/context/ServicesContext';
 import { LIMITS } from '@/domain/limits';
 import type { Asset } from '@/domain/rows';
+import { usePositionFix } from '@/hooks/position/usePositionFix';
 import { useFormat } from '@/hooks/useFormat';
 import { useTimeZone } from '@/hooks/useOrganisation';
-import { usePositionFix } from '@/hooks/position/usePositionFix';
 import { useQueueChanges } from '@/hooks/useQueueChanges';
 import { useToast } from '@/hooks/useToast';
 

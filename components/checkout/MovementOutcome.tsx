@@ -13,8 +13,8 @@ import { findRows } from '@/db/rows';
 import { getEntryCondition, needsRepair } from '@/domain/checkout/draft-entries';
 import type { DraftKind } from '@/domain/checkout/movement-draft';
 import { LIMITS } from '@/domain/limits';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { AssetEntry } from '@/hooks/checkout/useMovementEditor';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { usePermission } from '@/hooks/useProfile';
 import { navigateBack } from '@/utils/navigate-back';
 

@@ -8,8 +8,8 @@ import { Text, type TextTone } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import { useServices } from '@/context/ServicesContext';
 import { isLowAccuracy } from '@/domain/position/position-stamp';
-import { useIsCompact } from '@/hooks/useIsCompact';
 import type { PositionFix } from '@/hooks/position/usePositionFix';
+import { useIsCompact } from '@/hooks/useIsCompact';
 
 /** One line above a form's main button that says which stamp will be saved. */
 export function PositionStatus({ fix }: { readonly fix: PositionFix }): ReactElement {

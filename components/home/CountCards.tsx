@@ -8,10 +8,10 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import { getHomeCounts } from '@/db/home/home-counts';
+import { useUnsyncedCounts } from '@/hooks/sync/useSyncStatus';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsTablet } from '@/hooks/useIsTablet';
-import { useUnsyncedCounts } from '@/hooks/sync/useSyncStatus';
 
 const CARDS = [
   { key: 'task_count', icon: 'checkmark-circle-outline', tone: 'brand', path: '/tasks' },

@@ -13,8 +13,8 @@ import { Text } from '@/components/ui/Text';
 import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { DARK_THEME } from '@/constants/theme';
 import { isCameraRefused } from '@/hooks/scan/useCameraAccess';
-import { useHasOverlay } from '@/hooks/useOverlayPresence';
 import { useScanner, type ScanHandler } from '@/hooks/scan/useScanner';
+import { useHasOverlay } from '@/hooks/useOverlayPresence';
 import { useTheme } from '@/hooks/useTheme';
 import { navigateBack } from '@/utils/navigate-back';
 

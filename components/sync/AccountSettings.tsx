@@ -11,8 +11,8 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/context/AccountContext';
-import { usePermission, useProfile } from '@/hooks/useProfile';
 import { useSignOut } from '@/hooks/auth/useSignOut';
+import { usePermission, useProfile } from '@/hooks/useProfile';
 import { formatServerUrl } from '@/utils/parse-server-url';
 
 export function AccountSettings(): ReactElement {

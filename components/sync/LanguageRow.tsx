@@ -20,10 +20,13 @@ export function LanguageRow(): ReactElement {
   const currentLanguage = useLanguage();
   const [isOpen, setIsOpen] = useState(false);
 
-  const changeLanguage = useAction(async (language: Language) => {
-    await saveLanguage(settingsStorage, language);
-    await reportLanguage(account, language);
-  });
+  const changeLanguage = useAction(
+    async (language: Language) => {
+      await saveLanguage(settingsStorage, language);
+      await reportLanguage(account, language);
+    },
+    { allowsOverlap: true },
+  );
 
   return (
     <>

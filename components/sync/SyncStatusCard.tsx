@@ -5,10 +5,10 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
+import { useIsOnline, useSyncActivity, useSyncState } from '@/hooks/sync/useSyncStatus';
 import { useSyncSummary } from '@/hooks/sync/useSyncSummary';
 import { useFailureMessage } from '@/hooks/useFailureMessage';
 import { useFormat } from '@/hooks/useFormat';
-import { useIsOnline, useSyncActivity, useSyncState } from '@/hooks/sync/useSyncStatus';
 
 export function SyncStatusCard(): ReactElement {
   const { t } = useTranslation('sync');

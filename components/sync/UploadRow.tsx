@@ -12,10 +12,10 @@ import { useAccount } from '@/context/AccountContext';
 import type { QueuedUpload } from '@/db/sync/queue-overview';
 import type { RecordNames } from '@/db/sync/record-names';
 import { useDescriptionContext } from '@/hooks/sync/useDescriptionContext';
+import { useSyncActivity } from '@/hooks/sync/useSyncStatus';
 import { useAction } from '@/hooks/useAction';
 import { useFailureMessage } from '@/hooks/useFailureMessage';
 import { useQueueChanges } from '@/hooks/useQueueChanges';
-import { useSyncActivity } from '@/hooks/sync/useSyncStatus';
 import { MAX_UPLOAD_FAILURES } from '@/services/sync/upload-photos';
 import { requestConfirmation } from '@/store/feedback-store';
 

@@ -14,8 +14,8 @@ import { SIZES, SPACING } from '@/constants/layout';
 import { useAccount } from '@/context/AccountContext';
 import { findAssetSummary } from '@/db/assets/asset-summaries';
 import { lookUpCode } from '@/db/scan/look-up-code';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { ScanFeedback } from '@/hooks/scan/useScanner';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
 type LinkedAssetCardProps = { readonly assetId: string; readonly isScanOffered: boolean };
 

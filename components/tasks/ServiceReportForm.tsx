@@ -20,8 +20,8 @@ import {
   type ReportFormValues,
 } from '@/domain/tasks/task-forms';
 import { isActiveStatus } from '@/domain/tasks/task-rules';
-import { useDraftForm } from '@/hooks/useDraftForm';
 import type { Draft } from '@/hooks/useDraft';
+import { useDraftForm } from '@/hooks/useDraftForm';
 import { useQueueChanges } from '@/hooks/useQueueChanges';
 import { useToast } from '@/hooks/useToast';
 import { navigateBack } from '@/utils/navigate-back';

@@ -10,8 +10,8 @@ import { SelectField } from '@/components/ui/SelectField';
 import { SIZES, SPACING } from '@/constants/layout';
 import { useAccount } from '@/context/AccountContext';
 import { lookUpCode } from '@/db/scan/look-up-code';
-import { useRow } from '@/hooks/useRow';
 import type { ScanFeedback } from '@/hooks/scan/useScanner';
+import { useRow } from '@/hooks/useRow';
 
 type TaskAssetFieldProps = FieldProps & {
   readonly assetId: string | null;

@@ -9,9 +9,9 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
+import type { ReviewedFile } from '@/hooks/transfer/useImportFlow';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsCompact } from '@/hooks/useIsCompact';
-import type { ReviewedFile } from '@/hooks/transfer/useImportFlow';
 
 const OUTCOMES = [
   { name: 'created', tone: 'success' },

@@ -14,14 +14,14 @@ import { ScanEditor } from '@/components/verification/ScanEditor';
 import type { RunItem } from '@/db/verification/run-items';
 import { findMovementRefusal } from '@/domain/checkout/apply-movement';
 import type { VerificationRun } from '@/domain/rows';
-import { useFormat } from '@/hooks/useFormat';
-import { useItemActions } from '@/hooks/verification/useItemActions';
 import { usePhotos } from '@/hooks/photos/usePhotos';
 import { usePositionLabel } from '@/hooks/position/usePositionLabel';
-import { usePermission, useProfile } from '@/hooks/useProfile';
-import { useRunItem } from '@/hooks/verification/useRun';
-import { useToast } from '@/hooks/useToast';
 import { useWatchedPosition } from '@/hooks/position/useWatchedPosition';
+import { useFormat } from '@/hooks/useFormat';
+import { usePermission, useProfile } from '@/hooks/useProfile';
+import { useToast } from '@/hooks/useToast';
+import { useItemActions } from '@/hooks/verification/useItemActions';
+import { useRunItem } from '@/hooks/verification/useRun';
 
 type RunItemSheetProps = {
   readonly run: VerificationRun;

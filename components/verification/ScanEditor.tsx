@@ -10,9 +10,9 @@ import { ScanNoteSheet } from '@/components/verification/ScanNoteSheet';
 import { SPACING } from '@/constants/layout';
 import type { RunItem } from '@/db/verification/run-items';
 import { LIMITS } from '@/domain/limits';
-import { useItemActions } from '@/hooks/verification/useItemActions';
 import type { PositionFix } from '@/hooks/position/usePositionFix';
 import { useProfile } from '@/hooks/useProfile';
+import { useItemActions } from '@/hooks/verification/useItemActions';
 
 type ScanEditorProps = {
   readonly item: RunItem;

@@ -10,8 +10,8 @@ import { addItem, createItem, hasAsset } from '@/domain/checkout/movement-draft'
 import type { Location } from '@/domain/rows';
 import { parseLocationLabel } from '@/domain/scan/match-code';
 import type { MovementEditor } from '@/hooks/checkout/useMovementEditor';
-import type { PositionFix } from '@/hooks/position/usePositionFix';
 import { useProblemMessage } from '@/hooks/checkout/useProblemMessage';
+import type { PositionFix } from '@/hooks/position/usePositionFix';
 import type { ScanFeedback } from '@/hooks/scan/useScanner';
 
 export type BatchScanning = {

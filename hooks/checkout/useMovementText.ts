@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { findMovementNames, type MovementNames } from '@/db/checkout/movement-names';
 import type { Movement } from '@/domain/rows';
+import { usePositionLabel } from '@/hooks/position/usePositionLabel';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useFormat } from '@/hooks/useFormat';
 import { useTimeZone } from '@/hooks/useOrganisation';
-import { usePositionLabel } from '@/hooks/position/usePositionLabel';
 
 /** "Checked out to Tunde Okafor", "Mon 08:12 · Sam Dlamini · GPS ±8 m" and "Due back Fri 15 Jan". */
 export type MovementText = { title: string; subtitle: string; detail: string };

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/components/ui/Icon';
 import type { Tone } from '@/constants/theme';
+import { useIsOnline, useSyncActivity, useSyncState, useUnsyncedCounts } from '@/hooks/sync/useSyncStatus';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormat } from '@/hooks/useFormat';
-import { useIsOnline, useSyncActivity, useSyncState, useUnsyncedCounts } from '@/hooks/sync/useSyncStatus';
 
 export type SyncSummary = { label: string; icon: IconName; tone: Tone };
 

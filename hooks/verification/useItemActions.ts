@@ -27,13 +27,14 @@ export function useItemActions(item: RunItem, fix: PositionFix): ItemActions {
   const { createUuid } = useServices();
   const { database, userId } = useAccount();
   const { queueChanges } = useQueueChanges();
+  const { queueChanges: queueObservation } = useQueueChanges({ allowsOverlap: true });
   const confirmDistance = useDistanceConfirmation();
   const toast = useToast();
   const { asset, run_id, found_location_id } = item;
 
   function saveValues(values: ScanValues): Promise<boolean> {
     const scan = { is_scanned: false, found_location_id, ...fix.getStamp(), ...values };
-    return queueChanges({ changes: [buildScanChange(run_id, asset.id, scan)] });
+    return queueObservation({ changes: [buildScanChange(run_id, asset.id, scan)] });
   }
 
   async function moveAsset(): Promise<boolean> {
@@ -79,7 +80,7 @@ export function useItemActions(item: RunItem, fix: PositionFix): ItemActions {
 
   return {
     saveValues,
-    addPhotos: (photos) => queueChanges({ photos: attachPhotos(photos, 'verification', item.id) }),
+    addPhotos: (photos) => queueObservation({ photos: attachPhotos(photos, 'verification', item.id) }),
     moveAsset,
     undoScan,
   };

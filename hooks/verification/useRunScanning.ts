@@ -9,10 +9,10 @@ import { lookUpCode, type CodeLookup } from '@/db/scan/look-up-code';
 import type { Asset, Location, VerificationRun } from '@/domain/rows';
 import { buildScanChange } from '@/domain/verification/build-scan-change';
 import { getItemId } from '@/domain/verification/verification-item';
-import { useAction } from '@/hooks/useAction';
-import { useCurrentRoom } from '@/hooks/verification/useCurrentRoom';
 import type { PositionFix } from '@/hooks/position/usePositionFix';
 import type { ScanFeedback } from '@/hooks/scan/useScanner';
+import { useAction } from '@/hooks/useAction';
+import { useCurrentRoom } from '@/hooks/verification/useCurrentRoom';
 
 type RunLookup = CodeLookup<'asset' | 'location'>;
 

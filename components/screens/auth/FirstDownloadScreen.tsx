@@ -10,9 +10,9 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { RADII, SPACING } from '@/constants/layout';
 import { useAccount } from '@/context/AccountContext';
-import { useFormat } from '@/hooks/useFormat';
 import { useSignOut } from '@/hooks/auth/useSignOut';
 import { useIsOnline, useSyncActivity } from '@/hooks/sync/useSyncStatus';
+import { useFormat } from '@/hooks/useFormat';
 
 export function FirstDownloadScreen(): ReactElement {
   const { t } = useTranslation(['auth', 'common', 'errors']);

@@ -15,10 +15,10 @@ import {
   type DraftKind,
   type MovementDraft,
 } from '@/domain/checkout/movement-draft';
-import { useDraft, type Draft } from '@/hooks/useDraft';
 import { useMovementEditor } from '@/hooks/checkout/useMovementEditor';
 import { useMovementSubmission } from '@/hooks/checkout/useMovementSubmission';
 import { useWatchedPosition } from '@/hooks/position/useWatchedPosition';
+import { useDraft, type Draft } from '@/hooks/useDraft';
 import { requestConfirmation } from '@/store/feedback-store';
 import { navigateBack } from '@/utils/navigate-back';
 

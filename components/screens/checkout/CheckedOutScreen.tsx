@@ -23,8 +23,8 @@ import {
   type DueFilter,
 } from '@/db/checkout/open-check-outs';
 import { DUE_SOON_DAY_COUNT } from '@/domain/checkout/due-dates';
-import { useDatabaseQuery, usePagedDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useDueBounds } from '@/hooks/checkout/useDueBounds';
+import { useDatabaseQuery, usePagedDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
 const FILTERS: readonly DueFilter[] = ['overdue', 'dueSoon', 'all'];
 const GROUPINGS: readonly CheckOutGrouping[] = ['person', 'location', 'dueDate'];

@@ -17,11 +17,11 @@ import {
 } from '@/domain/checkout/movement-draft';
 import { NO_POSITION } from '@/domain/position/position-stamp';
 import type { Asset } from '@/domain/rows';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { useDraft, type Draft } from '@/hooks/useDraft';
 import { useMovementEditor } from '@/hooks/checkout/useMovementEditor';
 import { useMovementSubmission } from '@/hooks/checkout/useMovementSubmission';
 import { usePositionFix } from '@/hooks/position/usePositionFix';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useDraft, type Draft } from '@/hooks/useDraft';
 import { requestConfirmation } from '@/store/feedback-store';
 import { navigateBack } from '@/utils/navigate-back';
 

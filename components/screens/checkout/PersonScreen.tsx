@@ -24,10 +24,10 @@ import {
   type HoldingCounts,
 } from '@/db/people/person-custody';
 import type { UserProfile } from '@/domain/rows';
-import { useDatabaseQuery, usePagedDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useDueBounds } from '@/hooks/checkout/useDueBounds';
-import { useRow } from '@/hooks/useRow';
 import { useSyncState } from '@/hooks/sync/useSyncStatus';
+import { useDatabaseQuery, usePagedDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useRow } from '@/hooks/useRow';
 
 export function PersonScreen({ id }: { readonly id: string }): ReactElement {
   const { t } = useTranslation('checkout');

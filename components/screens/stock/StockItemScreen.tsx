@@ -12,10 +12,10 @@ import { ScreenList } from '@/components/ui/ScreenList';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { Text } from '@/components/ui/Text';
 import { listLedgerEntries, type LedgerEntry } from '@/db/stock/ledger-entries';
+import { useSyncState } from '@/hooks/sync/useSyncStatus';
 import { usePagedDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { usePermission } from '@/hooks/useProfile';
 import { useRow } from '@/hooks/useRow';
-import { useSyncState } from '@/hooks/sync/useSyncStatus';
 
 type StockItemScreenProps = { readonly itemId: string; readonly isInPane?: boolean };
 

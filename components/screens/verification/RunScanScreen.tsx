@@ -21,11 +21,11 @@ import { ScanEditor } from '@/components/verification/ScanEditor';
 import { SPACING } from '@/constants/layout';
 import type { RunWithProgress } from '@/db/verification/runs';
 import { getProgressRatio } from '@/domain/verification/get-progress-ratio';
+import { useWatchedPosition } from '@/hooks/position/useWatchedPosition';
 import { useAction } from '@/hooks/useAction';
 import { useRow } from '@/hooks/useRow';
 import { useRun, useRunItem } from '@/hooks/verification/useRun';
 import { useRunScanning } from '@/hooks/verification/useRunScanning';
-import { useWatchedPosition } from '@/hooks/position/useWatchedPosition';
 
 function RunScanner({ run }: { readonly run: RunWithProgress }): ReactElement {
   const { t } = useTranslation('verification');
