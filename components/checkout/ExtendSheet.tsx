@@ -20,20 +20,29 @@ type ExtendSheetProps = { readonly asset: Asset; readonly isOpen: boolean; reado
 /** Changes the due date of an open check-out. */
 export function ExtendSheet({ asset, isOpen, onClose }: ExtendSheetProps): ReactElement {
   const { t } = useTranslation('checkout');
+  // The note is kept here, so that closing the sheet does not lose it.
+  const [note, setNote] = useState('');
+
+  function finishExtension(): void {
+    setNote('');
+    onClose();
+  }
+
   return (
     <Sheet isOpen={isOpen} title={t('extend.title')} subtitle={asset.description} onClose={onClose}>
-      <ExtendForm asset={asset} onSaved={onClose} />
+      <ExtendForm asset={asset} note={note} onNoteChange={setNote} onSaved={finishExtension} />
     </Sheet>
   );
 }
 
-function ExtendForm({
-  asset,
-  onSaved,
-}: {
+type ExtendFormProps = {
   readonly asset: Asset;
+  readonly note: string;
+  readonly onNoteChange: (note: string) => void;
   readonly onSaved: () => void;
-}): ReactElement {
+};
+
+function ExtendForm({ asset, note, onNoteChange, onSaved }: ExtendFormProps): ReactElement {
   const { t } = useTranslation('checkout');
   const { createUuid } = useServices();
   const { formatDueDate } = useFormat();
@@ -44,7 +53,6 @@ function ExtendForm({
   const [movementId] = useState(createUuid);
   const [openedAsset] = useState(asset);
   const [dueAt, setDueAt] = useState(asset.due_at);
-  const [note, setNote] = useState('');
   const day = dueAt && formatDueDate(dueAt, timeZone);
   const isUnchanged = dueAt === openedAsset.due_at;
 
@@ -76,7 +84,7 @@ function ExtendForm({
         multiline
         maxLength={LIMITS.noteLength}
         value={note}
-        onChangeText={setNote}
+        onChangeText={onNoteChange}
       />
       <PositionStatus fix={fix} />
       <Button label={getButtonLabel()} isDisabled={isUnchanged} isLoading={isSaving} onPress={saveDueDate} />
