@@ -4,6 +4,7 @@ import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 
+import { DeviceColorSchemeProvider } from '@/context/ColorSchemeContext';
 import { ServicesContext } from '@/context/ServicesContext';
 import type { Services } from '@/services/services';
 
@@ -14,7 +15,9 @@ export function registerApp(services: Services): void {
   function App(): ReactElement {
     return (
       <ServicesContext value={services}>
-        <ExpoRoot context={routes} />
+        <DeviceColorSchemeProvider>
+          <ExpoRoot context={routes} />
+        </DeviceColorSchemeProvider>
       </ServicesContext>
     );
   }
