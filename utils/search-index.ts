@@ -5,10 +5,18 @@ export type SearchKeys = { nameKey: string; searchKey: string };
 
 const SORT_DIGIT_COUNT = 12;
 
-/** `details` can be searched too, and rank below `name`. */
+/**
+ * `details` can be searched too, and rank below `name`. A long list adds the keys to its rows with `Object.assign`,
+ * because a spread copies every row.
+ */
 export function buildSearchKeys(name: string, details: string): SearchKeys {
   const nameKey = foldText(name);
   return { nameKey, searchKey: `${nameKey} ${foldText(details)}` };
+}
+
+function compareText(first: string, second: string): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
 }
 
 /** Sorts by folded text, with numbers by value: "room 2" precedes "room 10". */
@@ -18,7 +26,7 @@ export function sortNaturally<Item>(items: readonly Item[], getKey: (item: Item)
       item,
       key: getKey(item).replace(/\d+/g, (run) => run.padStart(SORT_DIGIT_COUNT, '0')),
     }))
-    .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
+    .sort((first, second) => compareText(first.key, second.key))
     .map(({ item }) => item);
 }
 

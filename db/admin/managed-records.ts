@@ -1,28 +1,31 @@
 import { isAssetIndexReady } from '@/db/assets/asset-index';
 import type { Reader } from '@/db/database';
 import { IS_PRESENT } from '@/db/locations/location-contents';
+import type { Person } from '@/db/people/person-options';
 import type { Category, Location, Row, UserProfile } from '@/domain/rows';
 import { buildSearchKeys, sortNaturally, type SearchKeys } from '@/utils/search-index';
 
-export type ManagedPerson = UserProfile & SearchKeys;
+export type ManagedPerson = Person & Pick<UserProfile, 'active'> & SearchKeys;
 /** `asset_count` excludes the descendants. */
 export type ManagedLocation = Location & SearchKeys & { asset_count: number };
 export type ManagedCategory = Category & SearchKeys & { asset_count: number };
 export type ManagedCostCentre = Row<'cost_centres'> & SearchKeys;
 
 function sortByName<Item extends { name: string }>(rows: readonly Item[]): (Item & SearchKeys)[] {
-  const items = rows.map((row) => ({ ...row, ...buildSearchKeys(row.name, '') }));
+  const items = rows.map((row) => Object.assign(row, buildSearchKeys(row.name, '')));
   return sortNaturally(items, ({ nameKey }) => nameKey);
 }
 
 export async function listManagedPeople(reader: Reader): Promise<ManagedPerson[]> {
-  const profiles = await reader.selectRows<UserProfile>(
-    'SELECT * FROM user_profiles WHERE merged_into_id IS NULL',
+  const profiles = await reader.selectRows<Omit<ManagedPerson, keyof SearchKeys>>(
+    'SELECT id, display_name, email, staff_number, role, active FROM user_profiles WHERE merged_into_id IS NULL',
   );
-  const people = profiles.map((profile) => ({
-    ...profile,
-    ...buildSearchKeys(profile.display_name, [profile.staff_number, profile.email].join(' ')),
-  }));
+  const people = profiles.map((profile) =>
+    Object.assign(
+      profile,
+      buildSearchKeys(profile.display_name, [profile.staff_number, profile.email].join(' ')),
+    ),
+  );
   return sortNaturally(people, ({ nameKey }) => nameKey);
 }
 

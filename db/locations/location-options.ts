@@ -7,12 +7,12 @@ export type LocationOption = LocationWithPath & SearchKeys & { title: string; su
 
 /** The locations that a picker offers, each followed by its descendants. */
 export async function listLocationOptions(reader: Reader): Promise<LocationOption[]> {
-  const options = (await listActiveLocations(reader)).map((location) => ({
-    ...location,
-    ...buildSearchKeys(location.name, location.parent_path),
-    title: location.name,
-    subtitle: location.parent_path,
-  }));
+  const options = (await listActiveLocations(reader)).map((location) =>
+    Object.assign(location, buildSearchKeys(location.name, location.parent_path), {
+      title: location.name,
+      subtitle: location.parent_path,
+    }),
+  );
   return sortNaturally(options, ({ parent_path, nameKey }) =>
     parent_path === '' ? nameKey : foldText(parent_path) + PATH_SEPARATOR + nameKey,
   );

@@ -43,16 +43,21 @@ export async function getLocationPath(reader: Reader, locationId: string): Promi
   return formatLocationPath(await listLocationAncestry(reader, locationId));
 }
 
+type LocationRow = Pick<Location, 'id' | 'name' | 'kind' | 'parent_id'> & { is_active: boolean };
+
 /** `parent_path` is empty for a root. */
-export type LocationWithPath = Location & { parent_path: string };
+export type LocationWithPath = LocationRow & { parent_path: string };
 
 /** Every location that is neither archived nor merged. */
 export async function listActiveLocations(reader: Reader): Promise<LocationWithPath[]> {
-  const locations = await reader.selectRows<Location>('SELECT * FROM locations');
+  const locations = await reader.selectRows<LocationRow>(
+    'SELECT id, name, kind, parent_id, archived_at IS NULL AND merged_into_id IS NULL AS is_active FROM locations',
+  );
   const locationsById = new Map(locations.map((location) => [location.id, location]));
+  const pathsByParentId = new Map<string | null, string>();
 
-  function listAncestors(location: Location): Location[] {
-    const ancestors: Location[] = [];
+  function listAncestors(location: LocationRow): LocationRow[] {
+    const ancestors: LocationRow[] = [];
     let parent = locationsById.get(location.parent_id ?? '');
     while (parent !== undefined && ancestors.length < LIMITS.locationDepth) {
       ancestors.push(parent);
@@ -61,7 +66,13 @@ export async function listActiveLocations(reader: Reader): Promise<LocationWithP
     return ancestors;
   }
 
+  function getParentPath(location: LocationRow): string {
+    const path = pathsByParentId.get(location.parent_id) ?? formatLocationPath(listAncestors(location));
+    pathsByParentId.set(location.parent_id, path);
+    return path;
+  }
+
   return locations
-    .filter(({ archived_at, merged_into_id }) => archived_at === null && merged_into_id === null)
-    .map((location) => ({ ...location, parent_path: formatLocationPath(listAncestors(location)) }));
+    .filter(({ is_active }) => is_active)
+    .map((location) => Object.assign(location, { parent_path: getParentPath(location) }));
 }

@@ -10,12 +10,16 @@ export async function listPersonOptions(reader: Reader): Promise<PersonOption[]>
   const people = await reader.selectRows<Person>(
     'SELECT id, display_name, email, staff_number, role FROM user_profiles WHERE active AND merged_into_id IS NULL',
   );
-  const options = people.map((person) => ({
-    ...person,
-    ...buildSearchKeys(person.display_name, [person.staff_number, person.email].join(' ')),
-    title: person.display_name,
-    code: person.staff_number ?? undefined,
-    subtitle: person.email,
-  }));
+  const options = people.map((person) =>
+    Object.assign(
+      person,
+      buildSearchKeys(person.display_name, [person.staff_number, person.email].join(' ')),
+      {
+        title: person.display_name,
+        code: person.staff_number ?? undefined,
+        subtitle: person.email,
+      },
+    ),
+  );
   return sortNaturally(options, ({ nameKey }) => nameKey);
 }
