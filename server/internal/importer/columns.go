@@ -63,6 +63,7 @@ func newFile(table *spreadsheet.Table, importType api.ImportType) (*file, error)
 	}
 	headerIndex := findHeaderRow(table.Rows[:min(len(table.Rows), spreadsheet.MaxHeaderRowCount)], fieldsByType[importType])
 	header := table.Rows[headerIndex].Cells
+	table.FillMergedCells(table.Rows[headerIndex].Number)
 	// A report that was printed to a file repeats its header on each page.
 	table.Rows = slices.DeleteFunc(table.Rows[headerIndex+1:], func(row spreadsheet.Row) bool { return slices.Equal(row.Cells, header) })
 	if len(table.Rows) > spreadsheet.MaxRowCount {

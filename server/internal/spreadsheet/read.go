@@ -39,8 +39,9 @@ type Table struct {
 	Sheet      string
 	SheetNames []string
 	// IsDate1904 reports whether the workbook counts its dates from 1904.
-	IsDate1904 bool
-	cellCount  int
+	IsDate1904   bool
+	cellCount    int
+	mergedRanges []mergedRange
 }
 
 // Row holds trimmed cells in NFC.

@@ -18,11 +18,16 @@ const (
 	// A worksheet compresses to between a 5th and a 40th of its size; a zip bomb to about a 1,000th.
 	maxCompressionRatio = 100
 	// Below this size the compression ratio does not matter.
-	smallUnpackedBytes = 10 << 20
+	smallUnpackedBytes  = 10 << 20
+	maxMergedRangeCount = 1_000_000
 )
 
 func parseWorkbook(ctx context.Context, content []byte, sheet string) (*Table, error) {
-	if err := validateUnpackedSize(content); err != nil {
+	archive, err := zip.NewReader(bytes.NewReader(content), int64(len(content)))
+	if err != nil {
+		return nil, newUnreadableError(err)
+	}
+	if err := validateUnpackedSize(archive, len(content)); err != nil {
 		return nil, err
 	}
 	workbook, err := excelize.OpenReader(bytes.NewReader(content), excelize.Options{ShortDatePattern: "yyyy-mm-dd"})
@@ -51,16 +56,17 @@ func parseWorkbook(ctx context.Context, content []byte, sheet string) (*Table, e
 			}
 		}
 	}
+	if len(table.Rows) > 0 {
+		if table.mergedRanges, err = readMergedRanges(archive, table.Sheet); err != nil {
+			return nil, newUnreadableError(err)
+		}
+	}
 	return table, nil
 }
 
 // validateUnpackedSize reads only the archive's directory. archive/zip fails on an entry that exceeds its declared size.
-func validateUnpackedSize(content []byte) error {
-	archive, err := zip.NewReader(bytes.NewReader(content), int64(len(content)))
-	if err != nil {
-		return newUnreadableError(err)
-	}
-	limit := uint64(min(maxUnpackedBytes, max(smallUnpackedBytes, len(content)*maxCompressionRatio)))
+func validateUnpackedSize(archive *zip.Reader, packedBytes int) error {
+	limit := uint64(min(maxUnpackedBytes, max(smallUnpackedBytes, packedBytes*maxCompressionRatio)))
 	remainingBytes := limit
 	for _, entry := range archive.File {
 		if entry.UncompressedSize64 > remainingBytes {
