@@ -1438,7 +1438,7 @@ components:
         name: { type: string }
     ImportCounts:
       description: >-
-        Each row is created, updated, unchanged or refused. kept counts the accepted rows whose custody or balance
+        Each row is created, updated, unchanged or refused. kept counts the accepted rows whose custody, condition or balance
         differs from the file and stays as recorded. The rest count the records that rows refer to and that are added.
       type: object
       required: [created, updated, unchanged, refused, kept, locations, categories, people, custom_fields]

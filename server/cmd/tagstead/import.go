@@ -154,7 +154,7 @@ func printResult(output io.Writer, report api.ImportReport, isDryRun bool) {
 	fmt.Fprintf(output, "also added: %d locations, %d categories, %d people, %d custom fields\n",
 		counts.Locations, counts.Categories, counts.People, counts.CustomFields)
 	if counts.Kept > 0 {
-		fmt.Fprintf(output, "kept the recorded custody or balance of %d rows\n", counts.Kept)
+		fmt.Fprintf(output, "kept the recorded custody, condition or balance of %d rows\n", counts.Kept)
 	}
 	if isDryRun {
 		fmt.Fprintln(output, "dry run: nothing was written")

@@ -38,6 +38,8 @@ type asset struct {
 	CustodyMovementID          uuid.UUID
 	// IsCustodyRecorded is true once a user has registered, moved, lent or verified the asset.
 	IsCustodyRecorded bool
+	// IsConditionRecorded is true once a user has changed the condition since the registration.
+	IsConditionRecorded bool
 
 	isSeen bool
 }
@@ -57,12 +59,19 @@ type assetPlanner struct {
 }
 
 func loadAssetPlanner(ctx context.Context, db database.Querier, p *plan) (*assetPlanner, error) {
-	// A movement that an import wrote has no author.
+	// A movement that an import wrote has no author, and an edit that it wrote has no change.
 	rows, err := loadRows[asset](ctx, db, `SELECT assets.id, code, code_key, description, coalesce(serial_number, ''),
 			alternate_codes, category_id, assets.condition, condition_at, custom, status, location_id, holder_user_id,
 			return_location_id, checked_out_at, assets.due_at, custody_movement_id,
-			by_user_id IS NOT NULL OR last_verified_at IS NOT NULL OR status IN ('missing', 'disposed')
+			by_user_id IS NOT NULL OR last_verified_at IS NOT NULL OR status IN ('missing', 'disposed'),
+			observed.asset_id IS NOT NULL
 		FROM assets LEFT JOIN movements ON movements.org_id = assets.org_id AND movements.id = custody_movement_id
+		LEFT JOIN (
+			SELECT asset_id FROM movements
+			WHERE org_id = $1 AND by_user_id IS NOT NULL AND condition IS NOT NULL AND kind <> 'register'
+			UNION
+			SELECT asset_id FROM asset_edits JOIN applied_changes USING (org_id, id) WHERE org_id = $1 AND new_values ? 'condition'
+		) AS observed ON observed.asset_id = assets.id
 		WHERE assets.org_id = $1 AND deleted_at IS NULL`, p.request.OrgID)
 	planner := &assetPlanner{plan: p, byCodeKey: make(map[string]*asset, len(rows))}
 	for _, row := range rows {
@@ -94,6 +103,10 @@ func (p *assetPlanner) planRow(r *record) outcome {
 		return outcome{}
 	}
 	details, custody := p.readDetails(r, target), p.readCustody(r, target)
+	isConditionKept := details.condition != "" && target.IsConditionRecorded
+	if isConditionKept {
+		details.condition = ""
+	}
 	if target.Status == api.AssetStatusDisposed && details.hasChanges() {
 		r.refuse(api.ImportFieldCode, api.RefusalReasonAssetDisposed)
 	}
@@ -116,7 +129,7 @@ func (p *assetPlanner) planRow(r *record) outcome {
 	}
 	return outcome{
 		code: target.Code, name: target.Description,
-		isUpdated: details.hasChanges() || isReassigned, isKept: custody.hasChanges() && !isReassigned,
+		isUpdated: details.hasChanges() || isReassigned, isKept: isConditionKept || (custody.hasChanges() && !isReassigned),
 	}
 }
 

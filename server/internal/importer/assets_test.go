@@ -5,6 +5,8 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+	"github.com/xuri/excelize/v2"
 
 	"tagstead/server/api"
 	"tagstead/server/internal/testsupport"
@@ -91,6 +93,41 @@ func TestImportKeepsCustodyRecordedInTheField(t *testing.T) {
 
 	assert.Equal(t, api.ImportCounts{Unchanged: 2, Kept: 1}, report.Counts)
 	assert.Equal(t, "available", findAsset(org, "00417")["status"])
+}
+
+func TestImportKeepsConditionRecordedInTheField(t *testing.T) {
+	org := importRegister(t)
+	org.Officer.MustPush(testsupport.NewUpdate("assets", findAsset(org, "00417")["id"].(string), 1, object{"condition": "broken"}))
+
+	report := org.Supervisor.MustImport(register, asAssets)
+
+	assert.Equal(t, api.ImportCounts{Unchanged: 2, Kept: 1}, report.Counts)
+	assert.Equal(t, "broken", findAsset(org, "00417")["condition"])
+}
+
+func TestImportReplacesConditionFromAnEarlierImport(t *testing.T) {
+	org := importRegister(t)
+	org.Supervisor.MustImport("Code,Condition\n00417,Poor\n", asAssets)
+
+	org.Supervisor.MustImport("Code,Condition\n00417,Good\n", asAssets)
+
+	assert.Equal(t, "good", findAsset(org, "00417")["condition"])
+}
+
+func TestImportReadsMergedCellInEachOfItsRows(t *testing.T) {
+	t.Parallel()
+	org := testsupport.NewOrganisation(t)
+	workbook := excelize.NewFile()
+	require.NoError(t, workbook.SetSheetRow("Sheet1", "A1", &[]string{"Code", "Name", "Location"}))
+	require.NoError(t, workbook.SetSheetRow("Sheet1", "A2", &[]string{"C-1", "Chair", "Room 1"}))
+	require.NoError(t, workbook.SetSheetRow("Sheet1", "A3", &[]string{"C-2", "Desk"}))
+	require.NoError(t, workbook.MergeCell("Sheet1", "C2", "C3"))
+	content, err := workbook.WriteToBuffer()
+	require.NoError(t, err)
+
+	org.Supervisor.MustImport(content.String(), asAssets)
+
+	assert.Equal(t, org.LocationID, findAsset(org, "C-2")["location_id"])
 }
 
 func TestImportMatchesRoomByItsUniqueName(t *testing.T) {
