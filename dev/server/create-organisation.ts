@@ -4,13 +4,14 @@ import { runServerCommand } from './server-process';
 
 export type ServerAddress = { url: string; databaseUrl: string };
 
-/** Creates an organisation and its supervisor through the command line, then invites the other logins. */
-export async function createOrganisationWithLogins(
+type OrganisationSettings = { name: string; timeZone: string };
+
+/** Creates an organisation and its supervisor through the command line. */
+export async function runCreateOrganisation(
   server: ServerAddress,
-  organisation: { name: string; timeZone: string },
-  logins: Record<Role, Login>,
-): ReturnType<typeof inviteLogins> {
-  const { email, displayName, password } = logins.supervisor;
+  organisation: OrganisationSettings,
+  { email, displayName, password }: Login,
+): Promise<void> {
   await runServerCommand(
     server.databaseUrl,
     [
@@ -22,5 +23,14 @@ export async function createOrganisationWithLogins(
     ],
     { TAGSTEAD_PASSWORD: password },
   );
+}
+
+/** Creates an organisation and its supervisor, then invites the other logins. */
+export async function createOrganisationWithLogins(
+  server: ServerAddress,
+  organisation: OrganisationSettings,
+  logins: Record<Role, Login>,
+): ReturnType<typeof inviteLogins> {
+  await runCreateOrganisation(server, organisation, logins.supervisor);
   return inviteLogins(server.url, logins);
 }

@@ -2,6 +2,10 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
+import { openApiSession } from '@/dev/demo/api-session';
+import { runCreateOrganisation } from '@/dev/server/create-organisation';
+import { buildLogins, getSharedServer } from '@/tests/support/go-server';
+
 import { chooseCsvFile } from './support/choose-file';
 import { expect, test } from './support/fixtures';
 
@@ -21,15 +25,19 @@ async function readSharedFile(page: Page, buttonName: string): Promise<string> {
   return readFile(await (await download).path(), 'utf8');
 }
 
-test('a new organisation goes from its spreadsheet to an exported run', async ({
-  api,
-  openDevice,
-  organisation,
-}) => {
+test('a new organisation goes from its spreadsheet to an exported run', async ({ openDevice }) => {
   test.slow();
-  const supervisor = await openDevice('supervisor');
+  // The fixture's organisation already has a team, so its checklist would be complete after the import.
+  const logins = buildLogins();
+  await runCreateOrganisation(
+    getSharedServer(),
+    { name: 'Hillview Council', timeZone: 'UTC' },
+    logins.supervisor,
+  );
+  const api = await openApiSession(getSharedServer().url, logins.supervisor);
+  const supervisor = await openDevice('supervisor', { pendingLogin: logins.supervisor });
   const { page } = supervisor;
-  const email = `lea.${organisation.logins.officer.email}`;
+  const email = `lea.${logins.officer.email}`;
 
   await test.step('the supervisor imports a Windows-1252 file', async () => {
     await supervisor.restart('/import');
@@ -45,6 +53,7 @@ test('a new organisation goes from its spreadsheet to an exported run', async ({
 
   const oneTimeCode = await test.step('the supervisor invites an officer', async () => {
     await supervisor.restart('/');
+    await expect(page.getByText('2 of 3 steps done')).toBeVisible();
     await page.getByRole('button', { name: 'Invite your team' }).click();
     await page.getByLabel('Name', { exact: true }).fill('Léa Moreau');
     await page.getByLabel('E-mail', { exact: true }).fill(email);
