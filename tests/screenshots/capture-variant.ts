@@ -1,8 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
-import type { Device } from '@/tests/e2e/support/device';
-
+import { listLongNames, showLongNames } from './long-names';
+import type { SceneContext } from './scene';
 import type { Variant } from './variants';
 
 const STABLE_DURATION_MS = 200;
@@ -26,15 +26,21 @@ async function waitForStableLayout(page: Page): Promise<void> {
 }
 
 /** Switches the running app to `variant` and writes its picture to `outputPath`. */
-export async function captureVariant(device: Device, variant: Variant, outputPath: string): Promise<void> {
+export async function captureVariant(
+  { page, device, api }: SceneContext,
+  variant: Variant,
+  outputPath: string,
+): Promise<void> {
   const { displayName, colorScheme = 'light', language = 'en', textScale = 1 } = variant;
-  const { page } = device;
   await page.emulateMedia({ colorScheme });
   await device.updateSettings({ textScale });
   await device.setDisplay(displayName);
   await page.evaluate((languageCode) => window.preview.setLanguage(languageCode), language);
   await waitForStableLayout(page);
+  const restoreNames = variant.hasLongNames ? await showLongNames(page, await listLongNames(api)) : undefined;
+  if (restoreNames) await waitForStableLayout(page);
   await page.screenshot({ path: outputPath });
+  await restoreNames?.();
 }
 
 export async function expectNoAxeViolations(page: Page, variantName: string): Promise<void> {

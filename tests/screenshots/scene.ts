@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import type { ApiSession } from '@/dev/demo/api-session';
 import type { Login, Role } from '@/dev/demo/demo-logins';
@@ -29,4 +29,9 @@ export type Scene = {
   variants?: readonly VariantName[];
   /** Starts on Home or Sign-in, in English, and ends by waiting for the content to capture. */
   steps(context: SceneContext): Promise<void>;
+  /**
+   * A press after `steps` that shows a dialog, toast or error. Such text keeps the language in which it opened, so
+   * the scene runs once for each language and presses after the switch.
+   */
+  lastPress?: { getControl(page: Page): Locator; expectedRole: 'dialog' | 'status' | 'alert' };
 };

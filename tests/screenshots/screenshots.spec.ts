@@ -85,18 +85,29 @@ const test = baseTest.extend<
   },
 });
 
-function defineSceneTest(area: string, scene: Scene): void {
-  const variantNames = (scene.variants ?? (Object.keys(VARIANTS) as VariantName[])).filter((name) =>
-    matchesFilter(name, options.variant),
-  );
+async function pressLastControl(
+  { page }: SceneContext,
+  { lastPress }: Scene,
+  language: string,
+): Promise<void> {
+  if (!lastPress) return;
+  // The locator names the control in English, so it is resolved before the switch.
+  const control = await lastPress.getControl(page).elementHandle();
+  await page.evaluate((languageCode) => window.preview.setLanguage(languageCode), language);
+  await control?.click();
+  await page.getByRole(lastPress.expectedRole).last().waitFor();
+}
+
+function defineSceneTest(area: string, scene: Scene, language: string, variantNames: VariantName[]): void {
   if (variantNames.length === 0) return;
 
-  test(`${area}-${scene.name}`, async ({ openScene }) => {
+  test(`${area}-${scene.name} (${language})`, async ({ openScene }) => {
     const context = await openScene(scene);
     await scene.steps(context);
+    await pressLastControl(context, scene, language);
     for (const variantName of variantNames) {
       await captureVariant(
-        context.device,
+        context,
         VARIANTS[variantName],
         `screenshots/${variantName}/${area}-${scene.name}.png`,
       );
@@ -106,11 +117,21 @@ function defineSceneTest(area: string, scene: Scene): void {
   });
 }
 
+function defineSceneTests(area: string, scene: Scene): void {
+  const variantNames = (scene.variants ?? (Object.keys(VARIANTS) as VariantName[])).filter((name) =>
+    matchesFilter(name, options.variant),
+  );
+  const frenchNames = scene.lastPress ? variantNames.filter((name) => 'language' in VARIANTS[name]) : [];
+  const otherNames = variantNames.filter((name) => !frenchNames.includes(name));
+  defineSceneTest(area, scene, 'en', otherNames);
+  defineSceneTest(area, scene, 'fr', frenchNames);
+}
+
 const areas = readdirSync(SCENE_DIRECTORY).map((fileName) => path.parse(fileName).name);
 for (const area of areas.filter((name) => matchesFilter(name, options.area))) {
   // Playwright collects tests synchronously, which rules out a dynamic import.
   // eslint-disable-next-line @typescript-eslint/no-require-imports
   const { scenes }: { scenes: Scene[] } = require(path.join(SCENE_DIRECTORY, area));
   for (const scene of scenes.filter(({ name }) => matchesFilter(name, options.scene)))
-    defineSceneTest(area, scene);
+    defineSceneTests(area, scene);
 }

@@ -67,10 +67,10 @@ export const scenes = [
   {
     name: 'sign-out',
     role: 'officer',
-    steps: async ({ page }) => {
-      await openSettings(page);
-      await page.getByRole('button', { name: 'Sign out' }).click();
-      await page.getByRole('dialog').waitFor();
+    steps: ({ page }) => openSettings(page),
+    lastPress: {
+      getControl: (page) => page.getByRole('button', { name: 'Sign out' }),
+      expectedRole: 'dialog',
     },
   },
   {
@@ -79,8 +79,10 @@ export const scenes = [
     steps: async ({ page, device }) => {
       await openSettings(page);
       await device.updateSettings({ networkMode: 'refusing' });
-      await page.getByRole('button', { name: 'Sync now' }).click();
-      await page.getByRole('status').waitFor();
+    },
+    lastPress: {
+      getControl: (page) => page.getByRole('button', { name: 'Sync now' }),
+      expectedRole: 'status',
     },
   },
 ] satisfies Scene[];
