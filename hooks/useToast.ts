@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { useServices } from '@/context/ServicesContext';
 import { setToast, type ToastAction, type ToastKind } from '@/store/feedback-store';
@@ -7,6 +7,12 @@ import { setToast, type ToastAction, type ToastKind } from '@/store/feedback-sto
 type ShowToast = (message: string, action?: ToastAction) => void;
 
 export type Toaster = Record<'showSuccess' | 'showInfo' | 'showWarning' | 'showError', ShowToast>;
+
+/** A toast often comes with a change of screen, and VoiceOver drops an announcement that is not queued. */
+function announceAfterCurrentSpeech(message: string): void {
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+  else AccessibilityInfo.announceForAccessibility(message);
+}
 
 /** Each function shows a toast, plays its haptic and announces `message` to screen readers. */
 export function useToast(): Toaster {
@@ -17,7 +23,7 @@ export function useToast(): Toaster {
       return (message, action) => {
         setToast({ kind, message, action });
         playHaptic(kind === 'info' ? 'selection' : kind);
-        AccessibilityInfo.announceForAccessibility(message);
+        announceAfterCurrentSpeech(message);
       };
     }
 

@@ -2,8 +2,6 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FeedbackHost } from '@/components/ui/FeedbackHost';
-
 /** The stack of every signed-in route. A route needs no entry here. */
 export function AppStack(): ReactElement {
   const insets = useSafeAreaInsets();
@@ -13,12 +11,6 @@ export function AppStack(): ReactElement {
         headerShown: false,
         contentStyle: { paddingLeft: insets.left, paddingRight: insets.right },
       }}
-      screenLayout={({ children, options }) => (
-        <>
-          {children}
-          {(options.presentation ?? 'card') !== 'card' && <FeedbackHost />}
-        </>
-      )}
     />
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ScanButton } from '@/components/navigation/ScanButton';
+import { TAB_BAR_PROPS } from '@/components/navigation/tab-accessibility';
 import { TabItem } from '@/components/navigation/TabItem';
 import { LEADING_TABS, TRAILING_TABS, type Tab } from '@/components/navigation/tabs';
 import { GlassSurface } from '@/components/ui/GlassSurface';
@@ -26,7 +27,7 @@ export function FloatingTabBar(bar: BottomTabBarProps): ReactElement {
   }
 
   return (
-    <View style={[styles.container, { bottom: bottomOffset }]}>
+    <View {...TAB_BAR_PROPS} style={[styles.container, { bottom: bottomOffset }]}>
       <GlassSurface borderRadius={SIZES.tabBar / 2} style={styles.bar}>
         {renderTabs(LEADING_TABS)}
         <ScanButton />

@@ -6,7 +6,7 @@ import { usePermission } from '@/hooks/useProfile';
 
 type PermissionGateProps = { readonly permission: Permission; readonly children: ReactNode };
 
-/** Replaces a screen that the user's role does not allow, as after a deep link or a change of role. */
+/** Renders `children` only if the user's role has `permission`. */
 export function PermissionGate({ permission, children }: PermissionGateProps): ReactElement {
   return usePermission(permission) ? <>{children}</> : <DeniedScreen />;
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { TAB_ROLE } from '@/components/navigation/tab-accessibility';
 import type { Tab } from '@/components/navigation/tabs';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -33,9 +34,12 @@ export function TabItem({ tab, bar: { state, descriptors, navigation } }: TabIte
 
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={badgeCount > 0 ? t('tabs.withBadge', { label, count: badgeCount }) : label}
       aria-selected={isActive}
+      // The label barely scales, so iOS shows it enlarged during a long press.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
       onPress={openTab}
       style={styles.item}
     >

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { RailFooter } from '@/components/navigation/RailFooter';
 import { ScanButton } from '@/components/navigation/ScanButton';
+import { TAB_BAR_PROPS } from '@/components/navigation/tab-accessibility';
 import { TabItem } from '@/components/navigation/TabItem';
 import { ALL_TABS } from '@/components/navigation/tabs';
 import { SIZES, SPACING } from '@/constants/layout';
@@ -17,10 +18,12 @@ export function TabRail(bar: BottomTabBarProps): ReactElement {
     <View style={[styles.rail, { backgroundColor: colors.surface }]}>
       <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={[styles.content, padding]}>
         <ScanButton />
-        <View role="tablist" style={styles.tabs}>
-          {ALL_TABS.map((tab) => (
-            <TabItem key={tab.routeName} tab={tab} bar={bar} />
-          ))}
+        <View {...TAB_BAR_PROPS} style={styles.tabs}>
+          <View role="tablist">
+            {ALL_TABS.map((tab) => (
+              <TabItem key={tab.routeName} tab={tab} bar={bar} />
+            ))}
+          </View>
         </View>
         <RailFooter />
       </ScrollView>

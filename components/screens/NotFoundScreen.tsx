@@ -1,22 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
-import { StackScreen } from '@/components/ui/StackScreen';
+import { EmptyScreen } from '@/components/ui/EmptyScreen';
 
 export function NotFoundScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <StackScreen>
-      <ScreenScrollView>
-        <EmptyState
-          icon="link-outline"
-          tone="neutral"
-          title={t('states.notFoundTitle')}
-          message={t('states.unknownLink')}
-        />
-      </ScreenScrollView>
-    </StackScreen>
+    <EmptyScreen icon="link-outline" title={t('states.notFoundTitle')} message={t('states.unknownLink')} />
   );
 }

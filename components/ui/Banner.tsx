@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { LiveRegion } from '@/components/ui/LiveRegion';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADII, SIZES, SPACING } from '@/constants/layout';
@@ -36,7 +37,11 @@ export function Banner({
   return (
     <View style={[styles.banner, { backgroundColor }]}>
       <Icon name={icon} size={18} tone={tone} />
-      <View accessible role={tone === 'danger' ? 'alert' : undefined} aria-live="polite" style={styles.text}>
+      <LiveRegion
+        message={title === undefined ? message : `${title}. ${message}`}
+        role={tone === 'danger' ? 'alert' : undefined}
+        style={styles.text}
+      >
         {title !== undefined && (
           <Text variant="bodyStrong" tone={tone}>
             {title}
@@ -45,7 +50,7 @@ export function Banner({
         <Text variant="control" tone={tone}>
           {message}
         </Text>
-      </View>
+      </LiveRegion>
       {action && (
         <Touchable aria-label={action.label} onPress={() => action.onPress()} style={styles.action}>
           <Text variant="labelStrong" tone={tone} style={styles.actionLabel}>

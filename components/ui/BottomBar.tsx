@@ -8,12 +8,18 @@ import { useTheme } from '@/hooks/useTheme';
 
 type BottomBarProps = {
   readonly children: ReactNode;
+  /** The width limit of the content above the bar, so that both align on a tablet. */
+  readonly maxWidth?: number;
   /** Reports the height that stays visible above the keyboard. */
   readonly onHeightChange?: (height: number) => void;
 };
 
 /** Holds a screen's main action above the safe area and the keyboard. */
-export function BottomBar({ children, onHeightChange }: BottomBarProps): ReactElement {
+export function BottomBar({
+  children,
+  maxWidth = SIZES.formMaxWidth,
+  onHeightChange,
+}: BottomBarProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
 
@@ -25,7 +31,10 @@ export function BottomBar({ children, onHeightChange }: BottomBarProps): ReactEl
           { paddingBottom: insets.bottom, backgroundColor: colors.bar, borderColor: colors.border },
         ]}
       >
-        <View style={styles.content} onLayout={(event) => onHeightChange?.(event.nativeEvent.layout.height)}>
+        <View
+          style={[styles.content, { maxWidth }]}
+          onLayout={(event) => onHeightChange?.(event.nativeEvent.layout.height)}
+        >
           {children}
         </View>
       </View>
@@ -38,7 +47,6 @@ const styles = StyleSheet.create({
   content: {
     gap: SPACING.sm,
     width: '100%',
-    maxWidth: SIZES.formMaxWidth,
     paddingHorizontal: SPACING.page,
     paddingVertical: SPACING.md,
   },

@@ -32,6 +32,8 @@ const CONTENT_TONES: Record<ButtonVariant, TextTone> = {
   danger: 'danger',
 };
 
+const BORDER_WIDTH = 1;
+
 const LABEL_VARIANTS = { large: 'headline', medium: 'bodyStrong', small: 'control' } as const;
 
 function getSurfaceStyle({ colors, tones }: Theme, variant: ButtonVariant): ViewStyle {
@@ -39,7 +41,13 @@ function getSurfaceStyle({ colors, tones }: Theme, variant: ButtonVariant): View
     case 'primary':
       return { backgroundColor: colors.primary };
     case 'secondary':
-      return { backgroundColor: colors.surface, borderColor: colors.border, borderWidth: 1 };
+      return {
+        backgroundColor: colors.surface,
+        borderColor: colors.border,
+        borderWidth: BORDER_WIDTH,
+        // Keeps the height equal to that of the borderless variants.
+        paddingVertical: SPACING.sm - BORDER_WIDTH,
+      };
     case 'danger':
       return { backgroundColor: tones.danger.tint };
     case 'text':

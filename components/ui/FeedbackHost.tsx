@@ -5,8 +5,8 @@ import { Toast } from '@/components/ui/Toast';
 import { addFeedbackHost, removeFeedbackHost, useFeedbackStore } from '@/store/feedback-store';
 
 /**
- * Renders the current toast and dialog. A native modal covers everything outside it, so the root, each sheet
- * and each modal route mount a host, and the most recent one renders.
+ * Renders the current toast and dialog. A native modal covers everything outside it, so the root and each sheet
+ * mount a host, and the most recent one renders.
  */
 export function FeedbackHost(): ReactElement | null {
   const hostId = useId();

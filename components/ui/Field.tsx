@@ -2,6 +2,7 @@ import { useContext, useEffect, useRef, type ReactElement, type ReactNode } from
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { LiveRegion } from '@/components/ui/LiveRegion';
 import { Text } from '@/components/ui/Text';
 import { FieldErrorContext } from '@/context/FieldErrorContext';
 
@@ -47,10 +48,12 @@ export function Field({
         </Text>
       )}
       {children}
-      {hasError && (
-        <Text variant="caption" tone="danger" role="alert" aria-live="polite">
-          {error}
-        </Text>
+      {announcement !== null && (
+        <LiveRegion message={announcement} role="alert">
+          <Text variant="caption" tone="danger">
+            {error}
+          </Text>
+        </LiveRegion>
       )}
       {!hasError && Boolean(note) && (
         <Text variant="caption" tone={warning ? 'warning' : 'secondary'}>

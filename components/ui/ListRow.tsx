@@ -17,7 +17,10 @@ export type ListRowProps = {
   readonly subtitleTone?: TextTone;
   /** A `Pill` at the end of the subtitle line. */
   readonly badge?: ReactNode;
+  /** A picture at the start of the row. Enlarged text takes its space. */
   readonly leading?: ReactNode;
+  /** Keeps `leading` beside enlarged text, for a picture that says something that the text does not. */
+  readonly keepsLeading?: boolean;
   /** Static content at the end of the row. */
   readonly trailing?: ReactNode;
   /** A control at the end of the row, outside the row's own touch target. */
@@ -44,6 +47,7 @@ export function ListRow({
   subtitleTone = 'secondary',
   badge,
   leading,
+  keepsLeading = false,
   trailing,
   action,
   button,
@@ -64,7 +68,7 @@ export function ListRow({
 
   const content = (
     <>
-      {leading}
+      {(keepsLeading || !isCompact) && leading}
       <View style={styles.text}>
         <Text variant="headline" tone={titleTone} numberOfLines={isCompact ? 4 : 2}>
           {title}

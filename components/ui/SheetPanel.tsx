@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/IconButton';
+import { SheetScrollView } from '@/components/ui/SheetScrollView';
 import { Text } from '@/components/ui/Text';
 import { MOTION_DURATION_MS, RADII, SIZES, SPACING } from '@/constants/layout';
 import { BottomClearanceContext } from '@/context/BottomClearanceContext';
@@ -69,8 +70,8 @@ export function SheetPanel({
     >
       <Animated.View style={[panelStyle, dragStyle]}>
         <GestureDetector gesture={dragGesture}>
-          <View collapsable={false} style={styles.header}>
-            <View style={[styles.grabber, { backgroundColor: colors.strongBorder }]} />
+          <View collapsable={false} style={[styles.header, isTablet && styles.centeredHeader]}>
+            {!isTablet && <View style={[styles.grabber, { backgroundColor: colors.strongBorder }]} />}
             <View style={styles.titleRow}>
               <View style={styles.fill}>
                 <Text role="heading" variant="title" numberOfLines={3} maxFontSizeMultiplier={1.4}>
@@ -91,9 +92,7 @@ export function SheetPanel({
             {layout === 'fill' ? (
               <View style={styles.fill}>{children}</View>
             ) : (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                {children}
-              </ScrollView>
+              <SheetScrollView>{children}</SheetScrollView>
             )}
           </BottomClearanceContext>
         </FieldErrorContext>
@@ -123,9 +122,9 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.md,
     paddingHorizontal: SPACING.page,
   },
+  centeredHeader: { paddingTop: SPACING.page },
   grabber: { alignSelf: 'center', width: 38, height: 5, borderRadius: RADII.full },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  content: { gap: 14, paddingTop: SPACING.xs, paddingBottom: SPACING.page, paddingHorizontal: SPACING.page },
   footer: {
     gap: SPACING.sm,
     paddingTop: SPACING.sm,

@@ -13,19 +13,11 @@ type StackScreenProps = ScreenHeaderProps & {
   readonly toolbar?: ReactNode;
   /** The content of the `BottomBar`. */
   readonly footer?: ReactNode;
-  /** Lifts the width limit that centres the content on a tablet. */
-  readonly isFullWidth?: boolean;
   /** A `ScreenScrollView`, a `ScreenList` or a `QueryState` around one. */
   readonly children: ReactNode;
 };
 
-export function StackScreen({
-  toolbar,
-  footer,
-  isFullWidth = false,
-  children,
-  ...headerProps
-}: StackScreenProps): ReactElement {
+export function StackScreen({ toolbar, footer, children, ...headerProps }: StackScreenProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const hasFooter = Boolean(footer);
@@ -33,19 +25,18 @@ export function StackScreen({
   return (
     <View style={[styles.screen, { backgroundColor: colors.background }]}>
       <ScreenHeader {...headerProps} />
-      <View style={[styles.body, !isFullWidth && styles.limitedBody]}>
+      <View style={styles.body}>
         {Boolean(toolbar) && <View style={styles.toolbar}>{toolbar}</View>}
         <BottomClearanceContext value={hasFooter ? 0 : insets.bottom}>{children}</BottomClearanceContext>
       </View>
-      {hasFooter && <BottomBar>{footer}</BottomBar>}
+      {hasFooter && <BottomBar maxWidth={SIZES.contentMaxWidth}>{footer}</BottomBar>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  body: { flex: 1, alignSelf: 'center', width: '100%' },
-  limitedBody: { maxWidth: SIZES.contentMaxWidth },
+  body: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: SIZES.contentMaxWidth },
   toolbar: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.page,

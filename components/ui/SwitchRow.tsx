@@ -33,7 +33,8 @@ export function SwitchRow({
       leading={icon && <IconTile icon={icon} size="small" />}
       action={
         <Switch
-          aria-label={label}
+          // The native `Switch` ignores `aria-label`.
+          accessibilityLabel={label}
           value={isOn}
           disabled={isDisabled}
           onValueChange={onChange}

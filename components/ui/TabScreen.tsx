@@ -87,5 +87,6 @@ const styles = StyleSheet.create({
     marginBottom: SPACING.xs,
   },
   titles: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 10 },
-  title: { flexShrink: 1, maxWidth: '100%' },
+  // `adjustsFontSizeToFit` does not scale a fixed line height, so iOS can shrink the font to 4 pt without fitting it.
+  title: { flexShrink: 1, maxWidth: '100%', lineHeight: undefined },
 });

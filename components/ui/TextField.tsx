@@ -112,9 +112,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     fontFamily: FONTS.regular,
     fontSize: 15,
-    // The box's border shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   inputWithIcon: { paddingLeft: 10, paddingRight: SPACING.xs },
   mono: { fontFamily: FONTS.mono },

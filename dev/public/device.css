@@ -21,7 +21,8 @@ body {
   scrollbar-width: none;
 }
 
-#root :is(input, textarea) {
+input,
+textarea {
   outline: none;
 }
 
@@ -37,6 +38,29 @@ body {
 
 [role='heading'] {
   text-size-adjust: min(var(--text-scale), 140%);
+}
+
+/* react-native-web draws an old Material switch, and ignores `thumbColor` while it is on. */
+div:has(> [role='switch']) {
+  width: 50px !important;
+  height: 30px !important;
+
+  > div:first-child {
+    height: 100%;
+    border-radius: 15px !important;
+  }
+
+  > div:nth-child(2) {
+    top: 2px;
+    width: 26px !important;
+    height: 26px !important;
+    margin-left: 2px !important;
+    background: #fff !important;
+  }
+
+  &:has(> :checked) > div:nth-child(2) {
+    margin-left: -28px !important;
+  }
 }
 
 /* react-native-safe-area-context reads the insets from the padding of this hidden element. */

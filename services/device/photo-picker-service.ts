@@ -12,6 +12,11 @@ async function resizePickedPhotos(assets: readonly ImagePicker.ImagePickerAsset[
   return { status: 'picked', uris };
 }
 
+/** Up to Android 9, `launchCameraAsync` also prompts for the storage permission, and rejects when it is refused. */
+function isPermissionRejection(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === 'ERR_USER_REJECTED_PERMISSIONS';
+}
+
 export const photoPickerService: PhotoPickerService = {
   async takePhoto() {
     const status = await resolvePermission(
@@ -19,8 +24,13 @@ export const photoPickerService: PhotoPickerService = {
       ImagePicker.requestCameraPermissionsAsync,
     );
     if (status !== 'granted') return { status };
-    const { assets } = await ImagePicker.launchCameraAsync({ mediaTypes: 'images' });
-    return resizePickedPhotos(assets ?? []);
+    try {
+      const { assets } = await ImagePicker.launchCameraAsync({ mediaTypes: 'images' });
+      return await resizePickedPhotos(assets ?? []);
+    } catch (error) {
+      if (isPermissionRejection(error)) return { status: 'denied' };
+      throw error;
+    }
   },
 
   // The system photo picker needs no permission.
