@@ -15,7 +15,7 @@ import { SPACING } from '@/constants/layout';
 import { findAssetSummary } from '@/db/assets/asset-summaries';
 import type { CodeLookup, CodeMatch } from '@/db/scan/look-up-code';
 import { LIMITS } from '@/domain/limits';
-import { parseLocationLabel } from '@/domain/scan/match-code';
+import { isCodeTooLong, parseLocationLabel } from '@/domain/scan/match-code';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
 type LookupResultProps = {
@@ -34,9 +34,7 @@ function MatchRow({ match: { kind, row }, onPress }: MatchRowProps): ReactElemen
   const { data: asset } = useDatabaseQuery(
     ['matchedAsset', row.id],
     (reader) => findAssetSummary(reader, row.id),
-    {
-      isEnabled: kind === 'asset',
-    },
+    { isEnabled: kind === 'asset' },
   );
 
   if (kind !== 'stock_item') return asset ? <AssetRow asset={asset} onPress={onPress} /> : null;
@@ -66,7 +64,7 @@ export function LookupResult({
 
   function renderUnknownCodeActions(): ReactElement {
     if (parseLocationLabel(code) !== null) return <Banner tone="warning" message={t('result.unknownRoom')} />;
-    if ([...code].length > LIMITS.codeLength) {
+    if (isCodeTooLong(code)) {
       return <Banner tone="warning" message={t('result.tooLong', { limit: LIMITS.codeLength })} />;
     }
     return (

@@ -1,30 +1,35 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CameraArea } from '@/components/scan/CameraArea';
 import { CodeEntry } from '@/components/scan/CodeEntry';
+import { KeyboardScannerInput } from '@/components/scan/KeyboardScannerInput';
 import { TorchButton } from '@/components/scan/TorchButton';
-import { Sheet } from '@/components/ui/Sheet';
+import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import { RADII, SPACING } from '@/constants/layout';
 import { isCameraRefused } from '@/hooks/scan/useCameraAccess';
 import { useScanner, type ScanFeedback, type ScanHandler } from '@/hooks/scan/useScanner';
 
-type ScanSheetProps = {
-  readonly isOpen: boolean;
+type ScanSheetProps = Pick<SheetProps, 'isOpen' | 'footer' | 'onClose' | 'onClosed'> & {
   readonly title?: string;
   /** Receives the normalised code. The sheet then closes, unless the result is feedback other than `found`. */
   readonly onScan: (code: string) => ScanFeedback | void | Promise<ScanFeedback | void>;
-  readonly onClose: () => void;
 };
+
+const MAX_CAMERA_HEIGHT = 320;
+/** Of the window's height, so that a short phone shows the feedback without scrolling. */
+const MAX_CAMERA_RATIO = 0.42;
 
 function SheetScanner({ onScan }: { readonly onScan: ScanHandler }): ReactElement {
   const { t } = useTranslation('scan');
   const scanner = useScanner(onScan, false);
+  const height = Math.min(MAX_CAMERA_HEIGHT, useWindowDimensions().height * MAX_CAMERA_RATIO);
   return (
     <>
-      <CodeEntry isFocusRequested={false} onSubmit={scanner.submitTypedCode} />
-      <CameraArea scanner={scanner} hint={t('hint')} style={styles.camera}>
+      <KeyboardScannerInput onSubmit={scanner.submitTypedCode} />
+      <CodeEntry placeholder={t('entry.sheetPlaceholder')} onSubmit={scanner.submitTypedCode} />
+      <CameraArea scanner={scanner} hint={t('hint')} style={[styles.camera, { height }]}>
         <View style={styles.torch}>
           {!isCameraRefused(scanner.access) && <TorchButton scanner={scanner} />}
         </View>
@@ -34,8 +39,9 @@ function SheetScanner({ onScan }: { readonly onScan: ScanHandler }): ReactElemen
 }
 
 /** Reads one code, such as for a form field. */
-export function ScanSheet({ isOpen, title, onScan, onClose }: ScanSheetProps): ReactElement {
+export function ScanSheet({ title, onScan, ...sheetProps }: ScanSheetProps): ReactElement {
   const { t } = useTranslation('scan');
+  const { isOpen, onClose } = sheetProps;
   const isAcceptedRef = useRef(false);
 
   useEffect(() => {
@@ -54,13 +60,13 @@ export function ScanSheet({ isOpen, title, onScan, onClose }: ScanSheetProps): R
   }
 
   return (
-    <Sheet isOpen={isOpen} title={title ?? t('title')} onClose={onClose}>
+    <Sheet {...sheetProps} title={title ?? t('title')}>
       <SheetScanner onScan={handleScan} />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  camera: { height: 320, borderRadius: RADII.card },
+  camera: { borderRadius: RADII.card },
   torch: { alignItems: 'flex-end', paddingTop: SPACING.sm, paddingHorizontal: SPACING.sm },
 });

@@ -7,7 +7,7 @@ import { RuleError } from '@/domain/changes/rule-error';
 import type { ScanFeedback, ScanOutcome } from '@/hooks/scan/useScanner';
 import type { PermissionStatus } from '@/services/services';
 import { requestConfirmation } from '@/store/feedback-store';
-import { trackPhotoPicker } from '@/store/photo-picker-store';
+import { useIsPhotoPickerOpen } from '@/store/photo-picker-store';
 import { renderScreen } from '@/tests/support/render-screen';
 import { createScreenServices, scanCode } from '@/tests/support/screen-services';
 
@@ -81,6 +81,15 @@ it('takes consecutive codes from a keyboard', async () => {
   await waitFor(() => expect(onScan.mock.calls).toEqual([['A-1'], ['A-2']]));
 });
 
+it('listens for a keyboard scanner without opening the soft keyboard', async () => {
+  await renderScanner();
+
+  expect(screen.getByTestId('keyboard-scanner-input', { includeHiddenElements: true }).props).toMatchObject({
+    autoFocus: true,
+    showSoftInputOnFocus: false,
+  });
+});
+
 it('stops the camera in the background', async () => {
   const { setForeground } = await renderScanner();
   expect(findCamera()).not.toBeNull();
@@ -108,12 +117,11 @@ it('stops the camera below a dialog', async () => {
 
 it('stops the camera until the photo picker returns', async () => {
   await renderScanner();
-  let closePicker = (): void => undefined;
 
-  await act(async () => void trackPhotoPicker(() => new Promise<void>((resolve) => (closePicker = resolve))));
+  await act(async () => useIsPhotoPickerOpen.setState(true));
   expect(findCamera()).toBeNull();
 
-  await act(async () => closePicker());
+  await act(async () => useIsPhotoPickerOpen.setState(false));
   expect(findCamera()).not.toBeNull();
 });
 

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CameraArea } from '@/components/scan/CameraArea';
 import { CodeEntry } from '@/components/scan/CodeEntry';
+import { KeyboardScannerInput } from '@/components/scan/KeyboardScannerInput';
 import { TorchButton } from '@/components/scan/TorchButton';
 import { FocusedStatusBar } from '@/components/ui/FocusedStatusBar';
 import { IconButton } from '@/components/ui/IconButton';
@@ -77,6 +78,7 @@ export function Scanner({
       style={[styles.screen, isLandscape && styles.row]}
     >
       <FocusedStatusBar />
+      {scanner.isActive && !isEntryOpen && <KeyboardScannerInput onSubmit={scanner.submitTypedCode} />}
       <CameraArea scanner={scanner} hint={hint ?? t('hint')} style={[styles.fill, cameraPadding]}>
         <View style={styles.controls}>
           <View style={styles.header}>
@@ -110,6 +112,7 @@ export function Scanner({
           {(isEntryOpen || isRefused) && (
             <View style={styles.entry}>
               <CodeEntry
+                placeholder={t('entry.placeholder')}
                 isFocusRequested={isEntryOpen && scanner.isActive}
                 onSubmit={scanner.submitTypedCode}
               />

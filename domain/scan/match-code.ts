@@ -1,4 +1,5 @@
 import { getCodeKey } from '@/domain/assets/normalise-code';
+import { LIMITS } from '@/domain/limits';
 
 /** The keys under which a record can be found. */
 export type CodeKeys = { code_key: string; alternate_keys?: readonly string[] };
@@ -87,6 +88,10 @@ export function selectNearMatches<Candidate extends CodeKeys>(
       .flatMap(listLooseKeys)
       .some((key) => looseKeys.includes(key)),
   );
+}
+
+export function isCodeTooLong(code: string): boolean {
+  return [...code].length > LIMITS.codeLength;
 }
 
 /** The location id in a room's QR label, or null for any other code. */

@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import type { FormField } from '@/domain/rows';
 
 import {
@@ -10,6 +12,11 @@ import {
   tapButton,
 } from './support/assets';
 import { expect, test } from './support/fixtures';
+
+async function scanWithKeyboard(page: Page, code: string): Promise<void> {
+  await expect(page.getByTestId('keyboard-scanner-input')).toBeFocused();
+  await page.keyboard.type(`${code}\n`);
+}
 
 test('the next identical asset takes one scan and one tap', async ({ api, openDevice }) => {
   await insertReferences(api);
@@ -98,4 +105,24 @@ test('search corrects a typo after the first download', async ({ api, openDevice
 
   await expect(page.getByText('Showing results for “latitude”')).toBeVisible();
   await expect(page.getByRole('button', { name: /Dell Latitude A-0001/ })).toBeVisible();
+});
+
+test('a keyboard scanner opens an asset without a tap on a field', async ({ api, openDevice }) => {
+  await insertLaptop(api);
+  const { page } = await openDevice('officer');
+  await tapButton(page, 'Scan a code');
+
+  await scanWithKeyboard(page, 'A-0001');
+
+  await expect(page.getByRole('heading', { name: 'Dell Latitude' })).toBeVisible();
+});
+
+test('a keyboard scanner fills in the code from the scan sheet', async ({ openDevice }) => {
+  const { page } = await openDevice('officer');
+  await tapButton(page, 'Register');
+  await tapButton(page, 'Scan the label');
+
+  await scanWithKeyboard(page, 'C-1');
+
+  await expect(page.getByRole('textbox', { name: 'Code', exact: true })).toHaveValue('C-1');
 });

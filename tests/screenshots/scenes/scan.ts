@@ -25,6 +25,25 @@ export const scenes = [
     },
   },
   {
+    name: 'typed-entry',
+    role: 'officer',
+    async steps({ page }) {
+      await openScanner(page);
+      await page.getByRole('button', { name: 'Show keyboard entry' }).click();
+      await page.getByLabel('Type a code').fill('A-0001');
+    },
+  },
+  {
+    name: 'link',
+    role: 'officer',
+    async steps({ page, device }) {
+      await openScanner(page);
+      await device.scan('OLD-4411');
+      await page.getByRole('button', { name: 'Link to an existing asset' }).click();
+      await page.getByText('A-0003').waitFor();
+    },
+  },
+  {
     name: 'camera-denied',
     role: 'officer',
     hasOwnDevice: true,
