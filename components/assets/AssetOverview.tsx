@@ -4,33 +4,25 @@ import { useTranslation } from 'react-i18next';
 
 import { AssetFacts } from '@/components/assets/AssetFacts';
 import { CustodyCard } from '@/components/checkout/CustodyCard';
+import { FailedPhotosBanner } from '@/components/photos/FailedPhotosBanner';
 import { Banner } from '@/components/ui/Banner';
-import { useAccount } from '@/context/AccountContext';
 import type { AssetSummary } from '@/db/assets/asset-summaries';
 import { usePhotos } from '@/hooks/photos/usePhotos';
 import { useRecordSyncState } from '@/hooks/sync/useRecordSyncState';
-import { useAction } from '@/hooks/useAction';
 
 type AssetOverviewProps = { readonly asset: AssetSummary; readonly onVerify: () => void };
 
 /** What needs the user's attention, then custody and the main facts. */
 export function AssetOverview({ asset, onVerify }: AssetOverviewProps): ReactElement {
-  const { t } = useTranslation(['assets', 'errors', 'photos', 'common']);
-  const account = useAccount();
+  const { t } = useTranslation(['assets', 'errors']);
   const needsAttention = useRecordSyncState(asset.id) === 'attention';
-  const failedPhotos = (usePhotos(asset.id) ?? []).filter(({ upload_state }) => upload_state === 'failed');
-  const retry = useAction(() => Promise.all(failedPhotos.map(({ id }) => account.retryPhotos(id))));
+  const photos = usePhotos(asset.id) ?? [];
+  const hasFailedPhoto = photos.some(({ upload_state }) => upload_state === 'failed');
 
   return (
     <>
-      {failedPhotos.length > 0 && (
-        <Banner
-          tone="danger"
-          message={t('photos:failedCount', { count: failedPhotos.length })}
-          action={{ label: t('common:actions.retry'), onPress: () => void retry.run() }}
-        />
-      )}
-      {needsAttention && failedPhotos.length === 0 && (
+      <FailedPhotosBanner photos={photos} />
+      {needsAttention && !hasFailedPhoto && (
         <Banner
           tone="danger"
           message={t('detail.refused')}

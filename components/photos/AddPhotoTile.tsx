@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { PhotoSourceSheet } from '@/components/photos/PhotoSourceSheet';
-import { PHOTO_TILE_SIZE } from '@/components/photos/PhotoStrip';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -11,6 +10,7 @@ import { RADII } from '@/constants/layout';
 import { MAX_CONSTRAINED_FONT_SCALE } from '@/constants/typography';
 import { LIMITS } from '@/domain/limits';
 import type { DraftPhoto } from '@/domain/photos/draft-photo';
+import { usePhotoTileSize } from '@/hooks/photos/usePhotoTileSize';
 import { useTheme } from '@/hooks/useTheme';
 
 type AddPhotoTileProps = {
@@ -22,6 +22,7 @@ type AddPhotoTileProps = {
 export function AddPhotoTile({ photoCount, onAdd }: AddPhotoTileProps): ReactElement {
   const { t } = useTranslation('photos');
   const { colors } = useTheme();
+  const size = usePhotoTileSize();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const remainingCount = LIMITS.photoCount - photoCount;
 
@@ -31,7 +32,7 @@ export function AddPhotoTile({ photoCount, onAdd }: AddPhotoTileProps): ReactEle
         <Touchable
           aria-label={t('add')}
           onPress={() => setIsSheetOpen(true)}
-          style={[styles.tile, { borderColor: colors.strongBorder }]}
+          style={[styles.tile, { width: size, height: size, borderColor: colors.strongBorder }]}
         >
           <Icon name="camera-outline" size={23} tone="secondary" />
           <Text
@@ -56,8 +57,6 @@ export function AddPhotoTile({ photoCount, onAdd }: AddPhotoTileProps): ReactEle
 
 const styles = StyleSheet.create({
   tile: {
-    width: PHOTO_TILE_SIZE,
-    height: PHOTO_TILE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,

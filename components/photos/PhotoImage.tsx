@@ -5,6 +5,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { PhotoPlaceholder } from '@/components/photos/PhotoPlaceholder';
 import { usePhotoUri } from '@/hooks/photos/usePhotoUri';
+import { useTheme } from '@/hooks/useTheme';
 import { hasStatus, NetworkError } from '@/services/api/errors';
 import type { PhotoSize } from '@/services/photos/photo-files';
 
@@ -29,6 +30,7 @@ export function PhotoImage({
   style,
 }: PhotoImageProps): ReactElement {
   const { t } = useTranslation('photos');
+  const { colors } = useTheme();
   const { data: uri, error } = usePhotoUri(photoId, size);
 
   function renderPlaceholder(): ReactNode {
@@ -41,7 +43,7 @@ export function PhotoImage({
   }
 
   return (
-    <View style={[styles.frame, style]}>
+    <View style={[styles.frame, contentFit === 'cover' && { backgroundColor: colors.fill }, style]}>
       {uri === undefined ? (
         renderPlaceholder()
       ) : (

@@ -5,7 +5,6 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import { MAX_CONSTRAINED_FONT_SCALE } from '@/constants/typography';
-import { useIsCompact } from '@/hooks/useIsCompact';
 import { useTheme } from '@/hooks/useTheme';
 
 type PhotoPlaceholderProps = { readonly icon: IconName; readonly label?: string };
@@ -13,11 +12,9 @@ type PhotoPlaceholderProps = { readonly icon: IconName; readonly label?: string 
 /** Fills the frame of a photo that cannot be shown. */
 export function PhotoPlaceholder({ icon, label }: PhotoPlaceholderProps): ReactElement {
   const { colors } = useTheme();
-  // An enlarged label needs the whole tile.
-  const isIconHidden = useIsCompact() && label !== undefined;
   return (
     <View style={[styles.placeholder, { backgroundColor: colors.fill }]}>
-      {!isIconHidden && <Icon name={icon} size={22} tone="secondary" />}
+      <Icon name={icon} size={22} tone="secondary" />
       {label !== undefined && (
         <Text variant="micro" tone="secondary" isCentered maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}>
           {label}

@@ -2,18 +2,18 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { FailedPhotosBanner } from '@/components/photos/FailedPhotosBanner';
 import { PhotoPlaceholder } from '@/components/photos/PhotoPlaceholder';
 import { PhotoTile, type DisplayedPhoto } from '@/components/photos/PhotoTile';
 import { PhotoViewer, type PhotoActions } from '@/components/photos/PhotoViewer';
-import { Banner } from '@/components/ui/Banner';
 import { RADII, SPACING } from '@/constants/layout';
-import { useAccount } from '@/context/AccountContext';
-import { useAction } from '@/hooks/useAction';
+import { usePhotoTileSize } from '@/hooks/photos/usePhotoTileSize';
 
 type PhotoStripProps = PhotoActions & {
   readonly photos: readonly DisplayedPhoto[];
   /** How many more photos another device has yet to upload. */
   readonly missingCount?: number;
+  /** At the default text size. */
   readonly tileSize?: number;
   /** One line that scrolls, instead of wrapping. */
   readonly isScrollable?: boolean;
@@ -23,23 +23,19 @@ type PhotoStripProps = PhotoActions & {
   readonly children?: ReactNode;
 };
 
-export const PHOTO_TILE_SIZE = 80;
-
 /** Thumbnails with their upload state. Each opens the viewer. */
 export function PhotoStrip({
   photos,
   missingCount = 0,
-  tileSize = PHOTO_TILE_SIZE,
+  tileSize,
   isScrollable = false,
   hasRemoveButtons = false,
   children,
   ...actions
 }: PhotoStripProps): ReactElement | null {
-  const { t } = useTranslation(['photos', 'common']);
-  const account = useAccount();
+  const { t } = useTranslation('photos');
+  const size = usePhotoTileSize(tileSize);
   const [openIndex, setOpenIndex] = useState<number | null>(null);
-  const failedPhotos = photos.filter(({ upload_state }) => upload_state === 'failed');
-  const retry = useAction(() => Promise.all(failedPhotos.map(({ id }) => account.retryPhotos(id))));
 
   if (photos.length === 0 && openIndex !== null) setOpenIndex(null);
   if (photos.length === 0 && missingCount <= 0 && !children) return null;
@@ -51,14 +47,14 @@ export function PhotoStrip({
           key={photo.id}
           photo={photo}
           label={t('position', { number: index + 1, total: photos.length })}
-          size={tileSize}
+          size={size}
           isCover={photo.id === actions.coverId}
           onPress={() => setOpenIndex(index)}
           onRemove={hasRemoveButtons ? () => actions.onRemove?.(photo.id) : undefined}
         />
       ))}
       {Array.from({ length: missingCount }, (_, index) => (
-        <View key={index} style={[styles.missingTile, { width: tileSize, height: tileSize }]}>
+        <View key={index} style={[styles.missingTile, { width: size, height: size }]}>
           <PhotoPlaceholder icon="hourglass-outline" label={t('notArrived')} />
         </View>
       ))}
@@ -80,13 +76,7 @@ export function PhotoStrip({
       ) : (
         <View style={styles.grid}>{tiles}</View>
       )}
-      {failedPhotos.length > 0 && (
-        <Banner
-          tone="danger"
-          message={t('failedCount', { count: failedPhotos.length })}
-          action={{ label: t('common:actions.retry'), onPress: () => void retry.run() }}
-        />
-      )}
+      <FailedPhotosBanner photos={photos} />
       <PhotoViewer photos={photos} openIndex={openIndex} onClose={() => setOpenIndex(null)} {...actions} />
     </View>
   );

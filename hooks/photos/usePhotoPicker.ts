@@ -6,7 +6,7 @@ import { useServices } from '@/context/ServicesContext';
 import type { DraftPhoto } from '@/domain/photos/draft-photo';
 import { useAction } from '@/hooks/useAction';
 import { useToast } from '@/hooks/useToast';
-import { trackPhotoPicker } from '@/store/photo-picker-store';
+import { useIsPhotoPickerOpen } from '@/store/photo-picker-store';
 
 export type PhotoSource = 'camera' | 'gallery';
 
@@ -44,10 +44,10 @@ export function usePhotoPicker({ remainingCount, onAdd }: PhotoPickerOptions): P
     );
   }
 
-  const { run } = useAction(async (source: PhotoSource) => {
-    const result = await trackPhotoPicker(() =>
-      source === 'camera' ? photoPicker.takePhoto() : photoPicker.pickPhotos(remainingCount),
-    );
+  const { run, isPending } = useAction(async (source: PhotoSource) => {
+    const result = await (source === 'camera'
+      ? photoPicker.takePhoto()
+      : photoPicker.pickPhotos(remainingCount));
     if (result.status !== 'picked') {
       toast.showWarning(t(`denied.${source}`), {
         label: t('common:actions.openSettings'),
@@ -60,6 +60,13 @@ export function usePhotoPicker({ remainingCount, onAdd }: PhotoPickerOptions): P
     const photos = await importPhotos(result.uris.slice(0, remainingCount));
     if (photos.length > 0) onAddRef.current(photos);
   });
+
+  // Unmounting resets the flag too: the picker never resolves when Android recreates the activity below it.
+  useEffect(() => {
+    if (!isPending) return undefined;
+    useIsPhotoPickerOpen.setState(true);
+    return () => useIsPhotoPickerOpen.setState(false);
+  }, [isPending]);
 
   return { addPhotos: (source) => void run(source) };
 }
