@@ -6,12 +6,10 @@ import { ScanSheet } from '@/components/scan/ScanSheet';
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
 import { SPACING } from '@/constants/layout';
-import { useAccount } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
 import { findCodeOwner, findLabelOwner } from '@/db/assets/find-code-owner';
 import { generateCode } from '@/domain/assets/generate-code';
-import type { Asset } from '@/domain/rows';
-import { parseLocationLabel } from '@/domain/scan/match-code';
+import { useLabelCheck } from '@/hooks/assets/useLabelCheck';
 import type { ScanFeedback } from '@/hooks/scan/useScanner';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useFailureMessage } from '@/hooks/useFailureMessage';
@@ -34,22 +32,22 @@ export function AssetCodeField({
 }: AssetCodeFieldProps): ReactElement {
   const { t } = useTranslation('assets');
   const { createUuid } = useServices();
-  const { database } = useAccount();
+  const checkLabel = useLabelCheck(assetId, findLabelOwner);
   const getFailureMessage = useFailureMessage();
   const [isScannerOpen, setIsScannerOpen] = useState(isScannerInitiallyOpen);
   const owner = useDatabaseQuery(['codeOwner', code, assetId], (reader) =>
     findCodeOwner(reader, code, assetId),
   ).data;
 
-  function describeDuplicate(asset: Asset): string {
-    return getFailureMessage({ error_code: 'duplicate_code', existing_asset: asset });
+  function setGeneratedCode(): void {
+    onChange(generateCode(createUuid()));
+    setIsScannerOpen(false);
   }
 
   // The camera often still points at the label that was just saved, so a used code keeps the scanner open.
   async function acceptScan(scannedCode: string): Promise<ScanFeedback | void> {
-    if (parseLocationLabel(scannedCode) !== null) return { outcome: 'unknown', message: t('form.roomLabel') };
-    const scannedOwner = await database.read((reader) => findLabelOwner(reader, scannedCode, assetId));
-    if (scannedOwner !== null) return { outcome: 'repeated', message: describeDuplicate(scannedOwner) };
+    const refusal = await checkLabel(scannedCode);
+    if (refusal !== null) return refusal;
     onChange(scannedCode);
   }
 
@@ -59,7 +57,7 @@ export function AssetCodeField({
         label={t('fields.code')}
         isMono
         value={code}
-        error={owner ? describeDuplicate(owner) : error}
+        error={owner ? getFailureMessage({ error_code: 'duplicate_code', existing_asset: owner }) : error}
         action={{ icon: 'barcode-outline', label: t('form.scanCode'), onPress: () => setIsScannerOpen(true) }}
         onChangeText={onChange}
       />
@@ -69,13 +67,24 @@ export function AssetCodeField({
           size="small"
           icon="sparkles-outline"
           label={t('form.generateCode')}
-          onPress={() => onChange(generateCode(createUuid()))}
+          onPress={setGeneratedCode}
           style={styles.generateButton}
         />
       )}
       <ScanSheet
         isOpen={isScannerOpen}
         title={t(isScannerInitiallyOpen ? 'form.scanNextCode' : 'form.scanCode')}
+        footer={
+          code === '' && (
+            <Button
+              variant="secondary"
+              size="medium"
+              icon="sparkles-outline"
+              label={t('form.noLabel')}
+              onPress={setGeneratedCode}
+            />
+          )
+        }
         onScan={acceptScan}
         onClose={() => setIsScannerOpen(false)}
       />

@@ -59,7 +59,7 @@ export function AssetFormFields({
       <AssetCodeField
         assetId={assetId}
         code={values.code}
-        error={getErrorMessage(errors.code)}
+        error={errors.code?.kind === 'required' ? t('form.codeRequired') : getErrorMessage(errors.code)}
         isScannerInitiallyOpen={isScannerInitiallyOpen}
         onChange={(code) => setValues({ code })}
       />
@@ -73,14 +73,14 @@ export function AssetFormFields({
         <CategoryField
           label={t('fields.category_id')}
           categoryId={values.category_id}
-          error={getErrorMessage(errors.category_id)}
+          error={errors.category_id && t('form.categoryRequired')}
           onChange={(categoryId) => setValues({ category_id: categoryId })}
           style={columnStyle}
         />
         <LocationField
           label={t('fields.location_id')}
           locationId={values.location_id}
-          error={getErrorMessage(errors.location_id)}
+          error={errors.location_id && t('form.locationRequired')}
           onChange={(locationId) => setValues({ location_id: locationId })}
           style={columnStyle}
         />
@@ -109,6 +109,7 @@ export function AssetFormFields({
         />
       ))}
       <AlternateCodesField
+        assetId={assetId}
         codes={values.alternate_codes}
         onChange={(codes) => setValues({ alternate_codes: codes })}
       />

@@ -45,7 +45,7 @@ export function AssetGallery({ asset, height, pageWidth, onAddPhoto }: AssetGall
       >
         <Icon name={getCategoryIcon(asset.category_icon)} size={76} tone="brand" />
         {isEditable && (
-          <View style={cornerStyle}>
+          <View pointerEvents="box-none" style={cornerStyle}>
             <IconButton icon="camera-outline" label={t('add')} onPress={onAddPhoto} />
           </View>
         )}
@@ -123,9 +123,12 @@ const styles = StyleSheet.create({
   placeholder: { alignItems: 'center', justifyContent: 'center' },
   corner: {
     position: 'absolute',
+    left: SPACING.md,
     right: SPACING.md,
     bottom: SPACING.md,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     gap: SPACING.sm,
   },
   // The sheet below overlaps a pager by its corner radius.

@@ -16,7 +16,7 @@ export function AssetListEmptyState({
   plan: { searchText, filters, isIndexReady },
   onClearFilters,
 }: AssetListEmptyStateProps): ReactElement {
-  const { t } = useTranslation(['assets', 'common']);
+  const { t } = useTranslation(['assets', 'scan', 'common']);
   const canImport = usePermission('manageOrganisation');
 
   if (searchText !== '' && !isIndexReady) {
@@ -49,7 +49,7 @@ export function AssetListEmptyState({
         message={t('search.noMatchHint')}
         action={
           CODE_PATTERN.test(searchText)
-            ? { label: t('search.registerCode'), onPress: registerCode }
+            ? { label: t('scan:result.register'), onPress: registerCode }
             : undefined
         }
       />

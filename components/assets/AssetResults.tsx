@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { AssetListEmptyState } from '@/components/assets/AssetListEmptyState';
 import { AssetRow } from '@/components/assets/AssetRow';
+import { LiveRegion } from '@/components/ui/LiveRegion';
 import { ScreenList } from '@/components/ui/ScreenList';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { Text } from '@/components/ui/Text';
@@ -62,9 +63,11 @@ export function AssetResults({
       )}
       ListHeaderComponent={
         notice === null ? null : (
-          <Text variant="caption" tone="secondary" aria-live="polite" style={styles.notice}>
-            {notice}
-          </Text>
+          <LiveRegion message={notice} style={styles.notice}>
+            <Text variant="caption" tone="secondary">
+              {notice}
+            </Text>
+          </LiveRegion>
         )
       }
       onEndReached={onEndReached}

@@ -27,6 +27,7 @@ import { useTheme } from '@/hooks/useTheme';
 export type AssetDetailLayoutProps = {
   readonly asset: AssetSummary;
   readonly navigation: 'back' | 'none';
+  readonly width: number;
   readonly onOpenSheet: (name: AssetSheetName) => void;
 };
 
@@ -42,7 +43,7 @@ export function NarrowAssetDetail({
   navigation,
   width,
   onOpenSheet,
-}: AssetDetailLayoutProps & { readonly width: number }): ReactElement {
+}: AssetDetailLayoutProps): ReactElement {
   const { t } = useTranslation(['assets', 'common']);
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();

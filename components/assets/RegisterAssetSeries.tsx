@@ -42,16 +42,26 @@ export function RegisterAssetSeries({
   const toast = useToast();
   const positionFix = useWatchedPosition();
   const [start, setStart] = useState(() => findFirstStart(draftValues, prefill));
+  // The prefill follows a draft that the user chose to finish first.
+  const [isPrefillDeferred, setIsPrefillDeferred] = useState(start === null);
   const [savedCount, setSavedCount] = useState(0);
+
+  function openPrefill(): void {
+    setIsPrefillDeferred(false);
+    setStart(findFirstStart(null, prefill));
+  }
 
   function startOver(): void {
     saveDraft(null);
-    setStart(findFirstStart(null, prefill));
+    openPrefill();
   }
 
   function finishAsset(assetId: string, values: AssetFormValues, intent: SubmitIntent): void {
     toast.showSuccess(t('form.registered', { code: values.code.trim() }));
-    if (intent === 'addNext') {
+    if (isPrefillDeferred) {
+      openPrefill();
+      setSavedCount(savedCount + 1);
+    } else if (intent === 'addNext') {
       const fields = getCategoryFields(categoryForms, values.category_id);
       setStart({ source: 'previousAsset', values: getNextAssetFormValues(values, fields) });
       setSavedCount(savedCount + 1);
@@ -88,7 +98,7 @@ export function RegisterAssetSeries({
       start={start}
       categoryForms={categoryForms}
       positionFix={positionFix}
-      canAddNext={!returnsOnSave}
+      canAddNext={!returnsOnSave && !isPrefillDeferred}
       saveDraft={saveDraft}
       onStartOver={startOver}
       onSaved={finishAsset}

@@ -18,13 +18,23 @@ import { useAssetActions } from '@/hooks/assets/useAssetActions';
 import { navigateBack } from '@/utils/navigate-back';
 
 const MAX_WIDTH = 960;
-const GALLERY_HEIGHTS = { withPhoto: 230, withoutPhoto: 140 };
+const PLACEHOLDER_HEIGHT = 140;
+const GALLERY_ASPECT_RATIO = 3;
 
 /** The actions beside the title, and the history beside the details. */
-export function WideAssetDetail({ asset, navigation, onOpenSheet }: AssetDetailLayoutProps): ReactElement {
+export function WideAssetDetail({
+  asset,
+  navigation,
+  width,
+  onOpenSheet,
+}: AssetDetailLayoutProps): ReactElement {
   const { t } = useTranslation(['assets', 'common']);
   const insets = useSafeAreaInsets();
   const { primary, move, edit } = useAssetActions(asset);
+  const galleryHeight =
+    asset.thumbnail_photo_id === null
+      ? PLACEHOLDER_HEIGHT
+      : Math.min(width, MAX_WIDTH) / GALLERY_ASPECT_RATIO;
 
   return (
     <>
@@ -32,9 +42,9 @@ export function WideAssetDetail({ asset, navigation, onOpenSheet }: AssetDetailL
         {navigation === 'back' && (
           <IconButton icon="chevron-back" label={t('common:actions.back')} onPress={navigateBack} />
         )}
-        <View style={styles.column}>
+        <ScrollView alwaysBounceVertical={false} style={styles.heading}>
           <AssetHeading asset={asset} />
-        </View>
+        </ScrollView>
         {edit && <IconButton {...edit} />}
         {move && <IconButton {...move} />}
         <IconButton
@@ -48,13 +58,7 @@ export function WideAssetDetail({ asset, navigation, onOpenSheet }: AssetDetailL
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}
       >
-        <AssetGallery
-          asset={asset}
-          height={
-            asset.thumbnail_photo_id === null ? GALLERY_HEIGHTS.withoutPhoto : GALLERY_HEIGHTS.withPhoto
-          }
-          onAddPhoto={() => onOpenSheet('photo')}
-        />
+        <AssetGallery asset={asset} height={galleryHeight} onAddPhoto={() => onOpenSheet('photo')} />
         <AssetOverview asset={asset} onVerify={() => onOpenSheet('verify')} />
         <View style={styles.columns}>
           <View style={styles.column}>
@@ -82,6 +86,8 @@ const styles = StyleSheet.create({
     gap: SPACING.lg,
   },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingBottom: SPACING.lg },
+  // The header is fixed, and a description can have 500 characters.
+  heading: { flex: 1, maxHeight: 160 },
   columns: { flexDirection: 'row', gap: SPACING.page },
   column: { flex: 1, gap: SPACING.md },
 });

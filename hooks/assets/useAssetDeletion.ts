@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import type { ChangeInput } from '@/domain/changes/change';
 import type { Asset } from '@/domain/rows';
 import { useQueueChanges } from '@/hooks/useQueueChanges';
 import { useToast } from '@/hooks/useToast';
@@ -16,6 +17,10 @@ export function useAssetDeletion({ id, code, description }: Asset): AssetDeletio
   const toast = useToast();
   const { queueChanges } = useQueueChanges();
 
+  async function saveChange(change: ChangeInput, successMessage: string): Promise<void> {
+    if (await queueChanges({ changes: [change] })) toast.showSuccess(successMessage);
+  }
+
   return {
     async deleteAsset() {
       const isConfirmed = await requestConfirmation({
@@ -24,21 +29,14 @@ export function useAssetDeletion({ id, code, description }: Asset): AssetDeletio
         confirmLabel: t('common:actions.delete'),
         isDestructive: true,
       });
-      if (
-        isConfirmed &&
-        (await queueChanges({ changes: [{ type: 'assets.delete', record_id: id, payload: {} }] }))
-      ) {
-        toast.showSuccess(t('delete.done', { code }));
-      }
+      if (isConfirmed)
+        await saveChange({ type: 'assets.delete', record_id: id, payload: {} }, t('delete.done', { code }));
     },
     async restoreAsset() {
-      if (
-        await queueChanges({
-          changes: [{ type: 'assets.update', record_id: id, payload: { deleted_at: null } }],
-        })
-      ) {
-        toast.showSuccess(t('delete.restored', { code }));
-      }
+      await saveChange(
+        { type: 'assets.update', record_id: id, payload: { deleted_at: null } },
+        t('delete.restored', { code }),
+      );
     },
   };
 }

@@ -16,10 +16,7 @@ export function useAssetList(query: AssetQuery, isEnabled = true): AssetList {
   const summary = useDatabaseQuery(
     ['assetListSummary', query],
     (reader) => summariseAssetList(reader, query),
-    {
-      isEnabled,
-      keepsPreviousData: true,
-    },
+    { isEnabled, keepsPreviousData: true },
   );
   const plan = summary.data?.plan;
   const pages = usePagedDatabaseQuery<AssetSummary>(

@@ -40,7 +40,7 @@ export function AssetDetailScreen({ assetId, navigation = 'back' }: AssetDetailS
     );
   }
 
-  const layoutProps = { asset: query.data, navigation, onOpenSheet: setOpenSheet };
+  const layoutProps = { asset: query.data, navigation, width, onOpenSheet: setOpenSheet };
   return (
     <View
       style={[styles.screen, { backgroundColor: colors.background }]}
@@ -49,7 +49,7 @@ export function AssetDetailScreen({ assetId, navigation = 'back' }: AssetDetailS
       {width / fontScale >= WIDE_LAYOUT_MIN_WIDTH ? (
         <WideAssetDetail {...layoutProps} />
       ) : (
-        <NarrowAssetDetail {...layoutProps} width={width} />
+        <NarrowAssetDetail {...layoutProps} />
       )}
       <AssetSheets asset={query.data} openSheet={openSheet} onOpenSheet={setOpenSheet} />
     </View>

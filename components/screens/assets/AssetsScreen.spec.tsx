@@ -43,7 +43,7 @@ it('says that search is preparing, then shows the results by itself', async () =
   const { account } = await renderList('officer');
   await act(() => account.database.write(resetAssetIndex));
   await enterText('Search', 'latitude');
-  expect(await screen.findByText('Search is still preparing')).toBeOnTheScreen();
+  expect(await screen.findByText('Search is getting ready')).toBeOnTheScreen();
 
   await act(() => account.database.write(completeAssetIndex));
   expect(await screen.findByText('Dell Latitude')).toBeOnTheScreen();

@@ -8,6 +8,7 @@ import type { FormField } from '@/domain/rows';
 import { i18n } from '@/locales/i18n';
 import {
   advanceTimers,
+  CATEGORY_ID,
   enterText,
   LAPTOP,
   listQueuedChanges,
@@ -27,10 +28,20 @@ function renderDuplicate(fields: FormField[] = []): Promise<RenderedScreen> {
 }
 
 function renderWithDraft(code?: string): Promise<RenderedScreen> {
-  const draft = { ...EMPTY_ASSET_FORM, code: 'D-1', description: 'Desk' };
+  const draft = {
+    ...EMPTY_ASSET_FORM,
+    code: 'D-1',
+    description: 'Desk',
+    category_id: CATEGORY_ID,
+    location_id: ROOM_ID,
+  };
   return renderScreen(<RegisterAssetScreen code={code} />, {
-    arrange: ({ database }) =>
-      database.write((transaction) => saveLocalValue(transaction, 'drafts', REGISTER_DRAFT_KEY, draft)),
+    async arrange(account) {
+      await storeRegister(account);
+      await account.database.write((transaction) =>
+        saveLocalValue(transaction, 'drafts', REGISTER_DRAFT_KEY, draft),
+      );
+    },
   });
 }
 
@@ -100,6 +111,31 @@ it.each([
   expect(screen.queryByDisplayValue(label, { includeHiddenElements: true })).toBeNull();
 });
 
+it.each([
+  ['the code of another asset', 'a-0001', /already in use/],
+  ['the label of a room', `tagstead:location:${ROOM_ID}`, 'This is a room’s label'],
+  ['a code of 129 characters', 'X'.repeat(129), /longer than 128 characters/],
+])('does not take %s as an alternate code', async (_name, label, expectedMessage) => {
+  await renderDuplicate();
+  await pressControl('Add another code');
+  await screen.findByTestId('barcode-camera');
+
+  await scanCode(label);
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  expect(screen.queryByText(label, { includeHiddenElements: true })).toBeNull();
+});
+
+it('generates a code from the scanner for an asset without a label', async () => {
+  await renderDuplicate();
+  await pressControl('Scan the label');
+
+  await pressControl('No label? Generate a code');
+
+  expect(await screen.findByDisplayValue(/^\w{5}-\w{5}$/)).toBeOnTheScreen();
+  expect(screen.queryByTestId('barcode-camera')).toBeNull();
+});
+
 it('keeps the torch on for the next asset', async () => {
   await renderDuplicate();
   await pressControl('Scan the label');
@@ -115,6 +151,15 @@ it('keeps the torch on for the next asset', async () => {
 it('asks before a scanned code replaces an unfinished asset', async () => {
   await renderWithDraft('Z-999');
   await pressControl('Discard it and start a new one');
+  expect(await screen.findByDisplayValue('Z-999')).toBeOnTheScreen();
+});
+
+it('continues with the scanned code after the unfinished asset is saved', async () => {
+  await renderWithDraft('Z-999');
+  await pressControl('Finish it first');
+
+  await pressControl('Save');
+
   expect(await screen.findByDisplayValue('Z-999')).toBeOnTheScreen();
 });
 

@@ -47,6 +47,15 @@ async function openRegisterForm({ page }: SceneContext): Promise<void> {
   await page.getByText('Generate code').waitFor();
 }
 
+async function leaveDraft(context: SceneContext): Promise<void> {
+  const { page } = context;
+  await openRegisterForm(context);
+  await takePhoto(page);
+  await page.getByRole('textbox', { name: 'Description' }).fill('Lenovo ThinkPad T14');
+  await chooseOption(page, 'Category', 'Laptop');
+  await page.getByRole('button', { name: 'Category: Laptop' }).click({ trial: true });
+}
+
 async function openTemplate({ page, device }: SceneContext): Promise<void> {
   await device.restart('/templates');
   await tapButton(page, /^Laptop/);
@@ -82,6 +91,15 @@ export const scenes = [
       await openList(context);
       await tapButton(context.page, 'Status');
       await context.page.getByRole('checkbox', { name: 'Checked out' }).click();
+    },
+    SUPERVISOR,
+  ),
+  createScene(
+    'list-menu',
+    async (context) => {
+      await openList(context);
+      await tapButton(context.page, 'Sort and more');
+      await context.page.getByText('Form templates').waitFor();
     },
     SUPERVISOR,
   ),
@@ -156,6 +174,16 @@ export const scenes = [
     NEW_ORGANISATION,
   ),
   createScene(
+    'detail-disposed',
+    async (context) => {
+      await chooseMenuAction(context, /^Dispose/);
+      await tapButton(context.page, 'Scrapped');
+      await tapButton(context.page, 'Dispose of A-0001');
+      await context.page.getByRole('dialog').waitFor({ state: 'hidden' });
+    },
+    NEW_ORGANISATION,
+  ),
+  createScene(
     'register',
     async (context) => {
       const { page } = context;
@@ -184,6 +212,46 @@ export const scenes = [
       await page.getByText('Scan the next label').waitFor();
     },
     NEW_ORGANISATION,
+  ),
+  createScene(
+    'register-draft',
+    async (context) => {
+      await leaveDraft(context);
+      await context.device.restart('/asset/new');
+      await context.page.getByText('This is where you left off').waitFor();
+    },
+    OWN_DEVICE,
+  ),
+  createScene(
+    'register-unfinished',
+    async (context) => {
+      await leaveDraft(context);
+      await context.device.restart('/asset/new?code=Z-999');
+      await context.page.getByText('You have an unfinished asset').waitFor();
+    },
+    OWN_DEVICE,
+  ),
+  createScene('photo-source', async (context) => {
+    await openRegisterForm(context);
+    await tapButton(context.page, 'Add photo');
+    await context.page.getByText('Take a photo').waitFor();
+  }),
+  createScene('photo-viewer', async ({ page }) => {
+    await openAsset(page, 'A-0003');
+    await tapButton(page, 'Photo 1 of 2');
+    await tapButton(page, 'Next photo');
+    await page.getByText('Use as cover').waitFor();
+  }),
+  createScene(
+    'photo-offline',
+    async ({ page, device }) => {
+      await openAsset(page, 'A-0003');
+      await device.setOffline(true);
+      await device.clearCacheDirectory();
+      await device.restart(`${new URL(page.url()).pathname}/edit`);
+      await page.getByText('Needs connection').first().waitFor();
+    },
+    OWN_DEVICE,
   ),
   createScene('edit', async ({ page }) => {
     await openAsset(page, 'A-0001');
