@@ -62,7 +62,7 @@ func runImport(ctx context.Context, args []string) error {
 	report := prepared.GetReport()
 	printResult(os.Stdout, report, isDryRun)
 	if report.Counts.Refused > 0 {
-		return fmt.Errorf("%d of %d rows: %w", report.Counts.Refused, report.RowCount, errRowsRefused)
+		return fmt.Errorf("%d of %d rows %w", report.Counts.Refused, report.RowCount, errRowsRefused)
 	}
 	return nil
 }
@@ -135,6 +135,9 @@ func addOptionHint(err error) error {
 }
 
 func printColumns(output io.Writer, report api.ImportReport) {
+	if len(report.SheetNames) > 1 {
+		fmt.Fprintf(output, "sheet %q of %q; --sheet selects another\n", report.Sheet, report.SheetNames)
+	}
 	for _, column := range report.Columns {
 		fmt.Fprintf(output, "column %q: %s\n", column.Header, column.Field)
 	}

@@ -28,9 +28,10 @@ func ToKey(code string) string {
 	return cases.Lower(language.Und).String(Normalise(code))
 }
 
-// ToNameKey returns the form in which the names in a spreadsheet are compared, which also ignores spacing.
+// ToNameKey returns the form in which the names in a spreadsheet are compared, which also ignores spacing. An iPhone
+// types ’ where a computer types '.
 func ToNameKey(name string) string {
-	return ToKey(strings.Join(strings.Fields(name), " "))
+	return ToKey(strings.Join(strings.Fields(strings.ReplaceAll(name, "’", "'")), " "))
 }
 
 // ToAlternateKeys returns the distinct, non-empty keys of serialNumber and then alternateCodes.

@@ -1,6 +1,8 @@
 package importer_test
 
 import (
+	"fmt"
+	"os"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -66,4 +68,57 @@ func TestImportReadsCodeWithoutItsAmountFormat(t *testing.T) {
 	report := testsupport.NewOrganisation(t).Supervisor.PreviewImport(content.String(), asAssets)
 
 	assert.Equal(t, "12345", report.CreatedExamples[0].Code)
+}
+
+func buildWorkbook(t *testing.T, rows ...[]any) string {
+	t.Helper()
+	workbook := excelize.NewFile()
+	for index, row := range rows {
+		require.NoError(t, workbook.SetSheetRow("Sheet1", fmt.Sprintf("A%d", index+1), &row))
+	}
+	content, err := workbook.WriteToBuffer()
+	require.NoError(t, err)
+	return content.String()
+}
+
+func TestPreviewAsksAboutPointInWorksheetText(t *testing.T) {
+	t.Parallel()
+	content := buildWorkbook(t, []any{"Code", "Name", "Quantity"}, []any{"A", "Cable", 2.345}, []any{"B", "Fuse", "1.250"})
+
+	report := testsupport.NewOrganisation(t).Supervisor.PreviewImport(content, asStockItems)
+
+	assert.Equal(t, &api.ImportCell{Row: 3, Column: "Quantity", Value: "1.250"}, report.AmbiguousNumber)
+}
+
+func TestDecimalCommaAppliesToWorksheetTextOnly(t *testing.T) {
+	t.Parallel()
+	org := testsupport.NewOrganisation(t)
+	content := buildWorkbook(t, []any{"Code", "Name", "Reorder level"},
+		[]any{"number", "Cable", 2.345}, []any{"text", "Fuse", "2.345"}, []any{"evidence", "Paint", "12,5"})
+
+	org.Supervisor.MustImport(content, asStockItems)
+
+	assert.InDelta(t, 2.345, org.Supervisor.FindRow("stock_items", "code", "number")["reorder_level"], 0)
+	assert.InDelta(t, 2345, org.Supervisor.FindRow("stock_items", "code", "text")["reorder_level"], 0)
+}
+
+// XlsxWriter wrote the file. Its location is merged in C4:C6, its category in D4:D5 and its date in E4:E5.
+func TestImportReadsMergedCellsOfAnotherWriter(t *testing.T) {
+	t.Parallel()
+	org := testsupport.NewOrganisation(t)
+	content, err := os.ReadFile("testdata/merged_cells.xlsx")
+	require.NoError(t, err)
+
+	org.Supervisor.MustImport(string(content), asAssets)
+
+	assert.Equal(t, "Hall", getPath(org, findAsset(org, "A-19")["location_id"]))
+	assert.Equal(t, findAsset(org, "00417")["category_id"], findAsset(org, "418")["category_id"])
+}
+
+func TestImportMatchesNameWithEitherApostrophe(t *testing.T) {
+	t.Parallel()
+	report := testsupport.NewOrganisation(t).Supervisor.
+		PreviewImport("Code,Name,Holder,Room\n1,Desk,Ann O'Lee,Salle d'eau\n2,Desk,Ann O’Lee,Salle d’eau\n", asAssets)
+
+	assert.Equal(t, api.ImportCounts{Created: 2, People: 1, Locations: 1, Categories: 1}, report.Counts)
 }

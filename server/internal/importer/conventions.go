@@ -36,7 +36,7 @@ func (f *file) readDate(row spreadsheet.Row, index int, order api.DateOrder) (st
 }
 
 func (f *file) readNumber(row spreadsheet.Row, index int, separator api.DecimalSeparator) (decimal.Decimal, bool) {
-	if f.IsWorkbook() {
+	if f.IsWorkbook() && !row.IsTextNumber(index) {
 		if number, ok := parseStoredNumber(row.GetStoredValue(index)); ok {
 			return number, true
 		}

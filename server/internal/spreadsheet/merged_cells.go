@@ -2,16 +2,10 @@ package spreadsheet
 
 import (
 	"archive/zip"
-	"bufio"
 	"bytes"
-	"encoding/xml"
-	"errors"
 	"fmt"
-	"io"
-	"path"
 	"regexp"
 	"slices"
-	"strings"
 
 	"github.com/xuri/excelize/v2"
 )
@@ -48,6 +42,9 @@ func (r *Row) copyCell(source Row, index int) {
 	}
 	r.Cells = setCell(r.Cells, index, source.GetText(index))
 	r.StoredCells = setCell(r.StoredCells, index, source.GetStoredValue(index))
+	if source.IsTextNumber(index) {
+		r.textNumberIndexes = append(r.textNumberIndexes, index)
+	}
 }
 
 func setCell(cells []string, index int, value string) []string {
@@ -56,32 +53,16 @@ func setCell(cells []string, index int, value string) []string {
 	return cells
 }
 
-// readMergedRanges scans the worksheet's tags, because excelize's GetMergeCells loads every cell into memory.
-func readMergedRanges(archive *zip.Reader, sheet string) ([]mergedRange, error) {
-	worksheetPath, err := findWorksheetPath(archive, sheet)
-	if err != nil {
-		return nil, err
-	}
-	worksheet, err := archive.Open(worksheetPath)
-	if err != nil {
-		return nil, err
-	}
-	defer worksheet.Close()
-
-	var ranges []mergedRange
-	for reader := bufio.NewReader(worksheet); len(ranges) < maxMergedRangeCount; {
-		tag, err := reader.ReadSlice('<')
-		if errors.Is(err, io.EOF) {
-			return ranges, nil
-		}
-		if err != nil && !errors.Is(err, bufio.ErrBufferFull) {
-			return nil, err
-		}
-		if merged, isVertical := parseMergeCell(tag); isVertical {
+func readMergedRanges(archive *zip.Reader, sheet string) (ranges []mergedRange, err error) {
+	err = scanTags(archive, sheet, func(tag []byte) {
+		if merged, isVertical := parseMergeCell(tag); isVertical && len(ranges) < maxMergedRangeCount {
 			ranges = append(ranges, merged)
 		}
+	})
+	if len(ranges) == maxMergedRangeCount {
+		return nil, fmt.Errorf("it has %d or more merged ranges", maxMergedRangeCount)
 	}
-	return nil, fmt.Errorf("it has %d or more merged ranges", maxMergedRangeCount)
+	return ranges, err
 }
 
 func parseMergeCell(tag []byte) (merged mergedRange, isVertical bool) {
@@ -95,43 +76,4 @@ func parseMergeCell(tag []byte) (merged mergedRange, isVertical bool) {
 	column, firstRow, firstErr := excelize.CellNameToCoordinates(string(match[1]))
 	_, lastRow, lastErr := excelize.CellNameToCoordinates(string(match[2]))
 	return mergedRange{column - 1, firstRow, lastRow}, firstErr == nil && lastErr == nil && lastRow > firstRow
-}
-
-func findWorksheetPath(archive *zip.Reader, sheet string) (string, error) {
-	var workbook struct {
-		Sheets []struct {
-			Name           string `xml:"name,attr"`
-			RelationshipID string `xml:"id,attr"`
-		} `xml:"sheets>sheet"`
-	}
-	var relationships struct {
-		Items []struct {
-			ID     string `xml:"Id,attr"`
-			Target string `xml:"Target,attr"`
-		} `xml:"Relationship"`
-	}
-	err := errors.Join(
-		decodeEntry(archive, "xl/workbook.xml", &workbook),
-		decodeEntry(archive, "xl/_rels/workbook.xml.rels", &relationships),
-	)
-	if err != nil {
-		return "", err
-	}
-	for _, entry := range workbook.Sheets {
-		for _, relationship := range relationships.Items {
-			if entry.Name == sheet && entry.RelationshipID == relationship.ID {
-				return path.Join("xl", strings.TrimPrefix(relationship.Target, "/xl/")), nil
-			}
-		}
-	}
-	return "", fmt.Errorf("sheet %q has no worksheet", sheet)
-}
-
-func decodeEntry(archive *zip.Reader, name string, target any) error {
-	entry, err := archive.Open(name)
-	if err != nil {
-		return err
-	}
-	defer entry.Close()
-	return xml.NewDecoder(entry).Decode(target)
 }

@@ -50,7 +50,8 @@ type Row struct {
 	Number int
 	Cells  []string
 	// StoredCells are a worksheet's values before number formats apply. Nil when they equal Cells.
-	StoredCells []string
+	StoredCells       []string
+	textNumberIndexes []int
 }
 
 // IsWorkbook reports whether the table comes from an XLSX file.

@@ -56,10 +56,14 @@ func parseWorkbook(ctx context.Context, content []byte, sheet string) (*Table, e
 			}
 		}
 	}
-	if len(table.Rows) > 0 {
-		if table.mergedRanges, err = readMergedRanges(archive, table.Sheet); err != nil {
-			return nil, newUnreadableError(err)
-		}
+	if len(table.Rows) == 0 {
+		return table, nil
+	}
+	if table.mergedRanges, err = readMergedRanges(archive, table.Sheet); err != nil {
+		return nil, newUnreadableError(err)
+	}
+	if err := markTextNumbers(archive, table); err != nil {
+		return nil, newUnreadableError(err)
 	}
 	return table, nil
 }
