@@ -159,22 +159,26 @@ func TestImportAcceptsFileLargerThanOtherRequests(t *testing.T) {
 	assert.Equal(t, 1, testsupport.NewOrganisation(t).Supervisor.PreviewImport(content, asAssets).Counts.Created)
 }
 
+const deleteImportedRows = `DELETE FROM asset_edits; DELETE FROM movements; DELETE FROM assets;
+	DELETE FROM stock_transactions; DELETE FROM stock_balances; DELETE FROM stock_items; DELETE FROM locations;
+	DELETE FROM categories; DELETE FROM form_templates; DELETE FROM imported_emails;
+	DELETE FROM user_profiles WHERE email IS NULL`
+
 // FuzzImport checks that any file is either refused with a 422, or imported so that a second import changes nothing.
+// Pass -fuzzminimizetime 1x: the coverage of database calls varies, so each minimisation would take its whole minute.
 func FuzzImport(f *testing.F) {
 	types := []api.ImportType{api.ImportTypeAssets, api.ImportTypePeople, api.ImportTypeLocations, api.ImportTypeStockItems}
 	for index, seed := range []string{register, staffList, locationList, stockList} {
 		f.Add([]byte(seed), uint8(index))
 	}
 	f.Add([]byte("Code;Name;Cost;Bought\r1;\"24\"\" x\";1.234,5;1/23/23\r"), uint8(0))
+	f.Add([]byte("Code,Name,Site,Room,Status,First name,Last name,Staff no,Email,Other codes\n"+
+		"1,Saw,Depot,Bay,Missing,Ann,Lee,7,a@example.org,x;y\n2,Saw,Depot,Bay,,Ann,Lee,,,\n"), uint8(0))
 	server := testsupport.NewServer(f)
 	org := server.CreateOrganisation()
+	server.Execute(deleteImportedRows)
 
 	f.Fuzz(func(t *testing.T, content []byte, typeIndex uint8) {
-		_, err := server.Pool.Exec(t.Context(), `DELETE FROM asset_edits; DELETE FROM movements; DELETE FROM assets;
-			DELETE FROM stock_transactions; DELETE FROM stock_balances; DELETE FROM stock_items; DELETE FROM locations;
-			DELETE FROM categories; DELETE FROM form_templates; DELETE FROM imported_emails;
-			DELETE FROM user_profiles WHERE email IS NULL`)
-		require.NoError(t, err)
 		request := importer.Request{OrgID: org.ID, Content: content, Options: api.ImportOptions{
 			Type: types[int(typeIndex)%len(types)], DateOrder: new(api.DateOrderDayFirst), DecimalSeparator: new(api.DecimalSeparatorPoint),
 		}}
@@ -188,6 +192,13 @@ func FuzzImport(f *testing.F) {
 			require.Equal(t, http.StatusUnprocessableEntity, problem.From(err).Status, err)
 			return
 		}
+		if first.GetReport().Counts.Created == 0 {
+			return
+		}
+		defer func() {
+			_, err := server.Pool.Exec(t.Context(), deleteImportedRows)
+			require.NoError(t, err)
+		}()
 		require.NoError(t, first.Apply(t.Context(), func(float64) {}))
 		second, err := importer.Prepare(t.Context(), server.Pool, request)
 		require.NoError(t, err)
