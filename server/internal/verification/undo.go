@@ -45,11 +45,12 @@ func undoScan(ctx context.Context, tx *database.WriteTx, change changes.Change) 
 		return nil
 	}
 
-	if err := deleteMovements(ctx, tx, history.undone); err != nil {
-		return err
-	}
 	asset, err := getAsset(ctx, tx, item.AssetID)
 	if err != nil {
+		return err
+	}
+	history = includeMove(history, asset, *item, change.Actor)
+	if err := deleteMovements(ctx, tx, history.undone); err != nil {
 		return err
 	}
 	restored := restoreAsset(asset, *item, history)
@@ -94,8 +95,36 @@ func splitHistory(movements []verificationdb.Movement, runID uuid.UUID, actor ac
 	return history
 }
 
-// restoreAsset reverts each value that the undone scans set and that nothing has changed since.
+// includeMove also undoes the move from the item's registered room to the room of the scan, if the scan's author or
+// actor made it, the asset has not moved since and no scan remains.
+func includeMove(history scanHistory, asset verificationdb.Asset, item verificationdb.VerificationItem, actor access.Actor) scanHistory {
+	index := slices.IndexFunc(history.remaining, func(move verificationdb.Movement) bool {
+		return move.ID == asset.CustodyMovementID && move.Kind == api.MovementKindMove && !move.At.Before(history.undone[0].At) &&
+			isSameID(move.FromLocationID, &item.RegisteredLocationID) && isSameID(move.ToLocationID, item.FoundLocationID) &&
+			(isSameID(move.ByUserID, item.ByUserID) || isSameID(move.ByUserID, &actor.UserID))
+	})
+	if index >= 0 && len(history.remainingScans) == 0 {
+		history.undone = append(history.undone, history.remaining[index])
+		history.remaining = slices.Delete(history.remaining, index, index+1)
+	}
+	return history
+}
+
+func isSameID(first, second *uuid.UUID) bool {
+	return first != nil && second != nil && *first == *second
+}
+
+// restoreAsset reverts each value that the undone movements set and that nothing has changed since.
 func restoreAsset(asset verificationdb.Asset, item verificationdb.VerificationItem, history scanHistory) verificationdb.Asset {
+	if slices.ContainsFunc(history.undone, func(move verificationdb.Movement) bool { return move.ID == asset.CustodyMovementID }) {
+		asset.LocationID, asset.CustodyMovementID = item.RegisteredLocationID, item.CustodyMovementID
+		for _, movement := range history.remaining {
+			if movement.Kind != api.MovementKindVerify {
+				asset.CustodyMovementID = movement.ID
+			}
+		}
+	}
+
 	if slices.ContainsFunc(history.undone, func(scan verificationdb.Movement) bool {
 		return asset.LastVerifiedAt != nil && scan.At.Equal(*asset.LastVerifiedAt)
 	}) {
@@ -131,6 +160,7 @@ func restoreAsset(asset verificationdb.Asset, item verificationdb.VerificationIt
 func storeRestoredAsset(ctx context.Context, tx *database.WriteTx, change changes.Change, before, after verificationdb.Asset) error {
 	values := synctable.Values{
 		"status": after.Status, "last_verified_at": after.LastVerifiedAt,
+		"location_id": after.LocationID, "custody_movement_id": after.CustodyMovementID,
 		"condition": after.Condition, "condition_at": after.ConditionAt, "updated_at": change.OccurredAt,
 	}
 	if after.Condition != before.Condition {
