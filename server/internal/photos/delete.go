@@ -4,8 +4,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"log/slog"
-	"time"
 
 	"github.com/jackc/pgx/v5"
 
@@ -16,12 +14,6 @@ import (
 	"tagstead/server/internal/photos/photosdb"
 	"tagstead/server/internal/problem"
 	"tagstead/server/internal/synctable"
-)
-
-const (
-	// orphanRetention lets a database backup of up to this age be restored with all of its photos.
-	orphanRetention = 30 * 24 * time.Hour
-	cleanupInterval = time.Hour
 )
 
 // ChangeHandlers returns the change types of this package.
@@ -36,10 +28,10 @@ func deletePhoto(ctx context.Context, tx *database.WriteTx, change changes.Chang
 	if err != nil && !errors.Is(err, pgx.ErrNoRows) {
 		return fmt.Errorf("read photo %s: %w", change.RecordID, err)
 	}
-	// Anyone edits an asset's photos. Every other photo is evidence of what its author saw or signed for.
-	isEvidence := err == nil && photo.ParentType != api.PhotoParentTypeAsset
-	if isEvidence && photo.ByUserID != change.Actor.UserID && !change.Actor.IsSupervisor() {
-		return problem.Forbidden("only its author or a supervisor may delete a %s photo", photo.ParentType)
+	if err == nil {
+		if err := authoriseDeletion(ctx, queries, change.Actor, photo); err != nil {
+			return err
+		}
 	}
 	if err := queries.DeletePhoto(ctx, photosdb.DeletePhotoParams{OrgID: tx.OrgID, ID: change.RecordID}); err != nil {
 		return fmt.Errorf("delete photo %s: %w", change.RecordID, err)
@@ -51,38 +43,20 @@ func deletePhoto(ctx context.Context, tx *database.WriteTx, change changes.Chang
 	return synctable.AddTombstones(ctx, tx, "photos", nil, change.RecordID)
 }
 
-// RunCleanup deletes expired orphans periodically until ctx ends. Several instances may run it at once.
-func (s *Service) RunCleanup(ctx context.Context, logger *slog.Logger) {
-	for {
-		if err := s.DeleteOrphans(ctx, time.Now().Add(-orphanRetention)); err != nil && ctx.Err() == nil {
-			logger.WarnContext(ctx, "photo cleanup failed", "error", err)
+// authoriseDeletion lets anyone edit an asset's photos. Every other photo is evidence of what its author saw or signed for.
+func authoriseDeletion(ctx context.Context, queries *photosdb.Queries, actor access.Actor, photo photosdb.Photo) error {
+	if photo.ParentType != api.PhotoParentTypeAsset {
+		if photo.ByUserID != actor.UserID && !actor.IsSupervisor() {
+			return problem.Forbidden("only its author or a supervisor may delete a %s photo", photo.ParentType)
 		}
-		select {
-		case <-ctx.Done():
-			return
-		case <-time.After(cleanupInterval):
-		}
+		return nil
 	}
-}
-
-// DeleteOrphans deletes the stored objects to which no photo has referred since orphanedBefore.
-func (s *Service) DeleteOrphans(ctx context.Context, orphanedBefore time.Time) error {
-	queries := photosdb.New(s.pool)
-	orphans, err := queries.ListOrphans(ctx, orphanedBefore)
+	isDisposed, err := queries.IsAssetDisposed(ctx, photosdb.IsAssetDisposedParams{OrgID: photo.OrgID, ID: photo.ParentID})
 	if err != nil {
-		return fmt.Errorf("list orphaned objects: %w", err)
+		return fmt.Errorf("read asset %s: %w", photo.ParentID, err)
 	}
-	for _, orphan := range orphans {
-		err := errors.Join(
-			s.store.Delete(ctx, buildKey(orphan.OrgID, orphan.StorageID, api.GetPhotoParamsSizeFull)),
-			s.store.Delete(ctx, buildKey(orphan.OrgID, orphan.StorageID, api.GetPhotoParamsSizeThumbnail)),
-		)
-		if err != nil {
-			return newStoreError(err)
-		}
-		if err := queries.DeleteOrphan(ctx, photosdb.DeleteOrphanParams(orphan)); err != nil {
-			return fmt.Errorf("delete the record of storage id %s: %w", orphan.StorageID, err)
-		}
+	if isDisposed {
+		return problem.Invalid(api.ErrorCodeAssetDisposed, "a disposed asset is read-only")
 	}
 	return nil
 }

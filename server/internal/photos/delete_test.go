@@ -50,6 +50,16 @@ func TestUploadAfterDeleteSucceedsAndStoresNothing(t *testing.T) {
 	assert.Empty(t, org.Officer.ListRows("photos"))
 }
 
+func TestDeleteRefusesPhotoOfDisposedAsset(t *testing.T) {
+	t.Parallel()
+	org := testsupport.NewOrganisation(t)
+	assetID := org.CreateAsset(nil)
+	photoID := org.Officer.MustUploadPhoto("asset", assetID)
+	org.Supervisor.MustPush(testsupport.NewInsert("movements", object{"asset_id": assetID, "kind": "dispose", "note": "Sold"}))
+
+	org.Officer.Push(testsupport.NewDelete("photos", photoID, 0)).RequireProblem(http.StatusUnprocessableEntity, api.ErrorCodeAssetDisposed)
+}
+
 func TestAssigneeCannotDeleteTaskPhotoOfAnotherAuthor(t *testing.T) {
 	t.Parallel()
 	org := testsupport.NewOrganisation(t)

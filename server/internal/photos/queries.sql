@@ -6,6 +6,9 @@ SELECT EXISTS (
     SELECT 1 FROM tombstones WHERE org_id = @org_id AND record_id = @id AND table_name = 'photos' AND user_id IS NULL
 );
 
+-- name: IsAssetDisposed :one
+SELECT EXISTS (SELECT 1 FROM assets WHERE org_id = @org_id AND id = @id AND status = 'disposed');
+
 -- name: CountPhotos :one
 SELECT count(*) FROM photos WHERE org_id = @org_id AND parent_type = @parent_type AND parent_id = @parent_id;
 
