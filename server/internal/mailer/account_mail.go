@@ -46,7 +46,7 @@ func (m *mailer) sendCode(ctx context.Context, code accounts.OneTimeCode) error 
 	}
 	return m.sender.send(ctx, to, message{
 		Subject:    to.translate(keyPrefix+"subject", placeholders),
-		Paragraphs: append(paragraphs, to.translate("code.instructions", placeholders)),
+		Paragraphs: append(paragraphs, to.translate(keyPrefix+"instructions", placeholders)),
 		Code:       code.Text,
 		Footer:     to.translate("code.footer", placeholders),
 	})

@@ -86,6 +86,19 @@ func (s *session) Data(reader io.Reader) error {
 	return nil
 }
 
+func listenOnFreePort(t *testing.T) net.Listener {
+	t.Helper()
+	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
+	require.NoError(t, err)
+	return listener
+}
+
+func serveSMTP(t *testing.T, server *smtp.Server, listener net.Listener) (port int) {
+	go func() { _ = server.Serve(listener) }()
+	t.Cleanup(func() { _ = server.Close() })
+	return listener.Addr().(*net.TCPAddr).Port
+}
+
 type fixture struct {
 	*testsupport.Organisation
 	t     *testing.T
@@ -97,17 +110,12 @@ type fixture struct {
 func newFixture(t *testing.T) *fixture {
 	t.Helper()
 	t.Parallel()
-	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
-	require.NoError(t, err)
 	f := &fixture{t: t, inbox: &inbox{}}
-	smtpServer := smtp.NewServer(f.inbox)
-	go func() { _ = smtpServer.Serve(listener) }()
-	t.Cleanup(func() { _ = smtpServer.Close() })
-
+	port := serveSMTP(t, smtp.NewServer(f.inbox), listenOnFreePort(t))
 	f.Organisation = testsupport.NewServer(t, func(dependencies *httpapi.Dependencies) {
 		dependencies.Config.PublicURL = "https://assets.example.org"
 		dependencies.Config.SMTP = config.SMTP{
-			Host: "127.0.0.1", Port: listener.Addr().(*net.TCPAddr).Port, TLS: "none", From: "Tagstead <assets@example.org>",
+			Host: "127.0.0.1", Port: port, TLS: "none", From: "Tagstead <assets@example.org>",
 		}
 	}).CreateOrganisation()
 	// The scheduler reads the real clock, and must not add digests to a test that runs in the morning.

@@ -67,6 +67,9 @@ func newSender(settings config.SMTP) (*sender, error) {
 	}
 	options := []mail.Option{tlsOption, mail.WithPort(settings.Port)}
 	if settings.Username != "" {
+		if settings.TLS == "none" {
+			return nil, errors.New("SMTP_USERNAME needs SMTP_TLS starttls or implicit, so that the password is encrypted")
+		}
 		options = append(options,
 			mail.WithSMTPAuth(mail.SMTPAuthAutoDiscover), mail.WithUsername(settings.Username), mail.WithPassword(settings.Password))
 	}
@@ -98,6 +101,10 @@ func (s *sender) send(ctx context.Context, to recipient, content message) error 
 	}
 
 	err := s.client.DialAndSendWithContext(ctx, envelope)
+	// An error in closing the connection must not send the mail again.
+	if envelope.IsDelivered() {
+		return nil
+	}
 	if refusal, ok := errors.AsType[*mail.SendError](err); ok && refusal.Reason == mail.ErrSMTPRcptTo && refusal.ErrorCode() >= 500 {
 		return river.JobCancel(err)
 	}

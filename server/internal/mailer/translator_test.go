@@ -52,3 +52,11 @@ func TestSpanishFormats(t *testing.T) {
 	assert.Equal(t, "martes, 12 de enero de 2027", spanish.formatDay(time.Date(2027, time.January, 13, 5, 59, 0, 0, time.UTC)))
 	assert.Equal(t, "12.345,125", spanish.formatNumber(12345.125))
 }
+
+func TestFrenchFormats(t *testing.T) {
+	french, err := newTranslator(api.LanguageFr, "Europe/Paris")
+	require.NoError(t, err)
+
+	assert.Equal(t, "mercredi 3 février 2027", french.formatDay(time.Date(2027, time.February, 2, 23, 0, 0, 0, time.UTC)))
+	assert.Equal(t, "1\u00a0250 tâches en retard", french.translateCount("digest.tasks", 1250))
+}
