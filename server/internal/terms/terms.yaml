@@ -275,11 +275,11 @@ condition:
     ]
   fair: [Fair, Moyen, Regular, Average, Used, Satisfactory, Correct, Passable, Usagé, Aceptable, Usado]
   poor: [Poor, Mauvais, Malo, Bad, Worn, Mauvais état, Mauvaise, Usé, Mala, Mal estado, Deficiente]
-  broken: [Broken, Hors service, Averiado, Damaged, Faulty, Not working, Cassé, En panne, HS, Roto, Dañado]
+  broken: [Broken, Cassé, Roto, Damaged, Faulty, Not working, Hors service, En panne, HS, Averiado, Dañado]
 
 status:
   available: [Available, Disponible, Disponible]
-  checked_out: [Checked out, Sorti, Prestado]
+  checked_out: [Checked out, Prêté, Prestado, Sorti]
   missing: [Missing, Manquant, Extraviado, Lost, Stolen, Lost/Stolen, Perdu, Volé, Perdido, Robado]
   disposed:
     [
@@ -346,7 +346,7 @@ month:
 
 movement_kind:
   register: [Registered, Enregistrement, Alta]
-  check_out: [Checked out, Sortie, Préstamo]
+  check_out: [Checked out, Prêt, Préstamo]
   check_in: [Checked in, Retour, Devolución]
   move: [Moved, Déplacement, Traslado]
   extend: [Due date changed, Date de retour modifiée, Cambio de fecha de devolución]
@@ -357,21 +357,21 @@ verification_result:
   pending: [Not scanned yet, Pas encore scanné, Sin escanear]
   found: [Found, Trouvé, Encontrado]
   missing: [Missing, Manquant, Extraviado]
-  unexpected: [Unexpected, Inattendu, Inesperado]
-  accounted_elsewhere: [Accounted for elsewhere, Justifié ailleurs, Justificado en otro lugar]
+  unexpected: [Unexpected, Imprévu, Imprevisto]
+  accounted_elsewhere: [Accounted for elsewhere, Localisé ailleurs, Localizado en otro lugar]
 
 transaction_kind:
   disburse: [Disbursement, Sortie, Entrega]
   adjustment: [Adjustment, Ajustement, Ajuste]
   receipt: [Receipt, Réception, Recepción]
-  transfer: [Transfer, Transfert, Traspaso]
+  transfer: [Transfer, Transfert, Transferencia]
   reversal: [Reversal, Annulation, Anulación]
 
 sheet:
   assets: [Register, Registre, Registro]
   movements: [Movements, Mouvements, Movimientos]
   run: [Verification results, Résultats de vérification, Resultados de verificación]
-  take: [Stock take variances, Écarts d'inventaire, Diferencias de inventario]
+  take: [Stock take variances, Écarts d'inventaire, Diferencias de recuento]
   stock_ledger: [Stock ledger, Journal des stocks, Libro de existencias]
 
 # What an import stores for an empty cell of a new record.
