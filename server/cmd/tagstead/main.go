@@ -8,6 +8,7 @@ import (
 	"fmt"
 	"os"
 	"os/signal"
+	"slices"
 	"strings"
 	"syscall"
 
@@ -53,6 +54,10 @@ func runCommand(ctx context.Context, args []string) error {
 			return command.run(ctx, args[1:])
 		}
 		fmt.Fprintf(&usage, "\n  %-22s%s", command.name, command.summary)
+	}
+	if len(args) == 1 && slices.Contains([]string{"help", "-h", "--help"}, args[0]) {
+		_, err := fmt.Printf("Usage: tagstead <command> [--help]\n%s\n", usage.String())
+		return err
 	}
 	return fmt.Errorf("expected one of these commands:%s", usage.String())
 }

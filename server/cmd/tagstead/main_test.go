@@ -69,3 +69,7 @@ func TestMigrateIsRepeatable(t *testing.T) {
 func TestUnknownCommandListsCommands(t *testing.T) {
 	assert.ErrorContains(t, runCommand(t.Context(), []string{"start"}), "increment-sync-epoch")
 }
+
+func TestHelpSucceeds(t *testing.T) {
+	assert.NoError(t, runCommand(t.Context(), []string{"--help"}))
+}
