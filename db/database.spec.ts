@@ -1,6 +1,7 @@
 import Sqlite from 'better-sqlite3';
 
-import { openDatabase, type Database } from '@/db/database';
+import type { Database } from '@/db/database';
+import { openDatabase } from '@/db/open-database';
 import { findLocalValue, saveLocalValue } from '@/db/local-values';
 import { describeFailure } from '@/services/api/errors';
 import { wrapSqlite } from '@/tests/support/node-sqlite';

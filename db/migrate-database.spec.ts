@@ -1,7 +1,7 @@
 import Sqlite from 'better-sqlite3';
 
-import { openDatabase } from '@/db/database';
 import { MIGRATIONS } from '@/db/migrations/migrations';
+import { openDatabase } from '@/db/open-database';
 import { wrapSqlite } from '@/tests/support/node-sqlite';
 
 let sqlite: Sqlite.Database;
