@@ -3,6 +3,8 @@ import type { RowFilter, RowReader } from '@/domain/changes/change-handler';
 import type { Row, TableName } from '@/domain/rows';
 import type { SqlValue } from '@/services/services';
 
+export type Page = { limit: number; offset: number };
+
 /** For `column IN ${JSON_ARRAY}` with one JSON-encoded array as the parameter, which has no length limit. */
 export const JSON_ARRAY = '(SELECT value FROM json_each(?))';
 

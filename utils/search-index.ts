@@ -11,7 +11,7 @@ const SORT_DIGIT_COUNT = 12;
  */
 export function buildSearchKeys(name: string, details: string): SearchKeys {
   const nameKey = foldText(name);
-  return { nameKey, searchKey: `${nameKey} ${foldText(details)}` };
+  return { nameKey, searchKey: details === '' ? nameKey : `${nameKey} ${foldText(details)}` };
 }
 
 function compareText(first: string, second: string): number {
@@ -28,6 +28,12 @@ export function sortNaturally<Item>(items: readonly Item[], getKey: (item: Item)
     }))
     .sort((first, second) => compareText(first.key, second.key))
     .map(({ item }) => item);
+}
+
+/** Adds the search keys to `rows` in place, and sorts them by name. */
+export function sortByName<Row extends { name: string }>(rows: readonly Row[]): (Row & SearchKeys)[] {
+  const items = rows.map((row) => Object.assign(row, buildSearchKeys(row.name, '')));
+  return sortNaturally(items, ({ nameKey }) => nameKey);
 }
 
 /** The items that contain every word of `searchText`. Those whose name starts with it come first. */

@@ -1,18 +1,24 @@
 import type { Reader, Transaction } from '@/db/database';
+import type { AssetSort } from '@/domain/assets/asset-query';
 
 /** Small enough that a scan or a save never waits long for the database. */
 const BATCH_SIZE = 2000;
 const MAX_ROWID = '0x7FFFFFFFFFFFFFFF';
-const FILTER_COLUMNS = 'status, condition, category_rowid, location_rowid, verified_time';
+const FILTER_COLUMNS = ['status', 'condition', 'category_rowid', 'location_rowid', 'verified_time'];
+
+/** The order of the index `asset_list_by_<sort>`. It is total, so every query plan splits pages at the same rows. */
+export const LIST_ORDERS: Record<AssetSort, string> = {
+  code: 'code_key, asset_rowid',
+  description: 'description_key, code_key, asset_rowid',
+  updated: 'updated_time DESC, code_key, asset_rowid',
+  verified: 'verified_time, code_key, asset_rowid',
+};
 
 /** Each covers every filter. Creating them on the full table is several times faster than filling them row by row. */
-const LIST_INDEXES = Object.entries({
-  asset_list_by_code: `code_key, ${FILTER_COLUMNS}`,
-  asset_list_by_description: `description_key, code_key, ${FILTER_COLUMNS}`,
-  asset_list_by_updated: `updated_time, ${FILTER_COLUMNS}`,
-  asset_list_by_verified: 'verified_time, status, condition, category_rowid, location_rowid',
-  asset_list_by_location: 'location_rowid, status, condition, category_rowid, verified_time',
-});
+const LIST_INDEXES = Object.entries({ ...LIST_ORDERS, location: 'location_rowid' }).map(([key, columns]) => ({
+  name: `asset_list_by_${key}`,
+  columns: [columns, ...FILTER_COLUMNS.filter((column) => !columns.includes(column))].join(', '),
+}));
 
 export async function isAssetIndexReady(reader: Reader): Promise<boolean> {
   return (await reader.selectRow('SELECT 1 FROM asset_index_state WHERE is_ready')) !== null;
@@ -59,7 +65,7 @@ async function indexNextAssets(transaction: Transaction, batchSize: number): Pro
 
 /** Resolves to false when no index is missing. */
 async function createNextListIndex(transaction: Transaction): Promise<boolean> {
-  for (const [name, columns] of LIST_INDEXES) {
+  for (const { name, columns } of LIST_INDEXES) {
     if ((await transaction.selectRow('SELECT 1 FROM sqlite_schema WHERE name = ?', [name])) === null) {
       await transaction.execute(`CREATE INDEX ${name} ON asset_list (${columns})`);
       return true;
@@ -81,7 +87,7 @@ export async function runAssetIndexStep(transaction: Transaction, batchSize = BA
 export async function resetAssetIndex(transaction: Transaction): Promise<void> {
   await transaction.execute('UPDATE asset_index_progress SET last_rowid = 0');
   await transaction.execute('UPDATE asset_index_state SET is_ready = 0');
-  for (const [name] of LIST_INDEXES) await transaction.execute(`DROP INDEX IF EXISTS ${name}`);
+  for (const { name } of LIST_INDEXES) await transaction.execute(`DROP INDEX IF EXISTS ${name}`);
   await transaction.execute('DELETE FROM stale_assets');
   await transaction.execute('DELETE FROM asset_list');
   await transaction.execute("INSERT INTO asset_search (asset_search) VALUES ('delete-all')");

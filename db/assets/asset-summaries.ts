@@ -1,5 +1,7 @@
 import type { Reader } from '@/db/database';
+import type { Page } from '@/db/rows';
 import type { Asset } from '@/domain/rows';
+import type { SqlValue } from '@/services/services';
 
 /** An asset with what its row shows. A name is null while the row that it comes from has not arrived. */
 export type AssetSummary = Asset & {
@@ -47,10 +49,19 @@ export function listAssetSummaries(reader: Reader, ids: readonly string[]): Prom
   return listByKeys(reader, 'id', ids);
 }
 
-export function listAssetSummariesByRowid(
+/** `sql` selects only `asset_rowid`, so that it can sort and skip rows in an index without reading the assets. */
+export async function selectAssetSummaries(
   reader: Reader,
-  rowids: readonly number[],
+  sql: string,
+  parameters: readonly SqlValue[],
+  { limit, offset }: Page,
 ): Promise<AssetSummary[]> {
+  const rows = await reader.selectRows<{ asset_rowid: number }>(`${sql} LIMIT ? OFFSET ?`, [
+    ...parameters,
+    limit,
+    offset,
+  ]);
+  const rowids = rows.map(({ asset_rowid }) => asset_rowid);
   return listByKeys(reader, 'rowid', rowids);
 }
 

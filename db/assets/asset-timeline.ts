@@ -1,5 +1,5 @@
 import type { Reader } from '@/db/database';
-import { findRows } from '@/db/rows';
+import { findRows, type Page } from '@/db/rows';
 import type { AssetEdit, Movement, Task } from '@/domain/rows';
 
 export type TimelineEntry = { id: string; at: string } & (
@@ -10,7 +10,7 @@ export type TimelineEntry = { id: string; at: string } & (
 export async function listTimelineEntries(
   reader: Reader,
   assetId: string,
-  { limit, offset }: { limit: number; offset: number },
+  { limit, offset }: Page,
 ): Promise<TimelineEntry[]> {
   const entries = await reader.selectRows<Omit<TimelineEntry, 'row'>>(
     `SELECT 'movement' AS kind, id, at FROM movements WHERE asset_id = ?

@@ -1,7 +1,7 @@
 import type { Reader } from '@/db/database';
 import type { CategoryForms } from '@/domain/assets/custom-inputs';
 import type { Category, FormField } from '@/domain/rows';
-import { buildSearchKeys, sortNaturally, type SearchKeys } from '@/utils/search-index';
+import { sortByName, type SearchKeys } from '@/utils/search-index';
 
 export type CategoryOption = Omit<Category, 'icon'> &
   SearchKeys & { title: string; category_icon: string | null; field_count: number };
@@ -13,13 +13,11 @@ export async function listCategoryOptions(reader: Reader): Promise<CategoryOptio
      FROM categories LEFT JOIN form_templates ON form_templates.id = categories.form_template_id
      WHERE archived_at IS NULL AND merged_into_id IS NULL`,
   );
-  const options = rows.map(({ icon, ...category }) => ({
+  return sortByName(rows).map(({ icon, ...category }) => ({
     ...category,
-    ...buildSearchKeys(category.name, ''),
     title: category.name,
     category_icon: icon,
   }));
-  return sortNaturally(options, ({ nameKey }) => nameKey);
 }
 
 /** Every category, including archived ones, which existing assets may still have. */

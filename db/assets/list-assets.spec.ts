@@ -2,7 +2,7 @@ import { runAssetIndexStep, resetAssetIndex } from '@/db/assets/asset-index';
 import { listAssets, MAX_COUNTED_MATCHES, summariseAssetList } from '@/db/assets/list-assets';
 import { findRow, upsertRows } from '@/db/rows';
 import { resetServerState, storePage, type SyncPage } from '@/db/sync/store-page';
-import { NO_FILTERS, type AssetFilters, type AssetQuery } from '@/domain/assets/asset-query';
+import { ASSET_SORTS, NO_FILTERS, type AssetFilters, type AssetQuery } from '@/domain/assets/asset-query';
 import type { ChangeInput } from '@/domain/changes/change';
 import type { Asset } from '@/domain/rows';
 import type { Account } from '@/services/account/open-account';
@@ -127,6 +127,29 @@ describe('search', () => {
     await pullAssets({ code: 'LAST', description: 'Folding chair' });
     expect((await listCodes({ searchText: 'chair', sort: 'description' }))[0]).toBe('LAST');
   });
+
+  it('finds the matches of a broad search that sort after all its candidates', async () => {
+    await pullAssets(
+      ...Array(100).fill({ description: 'Bench' }),
+      ...Array(MAX_COUNTED_MATCHES + 1).fill({ description: 'Chair' }),
+    );
+    const codes = await listCodes({ searchText: 'chair', sort: 'description' }, { limit: 2, offset: 0 });
+    expect(codes).toEqual(['X-100', 'X-1000']);
+  });
+
+  it.each(ASSET_SORTS)('lists a broad search by %s in the order of the whole list', async (sort) => {
+    const filters: AssetFilters = { ...NO_FILTERS, conditions: ['fair', 'poor'] };
+    await pullAssets(
+      ...Array.from({ length: MAX_COUNTED_MATCHES + 1 }, (_, index) => ({
+        description: 'Chair',
+        condition: filters.conditions[index % 2],
+      })),
+    );
+    const page = { limit: 5, offset: 5 };
+    expect(await listCodes({ searchText: 'chair', filters, sort }, page)).toEqual(
+      await listCodes({ filters, sort }, page),
+    );
+  });
 });
 
 describe.each([
@@ -170,6 +193,11 @@ describe.each([
     ['verified', ['B', 'C', 'A']],
   ])('sorts by %s', async (sort, expectedCodes) => {
     expect(await listCodes({ sort })).toEqual(expectedCodes);
+  });
+
+  it('sorts assets that were never verified by code', async () => {
+    await pullAssets({ code: 'Z' }, { code: 'AA' });
+    expect(await listCodes({ sort: 'verified' })).toEqual(['AA', 'B', 'Z', 'C', 'A']);
   });
 });
 

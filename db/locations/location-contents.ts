@@ -1,10 +1,9 @@
-import type { AssetSummary } from '@/db/assets/asset-summaries';
-import { selectAssetSummaries, type Page } from '@/db/checkout/open-check-outs';
+import { selectAssetSummaries, type AssetSummary } from '@/db/assets/asset-summaries';
 import type { Reader } from '@/db/database';
 import { formatLocationPath, listLocationAncestry } from '@/db/locations/location-tree';
+import type { Page } from '@/db/rows';
 import type { Location } from '@/domain/rows';
-import { foldText } from '@/utils/matches-search';
-import { sortNaturally } from '@/utils/search-index';
+import { sortByName } from '@/utils/search-index';
 
 /** `asset_count` includes the descendants. */
 export type ChildLocation = Location & { asset_count: number };
@@ -48,12 +47,12 @@ export async function findLocationContents(
     location,
     parentPath: formatLocationPath(ancestors),
     assetCount: counts?.asset_count ?? 0,
-    children: sortNaturally(await listChildLocations(reader, locationId), ({ name }) => foldText(name)),
+    children: sortByName(await listChildLocations(reader, locationId)),
   };
 }
 
 /** By code, without the assets of descendants. */
 export function listLocationAssets(reader: Reader, locationId: string, page: Page): Promise<AssetSummary[]> {
-  const sql = `SELECT id FROM assets WHERE location_id = ? AND ${IS_PRESENT} ORDER BY code_key`;
+  const sql = `SELECT rowid AS asset_rowid FROM assets WHERE location_id = ? AND ${IS_PRESENT} ORDER BY code_key`;
   return selectAssetSummaries(reader, sql, [locationId], page);
 }

@@ -42,37 +42,3 @@ export function formatLocationPath(ancestry: readonly Pick<Location, 'name'>[]):
 export async function getLocationPath(reader: Reader, locationId: string): Promise<string> {
   return formatLocationPath(await listLocationAncestry(reader, locationId));
 }
-
-type LocationRow = Pick<Location, 'id' | 'name' | 'kind' | 'parent_id'> & { is_active: boolean };
-
-/** `parent_path` is empty for a root. */
-export type LocationWithPath = LocationRow & { parent_path: string };
-
-/** Every location that is neither archived nor merged. */
-export async function listActiveLocations(reader: Reader): Promise<LocationWithPath[]> {
-  const locations = await reader.selectRows<LocationRow>(
-    'SELECT id, name, kind, parent_id, archived_at IS NULL AND merged_into_id IS NULL AS is_active FROM locations',
-  );
-  const locationsById = new Map(locations.map((location) => [location.id, location]));
-  const pathsByParentId = new Map<string | null, string>();
-
-  function listAncestors(location: LocationRow): LocationRow[] {
-    const ancestors: LocationRow[] = [];
-    let parent = locationsById.get(location.parent_id ?? '');
-    while (parent !== undefined && ancestors.length < LIMITS.locationDepth) {
-      ancestors.push(parent);
-      parent = locationsById.get(parent.parent_id ?? '');
-    }
-    return ancestors;
-  }
-
-  function getParentPath(location: LocationRow): string {
-    const path = pathsByParentId.get(location.parent_id) ?? formatLocationPath(listAncestors(location));
-    pathsByParentId.set(location.parent_id, path);
-    return path;
-  }
-
-  return locations
-    .filter(({ is_active }) => is_active)
-    .map((location) => Object.assign(location, { parent_path: getParentPath(location) }));
-}

@@ -7,6 +7,7 @@ import { TASKS_MIGRATION } from '@/db/migrations/006-tasks';
 import { VERIFICATION_MIGRATION } from '@/db/migrations/007-verification';
 import { STOCK_MIGRATION } from '@/db/migrations/008-stock';
 import { CODE_LOOKUP_MIGRATION } from '@/db/migrations/009-code-lookup';
+import { LOCATION_COUNTS_MIGRATION } from '@/db/migrations/010-location-counts';
 
 /**
  * A database at `user_version` N has run the first N scripts, so a released script never changes: append a new one.
@@ -24,4 +25,5 @@ export const MIGRATIONS: readonly string[] = [
   VERIFICATION_MIGRATION,
   STOCK_MIGRATION,
   CODE_LOOKUP_MIGRATION,
+  LOCATION_COUNTS_MIGRATION,
 ];

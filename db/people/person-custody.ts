@@ -1,6 +1,6 @@
-import type { AssetSummary } from '@/db/assets/asset-summaries';
-import { selectAssetSummaries, type Page } from '@/db/checkout/open-check-outs';
+import { selectAssetSummaries, type AssetSummary } from '@/db/assets/asset-summaries';
 import type { Reader } from '@/db/database';
+import type { Page } from '@/db/rows';
 import type { Movement } from '@/domain/rows';
 
 export type HoldingCounts = { held_count: number; overdue_count: number };
@@ -21,7 +21,7 @@ export async function countHoldings(
 
 /** The earliest due first. */
 export function listHoldings(reader: Reader, personId: string, page: Page): Promise<AssetSummary[]> {
-  const sql = `SELECT id FROM assets WHERE ${IS_HELD} ORDER BY due_at NULLS LAST, code_key`;
+  const sql = `SELECT rowid AS asset_rowid FROM assets WHERE ${IS_HELD} ORDER BY due_at NULLS LAST, code_key`;
   return selectAssetSummaries(reader, sql, [personId], page);
 }
 

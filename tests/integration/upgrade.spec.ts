@@ -11,7 +11,7 @@ import { createNodeServices } from '@/tests/support/node-services';
 import { createMemorySqlite, wrapSqlite } from '@/tests/support/node-sqlite';
 import { TestDevice } from '@/tests/support/test-device';
 
-const FIRST_RELEASE_VERSION = 9;
+const FIRST_RELEASE_VERSION = 10;
 
 const getFixtureId = (suffix: string): string => `00000000-0000-4000-8000-0000000000${suffix}`;
 const SERVER_ASSET_ID = getFixtureId('a1');
