@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADII, SIZES, SPACING } from '@/constants/layout';
 import type { Tone } from '@/constants/theme';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useTheme } from '@/hooks/useTheme';
 
 type BannerProps = {
@@ -34,13 +35,14 @@ export function Banner({
   action,
 }: BannerProps): ReactElement {
   const backgroundColor = useTheme().tones[tone].tint;
+  const isCompact = useIsCompact();
   return (
-    <View style={[styles.banner, { backgroundColor }]}>
-      <Icon name={icon} size={18} tone={tone} />
+    <View style={[styles.banner, !isCompact && styles.row, { backgroundColor }]}>
+      {!isCompact && <Icon name={icon} size={18} tone={tone} />}
       <LiveRegion
         message={title === undefined ? message : `${title}. ${message}`}
         role={tone === 'danger' ? 'alert' : undefined}
-        style={styles.text}
+        style={[styles.text, !isCompact && styles.rowText]}
       >
         {title !== undefined && (
           <Text variant="bodyStrong" tone={tone}>
@@ -52,8 +54,16 @@ export function Banner({
         </Text>
       </LiveRegion>
       {action && (
-        <Touchable aria-label={action.label} onPress={() => action.onPress()} style={styles.action}>
-          <Text variant="labelStrong" tone={tone} style={styles.actionLabel}>
+        <Touchable
+          aria-label={action.label}
+          onPress={() => action.onPress()}
+          style={[styles.action, isCompact ? styles.stackedAction : styles.rowAction]}
+        >
+          <Text
+            variant="labelStrong"
+            tone={tone}
+            style={[styles.actionLabel, !isCompact && styles.rowActionLabel]}
+          >
             {action.label}
           </Text>
         </Touchable>
@@ -63,19 +73,13 @@ export function Banner({
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
-    borderRadius: RADII.input,
-  },
-  text: { flex: 1, paddingVertical: 11 },
-  action: {
-    justifyContent: 'center',
-    minHeight: SIZES.touchTarget,
-    minWidth: SIZES.touchTarget,
-    maxWidth: '40%',
-  },
-  actionLabel: { textAlign: 'right', textDecorationLine: 'underline' },
+  banner: { paddingHorizontal: SPACING.md, borderRadius: RADII.input },
+  text: { paddingVertical: 11 },
+  action: { justifyContent: 'center', minHeight: SIZES.touchTarget, minWidth: SIZES.touchTarget },
+  actionLabel: { textDecorationLine: 'underline' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  rowText: { flex: 1 },
+  rowAction: { maxWidth: '40%' },
+  rowActionLabel: { textAlign: 'right' },
+  stackedAction: { paddingBottom: SPACING.md },
 });

@@ -68,7 +68,10 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const theme = useTheme();
-  const tone = CONTENT_TONES[variant];
+  // The label of a disabled main button often gives the reason, so it stays legible.
+  const isMuted = isDisabled && variant === 'primary';
+  const mutedStyle = { opacity: 1, backgroundColor: theme.colors.fill };
+  const tone = isMuted ? 'secondary' : CONTENT_TONES[variant];
   const iconSize = size === 'small' ? 16 : 19;
 
   return (
@@ -77,7 +80,7 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      style={[styles.button, styles[size], getSurfaceStyle(theme, variant), style]}
+      style={[styles.button, styles[size], getSurfaceStyle(theme, variant), isMuted && mutedStyle, style]}
     >
       {isLoading && <ActivityIndicator aria-hidden size="small" color={getToneColor(theme, tone)} />}
       {icon && !isLoading && <Icon name={icon} size={iconSize} tone={tone} />}

@@ -1,14 +1,16 @@
 import { useEffect, useId, type ReactElement } from 'react';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { Toast } from '@/components/ui/Toast';
+import { Toast, type ToastPosition } from '@/components/ui/Toast';
 import { addFeedbackHost, removeFeedbackHost, useFeedbackStore } from '@/store/feedback-store';
+
+type FeedbackHostProps = { readonly toastPosition?: ToastPosition };
 
 /**
  * Renders the current toast and dialog. A native modal covers everything outside it, so the root and each sheet
  * mount a host, and the most recent one renders.
  */
-export function FeedbackHost(): ReactElement | null {
+export function FeedbackHost({ toastPosition = 'bottom' }: FeedbackHostProps): ReactElement | null {
   const hostId = useId();
   const isActive = useFeedbackStore((state) => state.hostIds.at(-1) === hostId);
   const toast = useFeedbackStore((state) => state.toast);
@@ -21,7 +23,7 @@ export function FeedbackHost(): ReactElement | null {
   if (!isActive) return null;
   return (
     <>
-      {toast && <Toast toast={toast} />}
+      {toast && <Toast toast={toast} position={toastPosition} />}
       <ConfirmDialog />
     </>
   );

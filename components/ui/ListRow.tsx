@@ -15,6 +15,8 @@ export type ListRowProps = {
   readonly code?: string;
   readonly subtitle?: string | null;
   readonly subtitleTone?: TextTone;
+  /** Truncates a subtitle that holds names. Enlarged text doubles it. */
+  readonly subtitleLineCount?: number;
   /** A `Pill` at the end of the subtitle line. */
   readonly badge?: ReactNode;
   /** A picture at the start of the row. Enlarged text takes its space. */
@@ -45,6 +47,7 @@ export function ListRow({
   code,
   subtitle,
   subtitleTone = 'secondary',
+  subtitleLineCount,
   badge,
   leading,
   keepsLeading = false,
@@ -64,13 +67,15 @@ export function ListRow({
   const isCompact = useIsCompact();
   const isButtonBelow = isCompact && Boolean(button);
   const endControl = action || (!isButtonBelow && button);
+  const lineCountFactor = isCompact ? 2 : 1;
+  const titleLineCount = endControl ? 3 : 2;
   const hasSubtitle = Boolean(code || subtitle);
 
   const content = (
     <>
       {(keepsLeading || !isCompact) && leading}
       <View style={styles.text}>
-        <Text variant="headline" tone={titleTone} numberOfLines={isCompact ? 4 : 2}>
+        <Text variant="headline" tone={titleTone} numberOfLines={titleLineCount * lineCountFactor}>
           {title}
         </Text>
         {(hasSubtitle || Boolean(badge)) && (
@@ -78,6 +83,7 @@ export function ListRow({
             <Text
               variant="caption"
               tone={subtitleTone}
+              numberOfLines={subtitleLineCount && subtitleLineCount * lineCountFactor}
               style={isCompact ? styles.fullSubtitle : styles.subtitle}
             >
               {Boolean(code) && (

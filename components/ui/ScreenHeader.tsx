@@ -29,10 +29,12 @@ export function ScreenHeader({
   return (
     <View style={[styles.header, { paddingTop: insets.top + SPACING.sm }]}>
       <View style={styles.side}>
-        {navigation === 'back' && (
-          <IconButton icon="chevron-back" label={t('actions.back')} onPress={onBack} />
-        )}
-        {navigation === 'close' && <IconButton icon="close" label={t('actions.close')} onPress={onBack} />}
+        <View style={styles.buttons}>
+          {navigation === 'back' && (
+            <IconButton icon="chevron-back" label={t('actions.back')} onPress={onBack} />
+          )}
+          {navigation === 'close' && <IconButton icon="close" label={t('actions.close')} onPress={onBack} />}
+        </View>
       </View>
       {Boolean(title) && (
         <Text
@@ -46,7 +48,9 @@ export function ScreenHeader({
           {title}
         </Text>
       )}
-      <View style={[styles.side, styles.actions]}>{actions}</View>
+      <View style={[styles.side, styles.endSide]}>
+        <View style={styles.buttons}>{actions}</View>
+      </View>
     </View>
   );
 }
@@ -59,13 +63,15 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.page,
     paddingBottom: SPACING.sm,
   },
-  side: {
-    flexGrow: 1,
+  side: { flexGrow: 1, alignItems: 'flex-start' },
+  endSide: { alignItems: 'flex-end' },
+  // An empty side is as wide as one button, which centres the title.
+  buttons: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: SPACING.sm,
     minWidth: SIZES.touchTarget,
     minHeight: SIZES.touchTarget,
   },
-  actions: { justifyContent: 'flex-end', gap: SPACING.sm },
   title: { flexShrink: 1 },
 });

@@ -25,7 +25,7 @@ export function Sheet({ isOpen, onClosed, ...panelProps }: SheetProps): ReactEle
       slideDistance={SLIDE_DISTANCE}
       onClose={panelProps.onClose}
       onClosed={onClosed}
-      foreground={<FeedbackHost />}
+      foreground={<FeedbackHost toastPosition="top" />}
     >
       <SheetPanel {...panelProps} />
     </Overlay>

@@ -96,7 +96,7 @@ export function SheetPanel({
             )}
           </BottomClearanceContext>
         </FieldErrorContext>
-        {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+        {Boolean(footer) && <View style={[styles.footer, isTablet && styles.centeredFooter]}>{footer}</View>}
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -131,4 +131,5 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.md,
     paddingHorizontal: SPACING.page,
   },
+  centeredFooter: { paddingBottom: SPACING.page },
 });

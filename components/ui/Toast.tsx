@@ -14,14 +14,19 @@ import { ColorSchemeContext } from '@/context/ColorSchemeContext';
 import { useTheme } from '@/hooks/useTheme';
 import { setToast, type ToastContent } from '@/store/feedback-store';
 
+/** `bottom` is above the screen's bottom controls and the keyboard. `top` leaves a sheet's content uncovered. */
+export type ToastPosition = 'top' | 'bottom';
+
+type ToastProps = { readonly toast: ToastContent; readonly position: ToastPosition };
+
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
 
 /** Clears the tab bar, and a bottom bar with one button and a status line. */
 const BOTTOM_CLEARANCE = 112;
 
-/** Sits above the screen's bottom controls and the keyboard, and lets touches through except on its action. */
-export function Toast({ toast }: { readonly toast: ToastContent }): ReactElement {
+/** Lets touches through except on its action. */
+export function Toast({ toast, position }: ToastProps): ReactElement {
   const { shadows } = useTheme();
   const insets = useSafeAreaInsets();
   const { kind, message, action } = toast;
@@ -35,9 +40,13 @@ export function Toast({ toast }: { readonly toast: ToastContent }): ReactElement
 
   return (
     <KeyboardStickyView
+      enabled={position === 'bottom'}
       offset={{ opened: insets.bottom }}
       pointerEvents="box-none"
-      style={[styles.container, { bottom: insets.bottom + BOTTOM_CLEARANCE }]}
+      style={[
+        styles.container,
+        position === 'top' ? { top: insets.top + SPACING.xs } : { bottom: insets.bottom + BOTTOM_CLEARANCE },
+      ]}
     >
       <ColorSchemeContext value="dark">
         <Animated.View

@@ -8,7 +8,7 @@ export function Touchable({ style, ...props }: TouchableProps): ReactElement {
   return (
     <Pressable
       role="button"
-      style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
+      style={({ pressed }) => [props.disabled && styles.disabled, style, pressed && styles.pressed]}
       {...props}
     />
   );

@@ -26,6 +26,13 @@ textarea {
   outline: none;
 }
 
+/* Text follows Yoga's flex defaults: it shrinks only with `flexShrink`, and then below its longest word. */
+:where([dir='auto']) {
+  flex-shrink: 0;
+  min-width: 0;
+  max-width: 100%;
+}
+
 /* Icons are glyphs, and do not follow the text size on a device. */
 [style*='font-family: ionicons'] {
   text-size-adjust: 100%;
