@@ -15,7 +15,7 @@ type AnnotationFieldsProps = { readonly editor: MovementEditor; readonly recipie
 /** The note, photos and signature that cover the whole batch. */
 export function AnnotationFields({ editor, recipientName }: AnnotationFieldsProps): ReactElement {
   const { t } = useTranslation(['checkout', 'photos']);
-  const { draft, eligibleEntries, setDetails } = editor;
+  const { draft, eligibleEntries, setDetails, setSignature } = editor;
   const [isPhotoSheetOpen, setIsPhotoSheetOpen] = useState(false);
   const hasPhotos = draft.photos.length > 0;
   const receipt = t('checkOut.receipt', { count: eligibleEntries.length });
@@ -44,7 +44,7 @@ export function AnnotationFields({ editor, recipientName }: AnnotationFieldsProp
           <SignatureField
             signature={draft.signature}
             statement={recipientName === null ? receipt : `${recipientName} · ${receipt}`}
-            onChange={(signature) => setDetails({ signature })}
+            onChange={setSignature}
           />
         )}
       </ButtonRow>

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { CustodyCard } from '@/components/checkout/CustodyCard';
 import { findRow } from '@/db/rows';
@@ -39,4 +39,16 @@ it('extends the due date to the end of a day in the organisation’s time zone',
     due_at: '2027-03-18T21:59:59.999Z',
     holder_user_id: LEA.id,
   });
+});
+
+it('keeps the note when the due date sheet is closed and opened again', async () => {
+  await renderCard('2027-03-09T12:00:00+02:00');
+  fireEvent.press(screen.getByRole('button', { name: 'Extend' }));
+  fireEvent.changeText(await screen.findByLabelText('Note'), 'The job overran');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  await waitFor(() => expect(screen.queryByLabelText('Note', { includeHiddenElements: true })).toBeNull());
+  fireEvent.press(screen.getByRole('button', { name: 'Extend' }));
+
+  expect(await screen.findByLabelText('Note')).toHaveDisplayValue('The job overran');
 });

@@ -9,6 +9,7 @@ import { TextField } from '@/components/ui/TextField';
 import { useServices } from '@/context/ServicesContext';
 import { LIMITS } from '@/domain/limits';
 import type { Asset } from '@/domain/rows';
+import { useDueStatus } from '@/hooks/checkout/useDueStatus';
 import { usePositionFix } from '@/hooks/position/usePositionFix';
 import { useFormat } from '@/hooks/useFormat';
 import { useTimeZone } from '@/hooks/useOrganisation';
@@ -20,6 +21,7 @@ type ExtendSheetProps = { readonly asset: Asset; readonly isOpen: boolean; reado
 /** Changes the due date of an open check-out. */
 export function ExtendSheet({ asset, isOpen, onClose }: ExtendSheetProps): ReactElement {
   const { t } = useTranslation('checkout');
+  const dueStatus = useDueStatus(asset.due_at);
   // The note is kept here, so that closing the sheet does not lose it.
   const [note, setNote] = useState('');
 
@@ -29,7 +31,12 @@ export function ExtendSheet({ asset, isOpen, onClose }: ExtendSheetProps): React
   }
 
   return (
-    <Sheet isOpen={isOpen} title={t('extend.title')} subtitle={asset.description} onClose={onClose}>
+    <Sheet
+      isOpen={isOpen}
+      title={t('extend.title')}
+      subtitle={`${asset.code} · ${dueStatus.label}`}
+      onClose={onClose}
+    >
       <ExtendForm asset={asset} note={note} onNoteChange={setNote} onSaved={finishExtension} />
     </Sheet>
   );

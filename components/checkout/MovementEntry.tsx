@@ -1,13 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { MOVEMENT_MARKERS } from '@/components/checkout/movement-markers';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { SignatureImage } from '@/components/signature/SignatureImage';
 import { SyncStatePill } from '@/components/sync/SyncStatePill';
-import type { IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TimelineItem } from '@/components/ui/TimelineItem';
-import type { Tone } from '@/constants/theme';
 import type { Movement } from '@/domain/rows';
 import { useMovementText } from '@/hooks/checkout/useMovementText';
 import { usePhotos } from '@/hooks/photos/usePhotos';
@@ -17,16 +16,6 @@ type MovementEntryProps = {
   readonly isLast?: boolean;
   /** Follows the heading, such as the asset in a person's history. */
   readonly children?: ReactNode;
-};
-
-export const MOVEMENT_MARKERS: Record<Movement['kind'], { icon: IconName; tone: Tone }> = {
-  register: { icon: 'pricetag-outline', tone: 'brand' },
-  check_out: { icon: 'log-out-outline', tone: 'info' },
-  check_in: { icon: 'log-in-outline', tone: 'success' },
-  move: { icon: 'swap-horizontal', tone: 'brand' },
-  extend: { icon: 'calendar-outline', tone: 'warning' },
-  verify: { icon: 'shield-checkmark-outline', tone: 'brand' },
-  dispose: { icon: 'archive-outline', tone: 'neutral' },
 };
 
 const ATTACHMENT_SIZE = 64;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text, type TextTone } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
@@ -29,11 +29,14 @@ export function PositionStatus({ fix }: { readonly fix: PositionFix }): ReactEle
       : { message: t('position.foundWithin', { metres }), tone: 'success' };
   }
 
+  function getAction(): ButtonProps {
+    if (fix.status === 'blocked')
+      return { label: t('common:actions.openSettings'), onPress: () => void appState.openSystemSettings() };
+    if (fix.status === 'denied') return { label: t('position.allow'), onPress: fix.retry };
+    return { label: t('common:actions.retry'), accessibilityLabel: t('position.retry'), onPress: fix.retry };
+  }
+
   const { message, tone } = describeFix();
-  const action =
-    fix.status === 'blocked'
-      ? { label: t('common:actions.openSettings'), onPress: () => void appState.openSystemSettings() }
-      : { label: t('common:actions.retry'), accessibilityLabel: t('position.retry'), onPress: fix.retry };
 
   return (
     <View style={!isCompact && styles.row}>
@@ -44,7 +47,7 @@ export function PositionStatus({ fix }: { readonly fix: PositionFix }): ReactEle
         </Text>
       </View>
       {tone === 'warning' && (
-        <Button {...action} variant="text" size="small" style={!isCompact && styles.action} />
+        <Button {...getAction()} variant="text" size="small" style={!isCompact && styles.action} />
       )}
     </View>
   );

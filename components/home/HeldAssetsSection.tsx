@@ -16,19 +16,20 @@ import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 const MAX_ROW_COUNT = 5;
 
 export function HeldAssetsSection(): ReactElement {
-  const { t } = useTranslation('home');
+  const { t } = useTranslation(['home', 'common']);
   const { userId } = useAccount();
-  // The extra row tells whether the user holds more than Home shows.
   const query = useDatabaseQuery(['homeHeldAssets'], (reader) =>
-    listHoldings(reader, userId, { limit: MAX_ROW_COUNT + 1, offset: 0 }),
+    listHoldings(reader, userId, { limit: MAX_ROW_COUNT, offset: 0 }),
   );
+  const seeAllAction = {
+    label: t('common:actions.seeAll'),
+    accessibilityLabel: t('held.seeAll'),
+    onPress: () => router.push(`/person/${userId}`),
+  };
 
   return (
     <>
-      <SectionHeader
-        title={t('held.title')}
-        action={{ label: t('held.seeAll'), onPress: () => router.push('/checked-out') }}
-      />
+      <SectionHeader title={t('held.title')} action={query.data?.length ? seeAllAction : undefined} />
       <QueryState query={query} isInline skeleton={<SkeletonList rowCount={1} />}>
         {(assets) => (
           <ListGroup>
@@ -39,17 +40,9 @@ export function HeldAssetsSection(): ReactElement {
                 leading={<IconTile icon="briefcase-outline" tone="neutral" />}
               />
             )}
-            {assets.slice(0, MAX_ROW_COUNT).map((asset) => (
+            {assets.map((asset) => (
               <CheckOutRow key={asset.id} asset={asset} thumbnailSize="medium" isHolderHidden />
             ))}
-            {assets.length > MAX_ROW_COUNT && (
-              <ListRow
-                title={t('held.seeMine')}
-                titleTone="brand"
-                hasChevron
-                onPress={() => router.push(`/person/${userId}`)}
-              />
-            )}
           </ListGroup>
         )}
       </QueryState>

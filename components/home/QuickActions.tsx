@@ -16,39 +16,72 @@ const ACTIONS = [
   { key: 'checkIn', icon: 'log-in-outline', path: '/batch/check-in' },
   { key: 'move', icon: 'swap-horizontal', path: '/batch/move' },
   { key: 'register', icon: 'add', path: '/asset/new' },
+] as const;
+
+const LISTS = [
+  { key: 'checkedOut', icon: 'people-outline', path: '/checked-out' },
   { key: 'services', icon: 'construct-outline', path: '/services' },
 ] as const;
 
-/** One row of tiles above their labels. Tablets and enlarged text get labelled cards, which wrap. */
+type Shortcut = (typeof ACTIONS | typeof LISTS)[number];
+
+/** A row of tiles that start a job, above the links to two lists. Tablets and enlarged text get cards for all. */
 export function QuickActions(): ReactElement {
-  const { t } = useTranslation('home');
   const isCompact = useIsCompact();
-  const hasCards = useIsTablet() || isCompact;
+  const isTablet = useIsTablet();
+  const hasTiles = !isTablet && !isCompact;
 
   return (
-    <View style={hasCards ? styles.cards : styles.tiles}>
-      {ACTIONS.map(({ key, icon, path }) => {
-        const label = t(`actions.${key}`);
-        const openAction = (): void => router.navigate(path);
-        return hasCards ? (
-          <Card key={key} accessibilityLabel={label} onPress={openAction} style={styles.card}>
-            <Icon name={icon} size={22} />
-            <Text variant="control" style={styles.cardLabel}>
-              {label}
-            </Text>
-          </Card>
-        ) : (
-          <Touchable key={key} aria-label={label} onPress={openAction} style={styles.tileTarget}>
-            <Card style={styles.tile}>
-              <Icon name={icon} size={24} />
-            </Card>
-            <Text variant="label" isCentered maxFontSizeMultiplier={1.1} style={styles.tileLabel}>
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </View>
+    <>
+      {hasTiles && (
+        <View style={styles.tiles}>
+          {ACTIONS.map((shortcut) => (
+            <ShortcutTile key={shortcut.key} shortcut={shortcut} />
+          ))}
+        </View>
+      )}
+      <View style={styles.cards}>
+        {(hasTiles ? LISTS : [...ACTIONS, ...LISTS]).map((shortcut) => (
+          <ShortcutCard key={shortcut.key} shortcut={shortcut} />
+        ))}
+      </View>
+    </>
+  );
+}
+
+function ShortcutTile({ shortcut: { key, icon, path } }: { readonly shortcut: Shortcut }): ReactElement {
+  const { t } = useTranslation('home');
+  const label = t(`actions.${key}`);
+
+  return (
+    <Touchable aria-label={label} onPress={() => router.navigate(path)} style={styles.tileTarget}>
+      <Card style={styles.tile}>
+        <Icon name={icon} size={24} />
+      </Card>
+      <Text variant="label" isCentered maxFontSizeMultiplier={1.1}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+function ShortcutCard({ shortcut: { key, icon, path } }: { readonly shortcut: Shortcut }): ReactElement {
+  const { t } = useTranslation('home');
+  const isCompact = useIsCompact();
+  const isTablet = useIsTablet();
+  const label = t(`actions.${key}`);
+
+  return (
+    <Card
+      accessibilityLabel={label}
+      onPress={() => router.navigate(path)}
+      style={[styles.card, !isCompact && { flexBasis: isTablet ? '30%' : '40%' }]}
+    >
+      <Icon name={icon} size={20} />
+      <Text variant={isTablet ? 'control' : 'label'} style={styles.cardLabel}>
+        {label}
+      </Text>
+    </Card>
   );
 }
 
@@ -63,7 +96,6 @@ const styles = StyleSheet.create({
     padding: 0,
     borderRadius: RADII.button,
   },
-  tileLabel: { letterSpacing: -0.2 },
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   card: {
     flexGrow: 1,
@@ -72,8 +104,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.sm,
     maxWidth: '100%',
-    minHeight: SIZES.button,
+    minHeight: SIZES.input,
     padding: SPACING.sm,
+    borderRadius: RADII.button,
   },
   cardLabel: { flexShrink: 1 },
 });

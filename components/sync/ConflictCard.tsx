@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { compareConflict, type ComparedValue } from '@/components/sync/compare-conflict';
+import { RefusalHeading } from '@/components/sync/RefusalHeading';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
@@ -23,28 +24,27 @@ export function ConflictCard({ change, names, fieldsByCategory }: ConflictCardPr
   const { t, format } = context;
   const { resolve } = useResolveChange(change.id);
   const isCompact = useIsCompact();
-  const { mine, server, canKeepMine } = compareConflict(change, context, fieldsByCategory);
+  const { mine, server, canKeepMine, keepMineEffect } = compareConflict(change, context, fieldsByCategory);
   const { changed_by_user_id, changed_at } = change.problem ?? {};
+  const subject = names[change.subject_id] ?? names[change.record_id];
   const colleagueName = names[changed_by_user_id ?? '']?.name ?? t('conflict.someone');
   const explanation = t('conflict.alsoChanged', { name: colleagueName });
+  const note = canKeepMine ? keepMineEffect : t('conflict.noLongerApplies');
 
   return (
     <Card>
-      <View style={styles.titles}>
-        <Text role="heading" variant="heading">
-          {(names[change.subject_id] ?? names[change.record_id])?.name ?? t('conflict.title')}
-        </Text>
-        <Text variant="caption" tone="secondary">
-          {changed_at ? `${explanation} · ${format.formatDateTime(changed_at)}` : explanation}
-        </Text>
-      </View>
+      <RefusalHeading
+        title={subject?.name ?? t('conflict.title')}
+        code={subject?.code}
+        subtitle={changed_at ? `${explanation} · ${format.formatDateTime(changed_at)}` : explanation}
+      />
       <View style={[styles.sides, !isCompact && styles.sideBySide]}>
         <ConflictSide title={t('conflict.mine')} values={mine} />
         <ConflictSide title={t('conflict.server')} values={server} />
       </View>
-      {!canKeepMine && (
+      {note !== undefined && (
         <Text variant="caption" tone="secondary">
-          {t('conflict.noLongerApplies')}
+          {note}
         </Text>
       )}
       <ButtonRow>
@@ -93,7 +93,6 @@ function ConflictSide({ title, values }: ConflictSideProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  titles: { gap: 2 },
   sides: { gap: SPACING.md },
   sideBySide: { flexDirection: 'row' },
   side: { gap: SPACING.sm, padding: SPACING.md, borderRadius: RADII.input },

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { describeChange } from '@/components/sync/describe-change';
+import { describeChange, formatChangeSubtitle } from '@/components/sync/describe-change';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
@@ -13,14 +13,14 @@ type QueuedChangeRowProps = { readonly change: PendingChange; readonly names: Re
 
 export function QueuedChangeRow({ change, names }: QueuedChangeRowProps): ReactElement {
   const context = useDescriptionContext(names);
-  const { t, format } = context;
-  const { title, detail, icon, tone } = describeChange(change, context);
+  const { t } = context;
+  const { title, icon, tone } = describeChange(change, context);
   const isFailing = isFailingChange(change);
 
   return (
     <ListRow
       title={title}
-      subtitle={[detail, format.formatDateTime(change.occurred_at)].filter(Boolean).join(' · ')}
+      subtitle={formatChangeSubtitle(change, context)}
       leading={<IconTile icon={icon} tone={tone} />}
       badge={
         isFailing ? <Pill tone="danger" label={t('waiting.failing')} /> : <Pill label={t('waiting.queued')} />

@@ -1,13 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { ChangeCodeSheet } from '@/components/sync/ChangeCodeSheet';
-import { describeChange } from '@/components/sync/describe-change';
+import { describeChange, formatChangeSubtitle } from '@/components/sync/describe-change';
+import { RefusalHeading } from '@/components/sync/RefusalHeading';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
 import type { RecordNames } from '@/db/sync/record-names';
 import type { PendingChange } from '@/domain/changes/change';
 import { useDescriptionContext } from '@/hooks/sync/useDescriptionContext';
@@ -19,11 +18,10 @@ type RejectedCardProps = { readonly change: PendingChange; readonly names: Recor
 
 export function RejectedCard({ change, names }: RejectedCardProps): ReactElement {
   const context = useDescriptionContext(names);
-  const { t, format } = context;
+  const { t } = context;
   const getFailureMessage = useFailureMessage();
   const { resolve, confirmAndDiscard } = useResolveChange(change.id);
   const [isCodeSheetOpen, setIsCodeSheetOpen] = useState(false);
-  const { title, detail } = describeChange(change, context);
   const { problem, payload } = change;
   const duplicateCode =
     problem?.error_code === 'duplicate_code' && 'code' in payload ? payload.code : undefined;
@@ -40,14 +38,10 @@ export function RejectedCard({ change, names }: RejectedCardProps): ReactElement
 
   return (
     <Card>
-      <View style={styles.titles}>
-        <Text role="heading" variant="heading">
-          {title}
-        </Text>
-        <Text variant="caption" tone="secondary">
-          {[detail, format.formatDateTime(change.occurred_at)].filter(Boolean).join(' · ')}
-        </Text>
-      </View>
+      <RefusalHeading
+        title={describeChange(change, context).title}
+        subtitle={formatChangeSubtitle(change, context)}
+      />
       {problem && <Banner tone="danger" message={getFailureMessage(problem)} />}
       {duplicateCode !== undefined && (
         <>
@@ -87,7 +81,3 @@ export function RejectedCard({ change, names }: RejectedCardProps): ReactElement
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  titles: { gap: 2 },
-});

@@ -7,6 +7,7 @@ import {
 import type { RefusedChanges } from '@/db/sync/queue-overview';
 import { splitChangeType, type FieldValues, type PendingChange } from '@/domain/changes/change';
 import { pickChangedValues, pickEditableValues } from '@/domain/changes/editable-values';
+import { hasOpenCheckOut } from '@/domain/checkout/apply-movement';
 import type { Asset, Schemas, Task } from '@/domain/rows';
 import { isForbiddenReopening } from '@/domain/tasks/task-rules';
 import { LANGUAGE_NAMES, type Language } from '@/locales/languages';
@@ -18,6 +19,8 @@ export type ConflictComparison = {
   server: ComparedValue[];
   /** False when the server's state leaves nothing for the change to act on. */
   canKeepMine: boolean;
+  /** Says what keeping the change does, where the two sides do not show it. */
+  keepMineEffect?: string;
 };
 
 type FormField = Schemas['FormField'];
@@ -62,16 +65,19 @@ function formatValue(context: DescriptionContext, field: string, value: unknown)
   }
 }
 
+function describeValue(context: DescriptionContext, field: string, value: unknown): ComparedValue {
+  return { label: getFieldLabel(context, field), value: formatValue(context, field, value) };
+}
+
 function describeValues(
   context: DescriptionContext,
   values: FieldValues,
   customFields: readonly FormField[],
 ): ComparedValue[] {
   const { custom = {}, ...builtInValues } = values;
-  const builtInRows = Object.entries(builtInValues).map(([field, value]) => ({
-    label: getFieldLabel(context, field),
-    value: formatValue(context, field, value),
-  }));
+  const builtInRows = Object.entries(builtInValues).map(([field, value]) =>
+    describeValue(context, field, value),
+  );
   const customRows = Object.entries(custom as FieldValues).map(([key, value]) => {
     const field = customFields.find((candidate) => candidate.key === key);
     const isDay = field?.type === 'date' && /^\d{4}-\d{2}-\d{2}$/.test(String(value));
@@ -124,6 +130,29 @@ function compareEdit(
   };
 }
 
+/** Where the asset is on the server, with the value that a movement of `kind` would replace. */
+function describeCustody(
+  asset: Asset,
+  kind: Schemas['MovementKind'],
+  context: DescriptionContext,
+): ComparedValue[] {
+  const { t, format } = context;
+  const location = describeValue(context, 'location_id', asset.location_id);
+  if (asset.checked_out_at === null)
+    return [{ label: t('fields.status'), value: t(`common:assetStatuses.${asset.status}`) }, location];
+
+  const checkOut = [
+    { label: t('conflict.checkedOutTo'), value: getHolderName(context, asset) },
+    { label: t('conflict.since'), value: format.formatDateTime(asset.checked_out_at) },
+  ];
+  if (kind === 'extend') return [...checkOut, describeValue(context, 'due_at', asset.due_at)];
+  return kind === 'move' && asset.holder_user_id !== null ? [...checkOut, location] : checkOut;
+}
+
+function getHolderName(context: DescriptionContext, asset: Asset): string {
+  return getShortName(context, asset.holder_user_id ?? asset.location_id);
+}
+
 function compareCustody(
   change: PendingChange & { type: 'movements.insert' },
   asset: Asset,
@@ -131,20 +160,9 @@ function compareCustody(
 ): ConflictComparison {
   const { t, format } = context;
   const { title, detail } = describeChange(change, context);
-  const holderName = getShortName(context, asset.holder_user_id ?? asset.location_id);
   const { kind, to_user_id, to_location_id } = change.payload;
+  const isCheckedOut = hasOpenCheckOut(asset);
   const needsCheckOut = kind === 'check_in' || kind === 'extend';
-
-  const server: ComparedValue[] =
-    asset.checked_out_at === null
-      ? [
-          { label: t('fields.status'), value: t(`common:assetStatuses.${asset.status}`) },
-          { label: t('fields.location_id'), value: holderName },
-        ]
-      : [
-          { label: t('conflict.checkedOutTo'), value: holderName },
-          { label: t('conflict.since'), value: format.formatDateTime(asset.checked_out_at) },
-        ];
   const action =
     kind === 'check_out'
       ? {
@@ -152,11 +170,15 @@ function compareCustody(
           value: getShortName(context, String(to_user_id ?? to_location_id)),
         }
       : { label: t('conflict.action'), value: [title, detail].filter(Boolean).join(' · ') };
-  const when = { label: t('conflict.when'), value: format.formatDateTime(change.occurred_at) };
+  const time = { label: t('conflict.when'), value: format.formatDateTime(change.occurred_at) };
   return {
-    mine: [action, when],
-    server,
-    canKeepMine: asset.status !== 'disposed' && (asset.checked_out_at !== null || !needsCheckOut),
+    mine: [action, time],
+    server: describeCustody(asset, kind, context),
+    canKeepMine: asset.status !== 'disposed' && (isCheckedOut || !needsCheckOut),
+    keepMineEffect:
+      kind === 'check_out' && isCheckedOut
+        ? t('conflict.transferNote', { name: getHolderName(context, asset) })
+        : undefined,
   };
 }
 

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { MOVEMENT_MARKERS } from '@/components/checkout/movement-markers';
 import type { IconName } from '@/components/ui/Icon';
 import type { Tone } from '@/constants/theme';
 import type { RecordNames } from '@/db/sync/record-names';
@@ -35,16 +36,6 @@ const TABLE_ICONS: Partial<Record<string, IconName>> = {
   stock_counts: 'clipboard-outline',
 };
 
-const MOVEMENT_APPEARANCES: Record<Schemas['MovementKind'], { icon: IconName; tone: Tone }> = {
-  register: { icon: 'pricetag-outline', tone: 'brand' },
-  check_out: { icon: 'log-out-outline', tone: 'info' },
-  check_in: { icon: 'log-in-outline', tone: 'success' },
-  move: { icon: 'swap-horizontal', tone: 'brand' },
-  extend: { icon: 'calendar-outline', tone: 'info' },
-  dispose: { icon: 'archive-outline', tone: 'neutral' },
-  verify: { icon: 'shield-checkmark-outline', tone: 'brand' },
-};
-
 /** The code of a record where it has one, else its name. */
 export function getShortName({ t, names }: DescriptionContext, id: string): string {
   return names[id]?.code ?? names[id]?.name ?? t('unknownRecord');
@@ -56,12 +47,13 @@ function describeMovement(
 ): ChangeDescription {
   const { t, format, timeZone } = context;
   const targetId = payload.to_user_id ?? payload.to_location_id;
+  const targetKey = payload.kind === 'check_out' ? 'details.recipient' : 'details.to';
   const details = [
-    targetId && t('details.to', { name: getShortName(context, targetId) }),
+    targetId && t(targetKey, { name: getShortName(context, targetId) }),
     payload.due_at && format.formatDueStatus(payload.due_at, timeZone),
   ];
   return {
-    ...MOVEMENT_APPEARANCES[payload.kind],
+    ...MOVEMENT_MARKERS[payload.kind],
     title: t(`movements.${payload.is_transfer ? 'transfer' : payload.kind}`, {
       name: getShortName(context, payload.asset_id),
     }),
@@ -119,4 +111,10 @@ export function describeChange(change: Change, context: DescriptionContext): Cha
     title: context.t(`changes.${isRestoration ? 'assets.restore' : change.type}`, { name }),
     detail: isRestoration ? undefined : getDetail(change, context),
   };
+}
+
+/** The time comes first: after a due date it would read as the due time. */
+export function formatChangeSubtitle(change: Change, context: DescriptionContext): string {
+  const { detail } = describeChange(change, context);
+  return [context.format.formatDateTime(change.occurred_at), detail].filter(Boolean).join(' · ');
 }

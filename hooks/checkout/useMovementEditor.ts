@@ -1,9 +1,11 @@
 import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { listAssetSummaries, type AssetSummary } from '@/db/assets/asset-summaries';
 import { isEligible, listDraftEntries, type DraftEntry } from '@/domain/checkout/draft-entries';
 import { updateDetails, type DraftDetails, type MovementDraft } from '@/domain/checkout/movement-draft';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useToast } from '@/hooks/useToast';
 
 export type AssetEntry = DraftEntry<AssetSummary>;
 
@@ -16,8 +18,10 @@ export type MovementEditor = {
   isLoading: boolean;
   /** The draft after every update so far. Scans can arrive faster than renders. */
   getDraft(): MovementDraft;
+  /** Warns when the update voids the signature. */
   updateDraft(update: (draft: MovementDraft) => MovementDraft): void;
-  setDetails(details: Partial<DraftDetails>): void;
+  setDetails(details: Partial<Omit<DraftDetails, 'signature'>>): void;
+  setSignature(signature: DraftDetails['signature']): void;
 };
 
 /** The state of a check-out, check-in or move. `onChange` receives each new draft, to store it. */
@@ -25,6 +29,8 @@ export function useMovementEditor(
   createInitialDraft: () => MovementDraft,
   onChange: (draft: MovementDraft) => void,
 ): MovementEditor {
+  const { t } = useTranslation('checkout');
+  const toast = useToast();
   const [draft, setDraft] = useState(createInitialDraft);
   const draftRef = useRef(draft);
   const assetIds = draft.items.map(({ asset_id }) => asset_id);
@@ -37,10 +43,17 @@ export function useMovementEditor(
   );
   const entries = listDraftEntries(draft, assets.data ?? []);
 
+  function replaceDraft(nextDraft: MovementDraft): void {
+    draftRef.current = nextDraft;
+    setDraft(nextDraft);
+    onChange(nextDraft);
+  }
+
   function updateDraft(update: (current: MovementDraft) => MovementDraft): void {
-    draftRef.current = update(draftRef.current);
-    setDraft(draftRef.current);
-    onChange(draftRef.current);
+    const nextDraft = update(draftRef.current);
+    if (draftRef.current.signature !== null && nextDraft.signature === null)
+      toast.showWarning(t('signature.voided'));
+    replaceDraft(nextDraft);
   }
 
   return {
@@ -51,5 +64,6 @@ export function useMovementEditor(
     getDraft: () => draftRef.current,
     updateDraft,
     setDetails: (details) => updateDraft((current) => updateDetails(current, details)),
+    setSignature: (signature) => replaceDraft({ ...draftRef.current, signature }),
   };
 }

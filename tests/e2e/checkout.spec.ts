@@ -46,6 +46,45 @@ for (const { count, checkInLabel } of [
   });
 }
 
+test('checking out to a recent location takes 4 taps from Home', async ({ api, openDevice }) => {
+  const [earlierRadio, ...radios] = await registerRadios(api, 2);
+  const libraryId = await api.insertRow('locations', { name: 'Library', kind: 'building' });
+  await api.insertRow('movements', {
+    asset_id: earlierRadio.id,
+    kind: 'check_out',
+    to_location_id: libraryId,
+  });
+  const device = await openDevice('officer');
+  const { page } = device;
+
+  const tapCount = await device.countTaps(async () => {
+    await page.getByRole('button', { name: 'Check out', exact: true }).click();
+    await scanRadios(device, radios);
+    await page.getByRole('button', { name: 'Continue with 1 asset' }).click();
+    await page.getByRole('radio', { name: 'Library' }).click();
+    await page.getByRole('button', { name: 'Check out to Library' }).click();
+  });
+
+  const lentAsset = { status: 'checked_out', location_id: libraryId };
+  await expect.poll(() => api.pullRows('assets')).toMatchObject([lentAsset, lentAsset]);
+  expect(tapCount).toBe(4);
+});
+
+test('choosing another recipient after the signature asks for a new one', async ({ api, openDevice }) => {
+  const [radio] = await registerRadios(api, 1);
+  const device = await openDevice('officer');
+  const { page } = device;
+  await device.restart(`/check-out?assetId=${radio.id}`);
+  await page.getByRole('radio', { name: 'Me', exact: true }).click();
+  await drawSignature(page);
+  await page.getByRole('button', { name: 'Use signature' }).click();
+  await page.getByRole('button', { name: 'View signature' }).waitFor();
+
+  await page.getByRole('radio', { name: 'To a location' }).click();
+
+  await expect(page.getByRole('status')).toContainText('needs a new signature');
+});
+
 test('50 scans with one repeat and one held asset leave 48 eligible, also after a restart', async ({
   api,
   openDevice,

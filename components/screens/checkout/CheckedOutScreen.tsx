@@ -5,10 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { buildCheckOutItems, type CheckOutItem } from '@/components/checkout/build-check-out-items';
 import { CheckOutGroupHeader } from '@/components/checkout/CheckOutGroupHeader';
 import { CheckOutRow } from '@/components/checkout/CheckOutRow';
+import { PersonPickerSheet } from '@/components/pickers/PersonPickerSheet';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
 import { ListGroupItem } from '@/components/ui/ListGroup';
 import { QueryState } from '@/components/ui/QueryState';
 import { ScreenList } from '@/components/ui/ScreenList';
@@ -79,6 +81,7 @@ export function CheckedOutScreen(): ReactElement {
   return (
     <StackScreen
       title={t('list.title')}
+      actions={<PersonSearchButton />}
       toolbar={hasCheckOuts && toolbar}
       footer={
         hasCheckOuts && (
@@ -106,6 +109,24 @@ export function CheckedOutScreen(): ReactElement {
         }
       </QueryState>
     </StackScreen>
+  );
+}
+
+function PersonSearchButton(): ReactElement {
+  const { t } = useTranslation('checkout');
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <>
+      <IconButton icon="search" label={t('list.findPerson')} onPress={() => setIsOpen(true)} />
+      <PersonPickerSheet
+        isOpen={isOpen}
+        isAddHidden
+        title={t('list.findPerson')}
+        onSelect={(id) => router.push(`/person/${id}`)}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
   );
 }
 

@@ -4,6 +4,7 @@ import { MovementScreen } from '@/components/screens/checkout/MovementScreen';
 import { findRows } from '@/db/rows';
 import type { DraftKind } from '@/domain/checkout/movement-draft';
 import type { Movement } from '@/domain/rows';
+import type { AppStateService, LocationService, PermissionStatus } from '@/services/services';
 import {
   buildHeldRadio,
   buildRadio,
@@ -116,6 +117,43 @@ describe('move', () => {
     await renderForm('move', { assetId: 'available' }, { services: { location } });
 
     expect(await screen.findByText('Low accuracy · ±240 m')).toBeOnTheScreen();
+  });
+});
+
+describe('location access', () => {
+  function createLocationService(firstStatus: PermissionStatus): LocationService {
+    const requestPermission = jest.fn().mockResolvedValueOnce(firstStatus).mockResolvedValue('granted');
+    return { ...createScreenServices().location, requestPermission };
+  }
+
+  it('is requested again on "Allow"', async () => {
+    await renderForm(
+      'move',
+      { assetId: 'available' },
+      { services: { location: createLocationService('denied') } },
+    );
+
+    await pressButton('Allow');
+
+    expect(await screen.findByText(/^Location found/)).toBeOnTheScreen();
+  });
+
+  it('takes effect when the user returns from the system settings', async () => {
+    const listeners = new Set<(isInForeground: boolean) => void>();
+    const appState: AppStateService = {
+      openSystemSettings: jest.fn(),
+      subscribeToForeground(listener) {
+        listeners.add(listener);
+        return () => listeners.delete(listener);
+      },
+    };
+    const services = { appState, location: createLocationService('blocked') };
+    await renderForm('move', { assetId: 'available' }, { services });
+    await pressButton('Open settings');
+
+    await act(async () => listeners.forEach((listener) => listener(true)));
+
+    expect(await screen.findByText(/^Location found/)).toBeOnTheScreen();
   });
 });
 

@@ -72,6 +72,10 @@ export const scenes = [
     (context) => scanBatch(context, '/batch/check-in', ['A-0001', 'A-0002', 'A-0025']),
     OWN_DEVICE,
   ),
+  createScene('batch-discard', (context) => scanBatch(context, '/batch/move', ['A-0001', 'A-0005']), {
+    ...OWN_DEVICE,
+    lastPress: { getControl: (page) => page.getByRole('button', { name: 'Close' }), expectedRole: 'dialog' },
+  }),
   createScene('batch-unknown', async ({ page, device }) => {
     await device.restart('/batch/move');
     await device.scan('A-5');
@@ -118,10 +122,11 @@ export const scenes = [
     await clickButton(context.page, 'Search people');
     await context.page.getByText('Amina Yusuf').waitFor();
   }),
-  createScene('transfer', async (context) => {
-    await openAssetRoute(context, '/check-out?assetId=', 'A-0008');
-    await clickButton(context.page, 'Transfer');
-    await context.page.getByRole('alert').waitFor();
+  createScene('transfer', (context) => openAssetRoute(context, '/check-out?assetId=', 'A-0008'), {
+    lastPress: {
+      getControl: (page) => page.getByRole('button', { name: 'Transfer' }),
+      expectedRole: 'alert',
+    },
   }),
   createScene('check-in', (context) => openAssetRoute(context, '/check-in?assetId=', 'A-0002')),
   createScene('check-in-all', async (context) => {
@@ -149,6 +154,23 @@ export const scenes = [
     },
     OWN_DEVICE,
   ),
+  createScene(
+    'move-far',
+    async (context) => {
+      await context.device.updateSettings({ position: { lat: -26.4, lng: 28.1, accuracyMetres: 240 } });
+      await openAssetRoute(context, '/move?assetId=', 'A-0001');
+      await clickButton(context.page, /^Move to:/);
+      await context.page.getByText('Council hall').click();
+      await context.page.getByText('Low accuracy').waitFor();
+    },
+    {
+      ...OWN_DEVICE,
+      lastPress: {
+        getControl: (page) => page.getByRole('button', { name: 'Move to Council hall' }),
+        expectedRole: 'dialog',
+      },
+    },
+  ),
   createScene('location-picker', async (context) => {
     await openAssetRoute(context, '/move?assetId=', 'A-0001');
     await clickButton(context.page, /^Move to:/);
@@ -159,6 +181,7 @@ export const scenes = [
     await clickButton(context.page, 'Extend');
     await context.page.getByRole('radio', { name: '1 week' }).click();
   }),
+  createScene('custody', (context) => openAssetRoute(context, '/asset/', 'A-0003')),
   createScene('list', async ({ page, device }) => {
     await device.restart('/checked-out');
     await page.getByText('Léa Moreau').waitFor();
