@@ -41,6 +41,15 @@ it('extends the due date to the end of a day in the organisation’s time zone',
   });
 });
 
+it('adds a week to a due date that has not passed', async () => {
+  await renderCard('2027-03-05T12:00:00+02:00');
+  fireEvent.press(screen.getByRole('button', { name: 'Extend' }));
+
+  fireEvent.press(await screen.findByRole('radio', { name: '+1 week' }));
+
+  expect(screen.getByRole('button', { name: 'Change to Wed 17 Mar' })).toBeEnabled();
+});
+
 it('keeps the note when the due date sheet is closed and opened again', async () => {
   await renderCard('2027-03-09T12:00:00+02:00');
   fireEvent.press(screen.getByRole('button', { name: 'Extend' }));

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { useServices } from '@/context/ServicesContext';
+import { getDayInTimeZone, getDueAt, getDueState } from '@/domain/checkout/due-dates';
 import { LIMITS } from '@/domain/limits';
 import type { Asset } from '@/domain/rows';
 import { useDueStatus } from '@/hooks/checkout/useDueStatus';
@@ -51,7 +52,7 @@ type ExtendFormProps = {
 
 function ExtendForm({ asset, note, onNoteChange, onSaved }: ExtendFormProps): ReactElement {
   const { t } = useTranslation('checkout');
-  const { createUuid } = useServices();
+  const { createUuid, getCurrentTime } = useServices();
   const { formatDueDate } = useFormat();
   const timeZone = useTimeZone();
   const toast = useToast();
@@ -78,6 +79,17 @@ function ExtendForm({ asset, note, onNoteChange, onSaved }: ExtendFormProps): Re
     onSaved();
   }
 
+  /** An asset that is overdue or has no due date keeps the presets that count from today. */
+  function listExtensionPresets(): { label: string; dueAt: string }[] | undefined {
+    const { due_at } = openedAsset;
+    if (due_at === null || getDueState(due_at, getCurrentTime(), timeZone) === 'overdue') return undefined;
+    const dueDay = getDayInTimeZone(due_at, timeZone);
+    return [
+      { label: t('extend.oneDay'), dueAt: getDueAt(dueDay, timeZone, 1) },
+      { label: t('extend.oneWeek'), dueAt: getDueAt(dueDay, timeZone, 7) },
+    ];
+  }
+
   function getButtonLabel(): string {
     if (isUnchanged) return t('extend.choose');
     return day ? t('extend.confirm', { day }) : t('extend.remove');
@@ -85,7 +97,12 @@ function ExtendForm({ asset, note, onNoteChange, onSaved }: ExtendFormProps): Re
 
   return (
     <>
-      <DueDateField label={t('form.dueBack')} dueAt={dueAt} onChange={setDueAt} />
+      <DueDateField
+        label={t('form.dueBack')}
+        dueAt={dueAt}
+        futurePresets={listExtensionPresets()}
+        onChange={setDueAt}
+      />
       <TextField
         label={t('form.note')}
         multiline

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
+import { LiveRegion } from '@/components/ui/LiveRegion';
 import { Text, type TextTone } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import { useServices } from '@/context/ServicesContext';
@@ -40,12 +41,12 @@ export function PositionStatus({ fix }: { readonly fix: PositionFix }): ReactEle
 
   return (
     <View style={!isCompact && styles.row}>
-      <View style={styles.row}>
+      <LiveRegion message={message} style={styles.row}>
         <Icon name={fix.status === 'found' ? 'location' : 'location-outline'} size={15} tone={tone} />
-        <Text variant="caption" tone="secondary" aria-live="polite" style={styles.message}>
+        <Text variant="caption" tone="secondary" style={styles.message}>
           {message}
         </Text>
-      </View>
+      </LiveRegion>
       {tone === 'warning' && (
         <Button {...getAction()} variant="text" size="small" style={!isCompact && styles.action} />
       )}

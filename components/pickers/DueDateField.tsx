@@ -14,12 +14,15 @@ type DueDateFieldProps = FieldProps & {
   /** The last instant of the due day in the organisation's time zone. */
   readonly dueAt: string | null;
   readonly hasTodayPreset?: boolean;
+  /** Replaces "Tomorrow" and "1 week". */
+  readonly futurePresets?: readonly { label: string; dueAt: string }[];
   readonly onChange: (dueAt: string | null) => void;
 };
 
 export function DueDateField({
   dueAt,
   hasTodayPreset,
+  futurePresets,
   onChange,
   ...fieldProps
 }: DueDateFieldProps): ReactElement {
@@ -32,8 +35,10 @@ export function DueDateField({
   const presets = [
     { label: t('common:values.none'), dueAt: null },
     ...(hasTodayPreset ? [{ label: t('common:time.today'), dueAt: getDueAt(today, timeZone) }] : []),
-    { label: t('common:time.tomorrow'), dueAt: getDueAt(today, timeZone, 1) },
-    { label: t('dueDate.oneWeek'), dueAt: getDueAt(today, timeZone, 7) },
+    ...(futurePresets ?? [
+      { label: t('common:time.tomorrow'), dueAt: getDueAt(today, timeZone, 1) },
+      { label: t('dueDate.oneWeek'), dueAt: getDueAt(today, timeZone, 7) },
+    ]),
   ];
   const isCustom = dueAt !== null && presets.every((preset) => preset.dueAt !== dueAt);
   const customLabel = isCustom ? formatDueDay(dueAt, timeZone) : t('dueDate.pick');

@@ -17,16 +17,23 @@ import { useTheme } from '@/hooks/useTheme';
 
 type ConflictCardProps = Pick<RefusedChanges, 'names' | 'fieldsByCategory'> & {
   readonly change: PendingChange;
+  /** Set on the record's own screen, which already names it. */
+  readonly isSubjectHidden: boolean;
 };
 
-export function ConflictCard({ change, names, fieldsByCategory }: ConflictCardProps): ReactElement {
+export function ConflictCard({
+  change,
+  names,
+  fieldsByCategory,
+  isSubjectHidden,
+}: ConflictCardProps): ReactElement {
   const context = useDescriptionContext(names);
   const { t, format } = context;
   const { resolve } = useResolveChange(change.id);
   const isCompact = useIsCompact();
   const { mine, server, canKeepMine, keepMineEffect } = compareConflict(change, context, fieldsByCategory);
   const { changed_by_user_id, changed_at } = change.problem ?? {};
-  const subject = names[change.subject_id] ?? names[change.record_id];
+  const subject = isSubjectHidden ? undefined : (names[change.subject_id] ?? names[change.record_id]);
   const colleagueName = names[changed_by_user_id ?? '']?.name ?? t('conflict.someone');
   const explanation = t('conflict.alsoChanged', { name: colleagueName });
   const note = canKeepMine ? keepMineEffect : t('conflict.noLongerApplies');

@@ -33,6 +33,7 @@ export function RefusedChangeList({ subjectId }: { readonly subjectId?: string }
                 change={change}
                 names={names}
                 fieldsByCategory={fieldsByCategory}
+                isSubjectHidden={subjectId !== undefined}
               />
             ) : (
               <RejectedCard key={change.id} change={change} names={names} />

@@ -49,6 +49,7 @@ export function UploadRow({ upload, names }: UploadRowProps): ReactElement {
         title={title}
         subtitle={format.formatDateTime(upload.taken_at)}
         leading={thumbnail}
+        keepsLeading
         badge={
           isUploading ? (
             <Pill tone="info" label={t('uploads.uploading')} />
@@ -71,6 +72,7 @@ export function UploadRow({ upload, names }: UploadRowProps): ReactElement {
       }
       subtitleTone="danger"
       leading={thumbnail}
+      keepsLeading
     >
       <View style={styles.actions}>
         <ButtonRow>

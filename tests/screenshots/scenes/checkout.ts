@@ -177,9 +177,9 @@ export const scenes = [
     await context.page.getByText('Council hall').waitFor();
   }),
   createScene('extend', async (context) => {
-    await openAssetRoute(context, '/asset/', 'A-0002');
+    await openAssetRoute(context, '/asset/', 'A-0003');
     await clickButton(context.page, 'Extend');
-    await context.page.getByRole('radio', { name: '1 week' }).click();
+    await context.page.getByRole('radio', { name: '+1 week' }).click();
   }),
   createScene('custody', (context) => openAssetRoute(context, '/asset/', 'A-0003')),
   createScene('list', async ({ page, device }) => {
