@@ -38,7 +38,7 @@ export function RunCard({ run, onPress, isSelected }: RunCardProps): ReactElemen
         <Text
           role={isListEntry ? undefined : 'heading'}
           variant={isListEntry ? 'headline' : 'heading'}
-          numberOfLines={3}
+          numberOfLines={isListEntry ? 3 : undefined}
         >
           {run.name}
         </Text>
@@ -49,7 +49,7 @@ export function RunCard({ run, onPress, isSelected }: RunCardProps): ReactElemen
           </Text>
         )}
         {details.length > 0 && (
-          <Text variant="caption" tone="secondary" numberOfLines={2}>
+          <Text variant="caption" tone="secondary" numberOfLines={isListEntry ? 2 : undefined}>
             {details.join(' · ')}
           </Text>
         )}

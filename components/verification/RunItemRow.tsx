@@ -6,7 +6,7 @@ import { SyncStatePill } from '@/components/sync/SyncStatePill';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import type { RunItem } from '@/db/verification/run-items';
-import { isMisplaced } from '@/domain/verification/verification-item';
+import { isMisplaced, isMovedToFoundRoom } from '@/domain/verification/verification-item';
 
 type RunItemRowProps = {
   readonly item: RunItem;
@@ -20,9 +20,7 @@ function ResultPill({ item }: { readonly item: RunItem }): ReactElement {
   if (item.is_accounted) return <Pill tone="info" label={t('item.accounted')} />;
   if (item.result === 'pending') return <Pill label={t('item.notScanned')} />;
   if (item.result === 'missing') return <Pill tone="warning" label={t('item.missing')} />;
-  if (isMisplaced(item) && item.asset.location_id === item.found_location_id) {
-    return <Pill tone="info" label={t('item.moved')} />;
-  }
+  if (isMovedToFoundRoom(item, item.asset)) return <Pill tone="info" label={t('item.moved')} />;
   if (item.result === 'unexpected') return <Pill tone="warning" label={t('item.unexpected')} />;
   if (isMisplaced(item)) return <Pill tone="warning" label={t('item.misplaced')} />;
   return (

@@ -14,6 +14,7 @@ import { ScanEditor } from '@/components/verification/ScanEditor';
 import type { RunItem } from '@/db/verification/run-items';
 import { findMovementRefusal } from '@/domain/checkout/apply-movement';
 import type { VerificationRun } from '@/domain/rows';
+import { isMovedToFoundRoom } from '@/domain/verification/verification-item';
 import { usePhotos } from '@/hooks/photos/usePhotos';
 import { usePositionLabel } from '@/hooks/position/usePositionLabel';
 import { useWatchedPosition } from '@/hooks/position/useWatchedPosition';
@@ -44,10 +45,12 @@ function ItemFacts({ item }: ItemProps): ReactElement {
     <>
       <ListGroup>
         <RunItemRow item={{ ...item, note: '', photo_count: 0 }} />
-        <KeyValueRow
-          label={t('item.registeredIn')}
-          value={item.registered_room_name ?? t('item.unknownRoom')}
-        />
+        {item.registered_location_id !== item.found_location_id && (
+          <KeyValueRow
+            label={t(isMovedToFoundRoom(item, item.asset) ? 'item.movedFrom' : 'item.registeredIn')}
+            value={item.registered_room_name ?? t('item.unknownRoom')}
+          />
+        )}
         {item.found_room_name !== null && (
           <KeyValueRow label={t('item.foundIn')} value={item.found_room_name} />
         )}

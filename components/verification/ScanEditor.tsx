@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ConditionField } from '@/components/assets/ConditionField';
 import { PhotoSourceSheet } from '@/components/photos/PhotoSourceSheet';
 import { Button } from '@/components/ui/Button';
-import { isMoveOffered, MoveOffer } from '@/components/verification/MoveOffer';
+import { MoveOffer } from '@/components/verification/MoveOffer';
 import { ScanNoteSheet } from '@/components/verification/ScanNoteSheet';
 import { SPACING } from '@/constants/layout';
 import type { RunItem } from '@/db/verification/run-items';
@@ -29,16 +29,15 @@ export function ScanEditor({ item, fix, onUndone, onRoomCorrected }: ScanEditorP
   const isOwnScan = useProfile().id === item.by_user_id;
   const [openSheet, setOpenSheet] = useState<'photo' | 'note' | null>(null);
   const { asset } = item;
-  const room = asset.location_name ?? t('item.unknownRoom');
 
   async function correctRoom(): Promise<void> {
-    if (await actions.saveValues({ found_location_id: asset.location_id }))
-      onRoomCorrected?.(asset.location_id);
+    const isSaved = await actions.saveValues({ found_location_id: asset.location_id });
+    if (isSaved) onRoomCorrected?.(asset.location_id);
   }
 
   return (
     <>
-      <MoveOffer item={item} onMove={actions.moveAsset} />
+      <MoveOffer item={item} onMove={actions.moveAsset} onCorrectRoom={onRoomCorrected && correctRoom} />
       <ConditionField
         label={t('item.condition')}
         isLabelHidden
@@ -70,9 +69,6 @@ export function ScanEditor({ item, fix, onUndone, onRoomCorrected }: ScanEditorP
           />
         )}
       </View>
-      {isMoveOffered(item) && item.is_expected && onRoomCorrected && (
-        <Button variant="text" size="small" label={t('scanner.switchRoom', { room })} onPress={correctRoom} />
-      )}
       <PhotoSourceSheet
         isOpen={openSheet === 'photo'}
         remainingCount={LIMITS.photoCount - item.photo_count}

@@ -11,6 +11,7 @@ import { SPACING } from '@/constants/layout';
 import type { GroupCounts, ItemGroup } from '@/db/verification/item-groups';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsCompact } from '@/hooks/useIsCompact';
+import { useIsTablet } from '@/hooks/useIsTablet';
 
 export type SummaryGroup = Exclude<ItemGroup, 'anyResult' | 'missing'>;
 
@@ -35,6 +36,7 @@ export function SummaryTiles({ counts, selectedGroup, getLabel, onSelect }: Summ
   const { t } = useTranslation('verification');
   const { formatNumber } = useFormat();
   const isCompact = useIsCompact();
+  const isTablet = useIsTablet();
   const reviewGroups = REVIEW_GROUPS.filter((group) => counts[group] > 0);
 
   return (
@@ -46,7 +48,7 @@ export function SummaryTiles({ counts, selectedGroup, getLabel, onSelect }: Summ
             accessibilityLabel={t('summary.tile', { label: getLabel(group), count: counts[group] })}
             isSelected={group === selectedGroup}
             onPress={() => onSelect(group)}
-            style={[styles.tile, isCompact && styles.wideTile]}
+            style={[styles.tile, isTablet && styles.narrowTile, isCompact && styles.wideTile]}
           >
             <View style={styles.figure}>
               <Text variant="number">{formatNumber(counts[group])}</Text>
@@ -77,7 +79,8 @@ export function SummaryTiles({ counts, selectedGroup, getLabel, onSelect }: Summ
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  tile: { flexGrow: 1, flexBasis: '40%', paddingVertical: SPACING.md },
+  tile: { flexGrow: 1, flexBasis: '40%', gap: 2, paddingVertical: SPACING.md },
   wideTile: { flexBasis: '100%' },
+  narrowTile: { flexBasis: '20%' },
   figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -32,7 +32,7 @@ export type ListedRunItem = RunItem & { room_path: string | null };
 
 export type ItemQuery = { runId: string; group: ItemGroup; searchText: string };
 
-type Room = { id: string; path: string | null; item_count: number };
+export type Room = { id: string; path: string | null; item_count: number };
 type Filter = { sql: string; parameters: SqlValue[] };
 
 const ITEM_COLUMNS = `
@@ -132,6 +132,11 @@ export async function listRunItems(
     ...item,
     room_path: pageRooms.find(({ id }) => id === item.room_id)?.path || null,
   }));
+}
+
+/** The rooms in which the run still expects assets. */
+export function listRemainingRooms(reader: Reader, runId: string): Promise<Room[]> {
+  return listRooms(reader, buildFilter({ runId, group: 'unaccounted', searchText: '' }));
 }
 
 /** This query follows every scan, so it reads no more of a large room than this. */

@@ -41,6 +41,11 @@ export function isMisplaced(item: VerificationItem): boolean {
   return item.found_location_id !== null && item.found_location_id !== item.registered_location_id;
 }
 
+/** Whether a misplaced asset is now registered in the room where it was found. */
+export function isMovedToFoundRoom(item: VerificationItem, asset: Pick<Asset, 'location_id'>): boolean {
+  return isMisplaced(item) && asset.location_id === item.found_location_id;
+}
+
 /** Whether an unscanned asset was moved, checked out, retired or verified elsewhere after the run was created. */
 export function isAccountedFor(run: VerificationRun, item: VerificationItem, asset: Asset): boolean {
   if (asset.deleted_at !== null) return true;

@@ -22,7 +22,7 @@ test('a supervisor creates a run, registers an unknown code in it and closes it'
   await pressButton('New run');
   await pressButton(/^Location/);
   await page.getByRole('dialog').getByText('Room 1').click();
-  await expect(page.getByText('This run will expect 1 asset')).toBeVisible();
+  await expect(page.getByText('1 asset to verify in this run')).toBeVisible();
   await pressButton('Create run');
 
   await pressButton('Scan');

@@ -9,22 +9,30 @@ import { buildRunInsert } from '@/tests/support/build-run-changes';
 import { renderScreen } from '@/tests/support/render-screen';
 import { scanCode } from '@/tests/support/screen-services';
 
-/** Renders the scanner of a building's run that expects the laptop A-0001 in Room 1. */
-async function renderRunScanner() {
+type RunOptions = { otherAssetCount?: number; buildingCoordinates?: { lat: number; lng: number } };
+
+/** Renders the scanner of a building's run that expects the laptop A-0001, and B-1 onwards, in Room 1. */
+async function renderRunScanner({ otherAssetCount = 0, buildingCoordinates }: RunOptions = {}) {
   const category = buildCategoryInsert();
-  const building = buildLocationInsert('Town hall');
+  const building = buildLocationInsert('Town hall', buildingCoordinates);
   const room1 = buildLocationInsert('Room 1', { parent_id: building.record_id });
   const room2 = buildLocationInsert('Room 2', { parent_id: building.record_id });
   const assetValues = { category_id: category.record_id, location_id: room1.record_id };
+  const otherAssets = Array.from({ length: otherAssetCount }, (_, index) =>
+    buildAssetInsert({ ...assetValues, code: `B-${index + 1}` }),
+  );
   const run = buildRunInsert(building.record_id);
   const { account, getRoute } = await renderScreen(<RunScanScreen runId={run.record_id} />, {
     arrange: ({ queueChanges }) =>
-      queueChanges({ changes: [category, building, room1, room2, buildAssetInsert(assetValues), run] }),
+      queueChanges({
+        changes: [category, building, room1, room2, buildAssetInsert(assetValues), ...otherAssets, run],
+      }),
   });
   await screen.findByTestId('barcode-camera');
 
   return {
     getRoute,
+    runId: run.record_id,
     room1Id: room1.record_id,
     room2Id: room2.record_id,
     listRows: <Table extends 'assets' | 'verification_items' | 'movements'>(table: Table) =>
@@ -34,7 +42,7 @@ async function renderRunScanner() {
   };
 }
 
-async function pressButton(name: string): Promise<void> {
+async function pressButton(name: string | RegExp): Promise<void> {
   fireEvent.press(await screen.findByRole('button', { name }));
 }
 
@@ -57,7 +65,7 @@ it('saves nothing for a repeated scan', async () => {
 
   await scanCode('A-0001');
 
-  await screen.findByText('A-0001 is already scanned');
+  await screen.findByText('A-0001 was already scanned');
   expect((await listRows('movements')).filter(({ kind }) => kind === 'verify')).toHaveLength(1);
 });
 
@@ -128,4 +136,46 @@ it('records an unknown code in the run once it is registered', async () => {
 
   await screen.findByText('Unexpected');
   expect(await listRows('verification_items')).toHaveLength(2);
+});
+
+it('sets the room from the rooms that are left to check', async () => {
+  await renderRunScanner();
+
+  await pressButton(/^Room 1/);
+
+  expect(await screen.findByRole('button', { name: 'Current room: Room 1' })).toBeOnTheScreen();
+});
+
+it('lists the other rooms once nothing is left in the current one', async () => {
+  const { room2Id } = await renderRunScanner();
+
+  await scanCode(`tagstead:location:${room2Id}`);
+
+  await screen.findByText('Nothing left to find in this room');
+  expect(await screen.findByText('1 room to check')).toBeOnTheScreen();
+});
+
+it('leads to the summary after the last asset', async () => {
+  const { getRoute, runId, room1Id } = await renderRunScanner();
+  await scanCode(`tagstead:location:${room1Id}`);
+  await scanCode('A-0001');
+
+  await pressButton('Complete run');
+
+  await waitFor(() => expect(getRoute()).toBe(`/run/${runId}/summary`));
+});
+
+it('lists a room’s assets beyond the first ten on request', async () => {
+  const { room1Id } = await renderRunScanner({ otherAssetCount: 10 });
+  await scanCode(`tagstead:location:${room1Id}`);
+
+  await pressButton('Show more');
+
+  await waitFor(() => expect(screen.getAllByText('Not scanned')).toHaveLength(11));
+});
+
+it('warns a user who is far from the run’s location', async () => {
+  await renderRunScanner({ buildingCoordinates: { lat: -26.3, lng: 28.0473 } });
+
+  expect(await screen.findByText(/more than 500 m from Town hall/)).toBeOnTheScreen();
 });

@@ -1,29 +1,23 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { PositionStatus } from '@/components/checkout/PositionStatus';
 import { LocationPickerSheet } from '@/components/pickers/LocationPickerSheet';
 import { LinkCodeSheet } from '@/components/scan/LinkCodeSheet';
 import { LookupResult } from '@/components/scan/LookupResult';
 import { Scanner } from '@/components/scan/Scanner';
-import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListGroup';
-import { ProgressBar } from '@/components/ui/ProgressBar';
 import { QueryState } from '@/components/ui/QueryState';
 import { StackScreen } from '@/components/ui/StackScreen';
-import { Text } from '@/components/ui/Text';
+import { RemainingRooms } from '@/components/verification/RemainingRooms';
 import { RoomRemainder } from '@/components/verification/RoomRemainder';
 import { RunItemRow } from '@/components/verification/RunItemRow';
 import { RunItemSheet } from '@/components/verification/RunItemSheet';
 import { ScanEditor } from '@/components/verification/ScanEditor';
-import { SPACING } from '@/constants/layout';
+import { ScannerStatus } from '@/components/verification/ScannerStatus';
 import type { RunWithProgress } from '@/db/verification/runs';
-import { getProgressRatio } from '@/domain/verification/get-progress-ratio';
 import { useWatchedPosition } from '@/hooks/position/useWatchedPosition';
 import { useAction } from '@/hooks/useAction';
-import { useRow } from '@/hooks/useRow';
 import { useRun, useRunItem } from '@/hooks/verification/useRun';
 import { useRunScanning } from '@/hooks/verification/useRunScanning';
 
@@ -33,39 +27,20 @@ function RunScanner({ run }: { readonly run: RunWithProgress }): ReactElement {
   const scanning = useRunScanning(run, fix);
   const { roomId, unresolvedLookup: lookup } = scanning;
   const recording = useAction(scanning.recordAsset);
-  const room = useRow('locations', roomId).data?.name;
   const lastItem = useRunItem(scanning.lastItemId);
   const [isRoomPickerOpen, setIsRoomPickerOpen] = useState(false);
   const [linkedCode, setLinkedCode] = useState<string | null>(null);
   const [openItemId, setOpenItemId] = useState<string | null>(null);
-  const progress = t('run.progress', { found: run.found_count, expected: run.expected_count });
+
+  function selectRoom(selectedRoomId: string): void {
+    scanning.changeRoom(selectedRoomId);
+    scanning.clearLastScan();
+  }
 
   return (
     <>
-      <Scanner
-        title={run.name}
-        hint={t('scanner.hint')}
-        isPanelFixed
-        onScan={scanning.scanCode}
-        toolbar={
-          <View style={styles.room}>
-            <Chip
-              icon="location"
-              trailingIcon="chevron-down"
-              label={room ?? t('scanner.chooseRoom')}
-              accessibilityLabel={room && t('scanner.changeRoom', { room })}
-              onPress={() => setIsRoomPickerOpen(true)}
-            />
-          </View>
-        }
-      >
-        <View style={styles.progress}>
-          <View style={styles.progressText}>
-            <Text variant="headline">{progress}</Text>
-            <PositionStatus fix={fix} />
-          </View>
-          <ProgressBar ratio={getProgressRatio(run)} label={progress} />
-        </View>
+      <Scanner title={run.name} hint={t('scanner.hint')} isPanelFixed onScan={scanning.scanCode}>
+        <ScannerStatus run={run} roomId={roomId} fix={fix} onRoomPress={() => setIsRoomPickerOpen(true)} />
         {lookup && (
           <LookupResult
             lookup={lookup}
@@ -89,20 +64,23 @@ function RunScanner({ run }: { readonly run: RunWithProgress }): ReactElement {
             />
           </>
         )}
-        {roomId !== null && <RoomRemainder runId={run.id} roomId={roomId} onOpenItem={setOpenItemId} />}
-        {roomId === null && !lookup && !lastItem && (
-          <EmptyState icon="barcode-outline" title={t('scanner.introTitle')} message={t('scanner.intro')} />
+        {roomId !== null && (
+          <RoomRemainder
+            key={roomId}
+            run={run}
+            roomId={roomId}
+            onOpenItem={setOpenItemId}
+            onSelectRoom={selectRoom}
+          />
         )}
+        {roomId === null && !lookup && !lastItem && <RemainingRooms run={run} onSelect={selectRoom} />}
       </Scanner>
       <LocationPickerSheet
         isOpen={isRoomPickerOpen}
         title={t('scanner.roomTitle')}
         rootId={run.location_id}
         selectedIds={roomId === null ? [] : [roomId]}
-        onSelect={(id) => {
-          scanning.changeRoom(id);
-          scanning.clearLastScan();
-        }}
+        onSelect={selectRoom}
         onClose={() => setIsRoomPickerOpen(false)}
       />
       <LinkCodeSheet code={linkedCode} onLinked={recording.run} onClose={() => setLinkedCode(null)} />
@@ -123,15 +101,3 @@ export function RunScanScreen({ runId }: { readonly runId: string }): ReactEleme
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  room: { alignItems: 'center' },
-  progress: { gap: SPACING.sm },
-  progressText: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
-});

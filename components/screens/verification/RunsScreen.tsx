@@ -57,6 +57,12 @@ export function RunsScreen(): ReactElement {
   );
   const selectedRunId = isTablet ? (chosenRunId ?? query.data?.[0]?.id) : undefined;
 
+  function getStatusLabel(labelledStatus: RunStatus): string {
+    const runCount = runCounts?.[labelledStatus] ?? 0;
+    const label = t(`list.${labelledStatus}`);
+    return runCount === 0 || labelledStatus === 'closed' ? label : `${label} ${runCount}`;
+  }
+
   const list = (
     <TabScreen
       title={t('list.title')}
@@ -69,7 +75,7 @@ export function RunsScreen(): ReactElement {
           label={t('list.filterLabel')}
           options={STATUSES.map((value) => ({
             value,
-            label: t(`list.${value}`, { count: runCounts?.[value] ?? 0 }),
+            label: getStatusLabel(value),
           }))}
           value={status}
           onChange={(value) => {
@@ -108,7 +114,11 @@ export function RunsScreen(): ReactElement {
     <SplitView
       list={list}
       detail={selectedRunId && <RunScreen key={selectedRunId} runId={selectedRunId} isPane />}
-      placeholder={{ icon: 'shield-checkmark-outline', title: t('list.placeholder') }}
+      placeholder={{
+        icon: 'shield-checkmark-outline',
+        title: t('list.placeholder'),
+        message: t('list.placeholderMessage'),
+      }}
     />
   );
 }

@@ -50,7 +50,7 @@ export const scenes = [
       await device.restart('/run/new');
       await pressButton(page, /^Location/);
       await page.getByText('Works depot', { exact: true }).first().click();
-      await page.getByText(/This run will expect/).waitFor();
+      await page.getByText(/to verify in this run/).waitFor();
       await page.getByRole('dialog').waitFor({ state: 'detached' });
     },
   },
@@ -86,7 +86,7 @@ export const scenes = [
     role: 'officer',
     async steps(context) {
       await openRun(context, OPEN_RUN, '/scan');
-      await context.page.getByText('Ready to scan').waitFor();
+      await context.page.getByText(/rooms to check/).waitFor();
     },
   },
   {
@@ -106,6 +106,49 @@ export const scenes = [
       await scanInRoom(context, 'Room 14', 'A-0001');
       await context.page.getByText('Move here').waitFor();
     },
+  },
+  {
+    name: 'scanner-unknown-code',
+    role: 'officer',
+    hasOwnDevice: true,
+    async steps(context) {
+      await scanInRoom(context, 'Room 12', 'Z-999');
+      await context.page.getByText('Link to an existing asset').waitFor();
+    },
+  },
+  {
+    name: 'scanner-done',
+    role: 'officer',
+    organisation: 'empty',
+    async steps({ page, device, api }) {
+      const category_id = await api.insertRow('categories', { name: 'Furniture' });
+      const location_id = await api.insertRow('locations', { name: 'Room 1', kind: 'room' });
+      const asset = { code: 'A-0001', description: 'Oak office desk', condition: 'good' };
+      await api.insertRow('assets', { ...asset, category_id, location_id });
+      const runId = await api.insertRow('verification_runs', { name: 'Spot check', location_id });
+      await device.restart(`/run/${runId}/scan`);
+      await page.getByText('1 left here').waitFor();
+      await device.scan(asset.code);
+      await page.getByRole('button', { name: 'Complete run' }).waitFor();
+    },
+  },
+  {
+    name: 'unscanned-item',
+    role: 'officer',
+    async steps(context) {
+      await openRun(context, OPEN_RUN);
+      await context.page.getByText('Not scanned').first().click();
+      await context.page.getByRole('button', { name: 'Mark as found' }).waitFor();
+    },
+  },
+  {
+    name: 'close-confirmation',
+    role: 'supervisor',
+    async steps(context) {
+      await openRun(context, SUBMITTED_RUN, '/summary');
+      await context.page.getByRole('button', { name: 'Close run' }).waitFor();
+    },
+    lastPress: { getControl: (page) => page.getByRole('button').last(), expectedRole: 'dialog' },
   },
   {
     name: 'complete',
