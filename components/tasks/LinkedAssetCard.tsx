@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
     gap: 6,
     minHeight: SIZES.touchTarget,
     paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
   },
   scanLabel: { flexShrink: 1 },
 });

@@ -92,7 +92,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingTop: 10,
     paddingBottom: 10,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });

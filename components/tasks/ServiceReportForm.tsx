@@ -55,8 +55,8 @@ export function ServiceReportForm({ job, draftKey, draft }: ServiceReportFormPro
       async onSubmit(submittedValues) {
         // The user may have changed the status since a draft began, which is no conflict with its text.
         const baseTask = { ...submittedValues.baseTask, status: task.status };
-        if (!(await queueChanges({ ...buildReportAction({ ...submittedValues, baseTask }), draftKey })))
-          return;
+        const action = buildReportAction({ ...submittedValues, baseTask });
+        if (!(await queueChanges({ ...action, draftKey }))) return;
         toast.showSuccess(t(submittedValues.isFinishing ? 'report.finished' : 'report.saved'));
         navigateBack();
       },
@@ -102,6 +102,7 @@ export function ServiceReportForm({ job, draftKey, draft }: ServiceReportFormPro
       <SectionHeader title={t('report.signoff')} />
       <TextField
         label={t('report.signoffName')}
+        placeholder={t('report.signoffPlaceholder')}
         autoCapitalize="words"
         autoCorrect={false}
         maxLength={LIMITS.nameLength}

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getCategoryIcon } from '@/components/assets/category-icons';
 import { SyncStatePill } from '@/components/sync/SyncStatePill';
@@ -9,6 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { RADII, SPACING } from '@/constants/layout';
+import { MAX_FONT_SCALE, TEXT_VARIANTS } from '@/constants/typography';
 import type { TaskSummary } from '@/db/tasks/list-tasks';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useTheme } from '@/hooks/useTheme';
@@ -49,11 +50,13 @@ export function TaskCard({
       <View style={isCompact ? styles.stackedHeader : styles.header}>
         <View style={[styles.line, !isCompact && styles.fill]}>
           {task.is_unread && (
-            <View
-              role="img"
-              aria-label={t('card.unread')}
-              style={[styles.unreadDot, { backgroundColor: tones.brand.foreground }]}
-            />
+            <LineMarker variant="headline">
+              <View
+                role="img"
+                aria-label={t('card.unread')}
+                style={[styles.unreadDot, { backgroundColor: tones.brand.foreground }]}
+              />
+            </LineMarker>
           )}
           <Text variant="headline" numberOfLines={3} style={styles.fill}>
             {task.title}
@@ -68,11 +71,23 @@ export function TaskCard({
   );
 }
 
+type LineMarkerProps = { readonly variant: 'headline' | 'caption'; readonly children: ReactNode };
+
+/** Centres `children` on the first line of the text beside it. */
+function LineMarker({ variant, children }: LineMarkerProps): ReactElement {
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  return (
+    <View style={[styles.marker, { height: TEXT_VARIANTS[variant].lineHeight * fontScale }]}>{children}</View>
+  );
+}
+
 function DetailLine({ icon, text }: { readonly icon: IconName; readonly text: string }): ReactElement {
   return (
     <View style={styles.line}>
-      <Icon name={icon} size={14} tone="secondary" />
-      <Text variant="caption" tone="secondary" style={styles.fill}>
+      <LineMarker variant="caption">
+        <Icon name={icon} size={14} tone="secondary" />
+      </LineMarker>
+      <Text variant="caption" tone="secondary" numberOfLines={3} style={styles.fill}>
         {text}
       </Text>
     </View>
@@ -83,7 +98,8 @@ const styles = StyleSheet.create({
   card: { gap: 6, marginBottom: SPACING.md, paddingVertical: 14 },
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm, paddingBottom: 2 },
   stackedHeader: { gap: 6 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: 7 },
+  line: { flexDirection: 'row', gap: 7 },
+  marker: { justifyContent: 'center' },
   fill: { flex: 1 },
   unreadDot: { width: 10, height: 10, marginHorizontal: 2, borderRadius: RADII.full },
 });

@@ -37,18 +37,19 @@ export function TaskForm({ draftKey, draft, createValues }: TaskFormProps): Reac
     findErrors: findTaskFormErrors,
     async onSubmit(submittedValues) {
       if (!(await queueChanges({ ...buildTaskAction(submittedValues), draftKey }))) return;
-      toast.showSuccess(t(submittedValues.base === null ? 'form.created' : 'form.saved'));
+      toast.showSuccess(t(isNew ? `${kind}.created` : 'form.saved'));
       navigateBack();
     },
   });
   const assigneeName = useRow('user_profiles', values.assignee_id).data?.display_name;
   const isNew = values.base === null;
   const isService = values.type === 'service';
-  const createLabel = assigneeName ? t('form.assignTo', { name: assigneeName }) : t('form.create');
+  const kind = isService ? 'services' : 'tasks';
+  const createLabel = assigneeName ? t('form.assignTo', { name: assigneeName }) : t(`${kind}.save`);
 
   return (
     <FormScreen
-      title={t(isNew ? (isService ? 'services.create' : 'tasks.create') : 'form.editTitle')}
+      title={t(isNew ? `${kind}.create` : 'form.editTitle')}
       submitCount={form.submitCount}
       onBack={form.close}
       footer={
@@ -70,6 +71,7 @@ export function TaskForm({ draftKey, draft, createValues }: TaskFormProps): Reac
       />
       <TextField
         label={t('form.title')}
+        isRequired
         placeholder={t('form.titlePlaceholder')}
         maxLength={LIMITS.nameLength}
         value={values.title}
@@ -91,6 +93,7 @@ export function TaskForm({ draftKey, draft, createValues }: TaskFormProps): Reac
       />
       <PersonField
         label={t('form.assignee')}
+        isRequired
         isAccountsOnly
         personId={values.assignee_id}
         error={errors.assignee_id ? t('form.assigneeRequired') : null}

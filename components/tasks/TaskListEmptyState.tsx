@@ -36,13 +36,13 @@ export function TaskListEmptyState({
       <EmptyState
         icon="search-outline"
         tone="neutral"
-        title={t('common:states.noMatch', { searchText })}
-        message={t(switchAction ? 'empty.matchesElsewhere' : 'empty.searchHint')}
+        title={switchAction ? t('empty.noMatchHere') : t('common:states.noMatch', { searchText })}
+        message={switchAction ? undefined : t('empty.searchHint')}
         secondaryAction={switchAction}
       />
     );
   }
-  if (switchAction) {
+  if (switchAction || tab === 'unread') {
     return <EmptyState icon="checkmark-done" title={t(`empty.${tab}`)} secondaryAction={switchAction} />;
   }
   return (

@@ -6,7 +6,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
 import { QueryState } from '@/components/ui/QueryState';
-import { ScreenList } from '@/components/ui/ScreenList';
+import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADII, SPACING } from '@/constants/layout';
@@ -15,25 +15,37 @@ import type { TaskStatus } from '@/domain/tasks/task-rules';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useTheme } from '@/hooks/useTheme';
 
 type TeamListProps = { readonly onSelect: (assigneeId: string, status: TaskStatus) => void };
 
+type TeamSheetProps = TeamListProps & { readonly isOpen: boolean; readonly onClose: () => void };
+
 /** Each assignee's tasks by status. A count opens the tasks that it counts. */
-export function TeamList({ onSelect }: TeamListProps): ReactElement {
+export function TeamSheet({ isOpen, onSelect, onClose }: TeamSheetProps): ReactElement {
+  const { t } = useTranslation('tasks');
+  return (
+    <Sheet isOpen={isOpen} title={t('team.title')} onClose={onClose}>
+      <TeamList onSelect={onSelect} />
+    </Sheet>
+  );
+}
+
+function TeamList({ onSelect }: TeamListProps): ReactElement {
   const currentTime = useCurrentTime();
   const query = useDatabaseQuery(['workloads', currentTime], (reader) => listWorkloads(reader, currentTime), {
     keepsPreviousData: true,
   });
 
   return (
-    <QueryState query={query}>
+    <QueryState query={query} isInline>
       {(workloads) => (
-        <ScreenList
-          data={workloads}
-          keyExtractor={({ assignee_id }) => assignee_id}
-          renderItem={({ item }) => <WorkloadCard workload={item} onSelect={onSelect} />}
-        />
+        <>
+          {workloads.map((workload) => (
+            <WorkloadCard key={workload.assignee_id} workload={workload} onSelect={onSelect} />
+          ))}
+        </>
       )}
     </QueryState>
   );
@@ -42,6 +54,7 @@ export function TeamList({ onSelect }: TeamListProps): ReactElement {
 function WorkloadCard({ workload, onSelect }: TeamListProps & { readonly workload: Workload }): ReactElement {
   const { t } = useTranslation('tasks');
   const { colors } = useTheme();
+  const isCompact = useIsCompact();
   const { formatNumber } = useFormat();
   const { assignee_id, display_name, is_active, overdue_count } = workload;
   const cells = [
@@ -70,7 +83,7 @@ function WorkloadCard({ workload, onSelect }: TeamListProps & { readonly workloa
             key={status}
             aria-label={`${display_name}, ${label}: ${taskCount}`}
             onPress={() => onSelect(assignee_id, status)}
-            style={[styles.cell, { backgroundColor: colors.background }]}
+            style={[styles.cell, isCompact && styles.wideCell, { backgroundColor: colors.background }]}
           >
             <Text variant="number" tone={taskCount === 0 ? 'secondary' : 'default'}>
               {formatNumber(taskCount)}
@@ -86,15 +99,16 @@ function WorkloadCard({ workload, onSelect }: TeamListProps & { readonly workloa
 }
 
 const styles = StyleSheet.create({
-  card: { marginBottom: SPACING.md, padding: 14 },
+  card: { padding: 14 },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 10 },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
   cells: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   cell: {
     flexGrow: 1,
-    minWidth: '27%',
-    paddingHorizontal: SPACING.md,
+    flexBasis: '27%',
+    paddingHorizontal: SPACING.sm + 2,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.tile,
   },
+  wideCell: { flexBasis: 'auto' },
 });

@@ -41,3 +41,14 @@ export async function getTaskActivity(reader: Reader, taskId: string, limit: num
     hasEarlierEntries: rows.length > limit,
   };
 }
+
+export function findLatestNote(
+  reader: Reader,
+  taskId: string,
+): Promise<Pick<ActivityEntry, 'by_user_id' | 'author_name'> | null> {
+  return reader.selectRow(
+    `SELECT by_user_id, (SELECT display_name FROM user_profiles WHERE id = by_user_id) AS author_name
+     FROM task_notes WHERE task_id = ? AND kind = 'note' ORDER BY at DESC, id DESC LIMIT 1`,
+    [taskId],
+  );
+}

@@ -45,6 +45,16 @@ it('marks someone else’s note on a task that the user created', async () => {
   expect(await countUnread()).toBe(1);
 });
 
+it.each([
+  ['done', 1],
+  ['cancelled', 1],
+  ['in_progress', 0],
+] as const)('counts someone else’s change to the status %s as %i unread', async (status, expectedCount) => {
+  await pullEntry(buildNoteRow(task.id, { kind: 'status', status }), { ...task, status });
+
+  expect(await countUnread()).toBe(expectedCount);
+});
+
 it('marks a note that arrives late with an earlier time', async () => {
   await pullEntry(buildNoteRow(task.id));
   await openTask();

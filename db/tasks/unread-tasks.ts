@@ -3,8 +3,9 @@ import type { TaskNote } from '@/domain/rows';
 import type { TaskType } from '@/domain/tasks/task-rules';
 
 /**
- * Call it with a page's `entries` after its tasks are stored and before the entries are. Someone else's note, or an
- * assignment to the user, marks a task that the user has or created. A first download leaves finished tasks read.
+ * Call it with a page's `entries` after its tasks are stored and before the entries are. Someone else's note, an
+ * assignment to the user, or a status change other than starting marks a task that the user has or created. A first
+ * download leaves finished tasks read.
  */
 export async function markTasksUnread(
   transaction: Transaction,
@@ -13,8 +14,9 @@ export async function markTasksUnread(
 ): Promise<void> {
   const notableEntries = entries
     .filter(
-      ({ kind, by_user_id, assignee_id }) =>
-        by_user_id !== userId && (kind === 'note' || assignee_id === userId),
+      ({ kind, status, by_user_id, assignee_id }) =>
+        by_user_id !== userId &&
+        (kind === 'note' || assignee_id === userId || (kind === 'status' && status !== 'in_progress')),
     )
     .map(({ id, task_id }) => ({ id, task_id }));
   if (notableEntries.length === 0) return;

@@ -104,9 +104,18 @@ it('marks the task as read', async () => {
   );
 });
 
+it('points to the latest note of an unread task', async () => {
+  await renderTask({}, async (transaction) => {
+    await upsertRows(transaction, 'task_notes', [buildNoteRow(TASK_ID)]);
+    await transaction.execute('INSERT INTO unread_tasks VALUES (?)', [TASK_ID]);
+  });
+
+  expect(await screen.findByText('Someone left a note')).toBeOnTheScreen();
+});
+
 it.each([
   ['p-0008', 'This is the right asset'],
-  ['P-0009', 'That is P-0009, not P-0008'],
+  ['P-0009', 'You scanned P-0009, not P-0008'],
 ])('answers a scan of %s with "%s"', async (code, expectedMessage) => {
   await renderTask({ asset_id: PUMP.id });
   fireEvent.press(await screen.findByText('Scan to confirm the asset'));

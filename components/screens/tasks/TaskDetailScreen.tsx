@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -7,6 +7,7 @@ import { TaskUnavailableScreen } from '@/components/screens/tasks/TaskUnavailabl
 import { RefusedChangeList } from '@/components/sync/RefusedChangeList';
 import { ActivityLog } from '@/components/tasks/ActivityLog';
 import { LinkedAssetCard } from '@/components/tasks/LinkedAssetCard';
+import { NewNoteBanner } from '@/components/tasks/NewNoteBanner';
 import { NoteComposer } from '@/components/tasks/NoteComposer';
 import { ServiceJobSection } from '@/components/tasks/ServiceJobSection';
 import { TaskMenu } from '@/components/tasks/TaskMenu';
@@ -40,6 +41,7 @@ function TaskDetail({ task, navigation }: TaskDetailProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   // Set when the user starts writing, so that the end of the log stays in view until they scroll away.
   const isFollowingEndRef = useRef(false);
+  const [wasUnread] = useState(task.is_unread);
   useMarkTaskRead(task);
 
   return (
@@ -56,6 +58,7 @@ function TaskDetail({ task, navigation }: TaskDetailProps): ReactElement {
         onContentSizeChange={() => isFollowingEndRef.current && scrollViewRef.current?.scrollToEnd()}
       >
         <TaskOverview task={task} />
+        {wasUnread && <NewNoteBanner taskId={task.id} onShow={() => scrollViewRef.current?.scrollToEnd()} />}
         <RefusedChangeList subjectId={task.id} />
         {task.asset_id !== null && (
           <LinkedAssetCard

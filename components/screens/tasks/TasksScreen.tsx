@@ -6,9 +6,8 @@ import { TaskDetailScreen } from '@/components/screens/tasks/TaskDetailScreen';
 import { TaskList } from '@/components/tasks/TaskList';
 import { TaskListEmptyState } from '@/components/tasks/TaskListEmptyState';
 import { TaskScopeChips } from '@/components/tasks/TaskScopeChips';
-import { TeamList } from '@/components/tasks/TeamList';
+import { TeamSheet } from '@/components/tasks/TeamSheet';
 import { UnreadChips } from '@/components/tasks/UnreadChips';
-import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { SearchField } from '@/components/ui/SearchField';
@@ -37,7 +36,7 @@ export function TasksScreen({ kind }: TasksScreenProps): ReactElement {
   const [assigneeId, setAssigneeId] = useState<string | null>(null);
   // Null while the search field is hidden.
   const [searchText, setSearchText] = useState<string | null>(null);
-  const [isTeamShown, setIsTeamShown] = useState(false);
+  const [isTeamOpen, setIsTeamOpen] = useState(false);
   const [selectedId, setSelectedId] = useState<string | null>(null);
 
   const type = kind === 'services' ? 'service' : null;
@@ -51,6 +50,9 @@ export function TasksScreen({ kind }: TasksScreenProps): ReactElement {
     keepsPreviousData: true,
   });
 
+  const isFiltered = searchText !== null || assigneeId !== null;
+  const hasFilters = isFiltered || counts === undefined || TASK_STATUSES.some((status) => counts[status] > 0);
+
   const createTask = (): void => router.push(type === null ? '/task/new' : `/task/new?type=${type}`);
 
   function getStatusLabel(status: TaskStatus): string {
@@ -63,17 +65,8 @@ export function TasksScreen({ kind }: TasksScreenProps): ReactElement {
   function showTasks(nextAssigneeId: string | null, nextTab: TaskTab): void {
     setAssigneeId(nextAssigneeId);
     setTab(nextTab);
-    setIsTeamShown(false);
+    setIsTeamOpen(false);
   }
-
-  const teamScreen = (
-    <TabScreen
-      title={t('team.title')}
-      actions={<IconButton icon="close" label={t('team.close')} onPress={() => setIsTeamShown(false)} />}
-    >
-      <TeamList onSelect={showTasks} />
-    </TabScreen>
-  );
 
   const listScreen = (
     <TabScreen
@@ -86,50 +79,46 @@ export function TasksScreen({ kind }: TasksScreenProps): ReactElement {
             label={t(searchText === null ? 'common:actions.search' : 'search.close')}
             onPress={() => setSearchText(searchText === null ? '' : null)}
           />
+          {isSupervisor && kind === 'tasks' && (
+            <IconButton icon="people-outline" label={t('team.title')} onPress={() => setIsTeamOpen(true)} />
+          )}
           {isSupervisor && (
             <IconButton variant="primary" icon="add" label={t(`${kind}.create`)} onPress={createTask} />
           )}
         </>
       }
       toolbar={
-        <>
-          {searchText !== null && (
-            <SearchField
-              value={searchText}
-              placeholder={t('search.placeholder')}
-              autoFocus
-              onChangeText={setSearchText}
-            />
-          )}
-          <Segmented
-            label={t('filters.label')}
-            options={TASK_STATUSES.map((status) => ({ value: status, label: getStatusLabel(status) }))}
-            value={tab === 'unread' ? null : tab}
-            onChange={setTab}
-          />
-          {(isSupervisor || unreadCount > 0 || tab === 'unread') && (
-            <ChipRow isScrollable>
-              {isSupervisor && tab !== 'unread' && (
-                <>
-                  <TaskScopeChips assigneeId={assigneeId} onChange={setAssigneeId} />
-                  {kind === 'tasks' && (
-                    <Chip
-                      icon="people-outline"
-                      label={t('team.title')}
-                      onPress={() => setIsTeamShown(true)}
-                    />
-                  )}
-                </>
-              )}
-              <UnreadChips
-                type={type}
-                unreadCount={unreadCount}
-                isSelected={tab === 'unread'}
-                onToggle={() => showTasks(null, tab === 'unread' ? 'open' : 'unread')}
+        hasFilters && (
+          <>
+            {searchText !== null && (
+              <SearchField
+                value={searchText}
+                placeholder={t('search.placeholder')}
+                autoFocus
+                onChangeText={setSearchText}
               />
-            </ChipRow>
-          )}
-        </>
+            )}
+            <Segmented
+              label={t('filters.label')}
+              options={TASK_STATUSES.map((status) => ({ value: status, label: getStatusLabel(status) }))}
+              value={tab === 'unread' ? null : tab}
+              onChange={setTab}
+            />
+            {(isSupervisor || unreadCount > 0 || tab === 'unread') && (
+              <ChipRow isScrollable>
+                {isSupervisor && tab !== 'unread' && (
+                  <TaskScopeChips assigneeId={assigneeId} onChange={setAssigneeId} />
+                )}
+                <UnreadChips
+                  type={type}
+                  unreadCount={unreadCount}
+                  isSelected={tab === 'unread'}
+                  onToggle={() => showTasks(null, tab === 'unread' ? 'open' : 'unread')}
+                />
+              </ChipRow>
+            )}
+          </>
+        )
       }
     >
       <TaskList
@@ -150,12 +139,13 @@ export function TasksScreen({ kind }: TasksScreenProps): ReactElement {
         }
         onOpen={(taskId) => (isTablet ? setSelectedId(taskId) : router.push(`/task/${taskId}`))}
       />
+      <TeamSheet isOpen={isTeamOpen} onSelect={showTasks} onClose={() => setIsTeamOpen(false)} />
     </TabScreen>
   );
 
   return (
     <SplitView
-      list={isTeamShown && isSupervisor ? teamScreen : listScreen}
+      list={listScreen}
       detail={
         selectedId !== null && <TaskDetailScreen key={selectedId} taskId={selectedId} navigation="none" />
       }

@@ -68,7 +68,7 @@ export const scenes = [
       await openTasksTab(page);
       await page.getByRole('button', { name: 'Search', exact: true }).click();
       await page.getByPlaceholder('Title, description or asset').fill('generator');
-      await page.getByText('Nothing matches').waitFor();
+      await page.getByText('No matches with this status').waitFor();
     },
   },
   {
@@ -80,7 +80,15 @@ export const scenes = [
       await page.getByText('No tasks yet').waitFor();
     },
   },
-  { name: 'detail', role: 'officer', steps: ({ page }) => openLampTask(page) },
+  {
+    name: 'detail',
+    role: 'officer',
+    hasOwnDevice: true,
+    async steps({ page }) {
+      await openLampTask(page);
+      await page.getByText('left a note').waitFor();
+    },
+  },
   {
     name: 'split-view',
     role: 'supervisor',
@@ -134,6 +142,7 @@ export const scenes = [
       await api.pushChanges([{ table: 'tasks', op: 'update', record_id, payload: { status: 'cancelled' } }]);
       await device.setOffline(false);
       await page.getByRole('button', { name: 'Use server' }).waitFor();
+      await page.getByText('Task finished').waitFor({ state: 'hidden' });
     },
   },
   {
@@ -158,7 +167,7 @@ export const scenes = [
     async steps({ page }) {
       await openNewTaskForm(page);
       await page.getByRole('radio', { name: 'Service job' }).click();
-      await page.getByRole('button', { name: 'Create task' }).click();
+      await page.getByRole('button', { name: 'Create service job' }).click();
       await page.getByText('Give the task a title').waitFor();
     },
   },
