@@ -1,7 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'app.tagstead';
-const BRAND_COLOUR = '#067A90';
+const BRAND_COLOR = '#067A90';
 
 /** The text of the iOS permission prompts. */
 const PURPOSES = {
@@ -39,7 +39,7 @@ const config: ExpoConfig = {
   locales: { en: { ios: PURPOSES.en }, fr: { ios: PURPOSES.fr }, es: { ios: PURPOSES.es } },
   android: {
     package: APPLICATION_ID,
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOUR },
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
     // A restored backup would hold a queue of changes that another device has already sent.
     allowBackup: false,
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
@@ -52,7 +52,7 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
-      { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BRAND_COLOUR },
+      { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BRAND_COLOR },
     ],
     ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
     ['expo-image-picker', { microphonePermission: false }],

@@ -46,5 +46,8 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 export const MAX_FONT_SCALE = 2;
 
+/** For the title of a screen or a sheet, which does not scroll away. */
+export const MAX_TITLE_FONT_SCALE = 1.4;
+
 /** For text in a shape that cannot grow, such as an avatar or the tab bar. */
 export const MAX_CONSTRAINED_FONT_SCALE = 1.2;

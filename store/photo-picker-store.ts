@@ -1,13 +1,7 @@
 import { create } from 'zustand';
 
-/** True while the system's camera or gallery covers the app. iOS reports no change of app state for either. */
+/**
+ * True from opening the system's camera or gallery until its photos are stored. iOS reports no change of app state
+ * for either.
+ */
 export const useIsPhotoPickerOpen = create<boolean>(() => false);
-
-export async function trackPhotoPicker<Result>(openPicker: () => Promise<Result>): Promise<Result> {
-  useIsPhotoPickerOpen.setState(true);
-  try {
-    return await openPicker();
-  } finally {
-    useIsPhotoPickerOpen.setState(false);
-  }
-}

@@ -6,7 +6,7 @@ import { ScanButton } from '@/components/navigation/ScanButton';
 import { TAB_BAR_PROPS } from '@/components/navigation/tab-accessibility';
 import { TabItem } from '@/components/navigation/TabItem';
 import { LEADING_TABS, TRAILING_TABS, type Tab } from '@/components/navigation/tabs';
-import { GlassSurface } from '@/components/ui/GlassSurface';
+import { TranslucentSurface } from '@/components/ui/TranslucentSurface';
 import { SIZES, SPACING } from '@/constants/layout';
 import { useTabBarLayout } from '@/hooks/useTabBarLayout';
 
@@ -28,11 +28,11 @@ export function FloatingTabBar(bar: BottomTabBarProps): ReactElement {
 
   return (
     <View {...TAB_BAR_PROPS} style={[styles.container, { bottom: bottomOffset }]}>
-      <GlassSurface borderRadius={SIZES.tabBar / 2} style={styles.bar}>
+      <TranslucentSurface borderRadius={SIZES.tabBar / 2} style={styles.bar}>
         {renderTabs(LEADING_TABS)}
         <ScanButton />
         {renderTabs(TRAILING_TABS)}
-      </GlassSurface>
+      </TranslucentSurface>
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { FannedTiles } from '@/components/ui/FannedTiles';
@@ -19,6 +19,9 @@ export type EmptyStateProps = {
   readonly secondaryAction?: ButtonProps;
 };
 
+/** In a shorter window, measured at the text's scale, the picture would push the action out of view. */
+const PICTURE_MIN_WINDOW_HEIGHT = 580;
+
 /** Centres itself in the free space. Place it in a `ScreenScrollView`, so that it scrolls with large text. */
 export function EmptyState({
   icon,
@@ -29,9 +32,11 @@ export function EmptyState({
   action,
   secondaryAction,
 }: EmptyStateProps): ReactElement {
+  const { height, fontScale } = useWindowDimensions();
+  const hasPicture = height / fontScale >= PICTURE_MIN_WINDOW_HEIGHT;
   return (
     <View style={styles.container}>
-      <FannedTiles icon={icon} tone={tone} sideIcons={sideIcons} />
+      {hasPicture && <FannedTiles icon={icon} tone={tone} sideIcons={sideIcons} />}
       <View style={styles.text}>
         <Text role="heading" variant="heading" isCentered>
           {title}

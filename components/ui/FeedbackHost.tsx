@@ -1,5 +1,6 @@
 import { useEffect, useId, type ReactElement } from 'react';
 
+import { PhotoProgress } from '@/components/photos/PhotoProgress';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Toast, type ToastPosition } from '@/components/ui/Toast';
 import { addFeedbackHost, removeFeedbackHost, useFeedbackStore } from '@/store/feedback-store';
@@ -7,8 +8,8 @@ import { addFeedbackHost, removeFeedbackHost, useFeedbackStore } from '@/store/f
 type FeedbackHostProps = { readonly toastPosition?: ToastPosition };
 
 /**
- * Renders the current toast and dialog. A native modal covers everything outside it, so the root and each sheet
- * mount a host, and the most recent one renders.
+ * Renders the current toast, dialog and photo progress. A native modal covers everything outside it, so the root
+ * and each sheet mount a host, and the most recent one renders.
  */
 export function FeedbackHost({ toastPosition = 'bottom' }: FeedbackHostProps): ReactElement | null {
   const hostId = useId();
@@ -23,6 +24,7 @@ export function FeedbackHost({ toastPosition = 'bottom' }: FeedbackHostProps): R
   if (!isActive) return null;
   return (
     <>
+      <PhotoProgress />
       {toast && <Toast toast={toast} position={toastPosition} />}
       <ConfirmDialog />
     </>

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { SIZES, SPACING } from '@/constants/layout';
+import { MAX_TITLE_FONT_SCALE } from '@/constants/typography';
 import { navigateBack } from '@/utils/navigate-back';
 
 export type ScreenHeaderProps = {
@@ -42,7 +43,7 @@ export function ScreenHeader({
           variant="headline"
           isCentered
           numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
           style={styles.title}
         >
           {title}

@@ -10,6 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { SheetScrollView } from '@/components/ui/SheetScrollView';
 import { Text } from '@/components/ui/Text';
 import { MOTION_DURATION_MS, RADII, SIZES, SPACING } from '@/constants/layout';
+import { MAX_TITLE_FONT_SCALE } from '@/constants/typography';
 import { BottomClearanceContext } from '@/context/BottomClearanceContext';
 import { FieldErrorContext } from '@/context/FieldErrorContext';
 import { useIsTablet } from '@/hooks/useIsTablet';
@@ -74,7 +75,12 @@ export function SheetPanel({
             {!isTablet && <View style={[styles.grabber, { backgroundColor: colors.strongBorder }]} />}
             <View style={styles.titleRow}>
               <View style={styles.fill}>
-                <Text role="heading" variant="title" numberOfLines={3} maxFontSizeMultiplier={1.4}>
+                <Text
+                  role="heading"
+                  variant="title"
+                  numberOfLines={3}
+                  maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+                >
                   {title}
                 </Text>
                 {subtitle !== undefined && (

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { SIZES, SPACING } from '@/constants/layout';
+import { MAX_TITLE_FONT_SCALE } from '@/constants/typography';
 import { BottomClearanceContext } from '@/context/BottomClearanceContext';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { useTabBarLayout } from '@/hooks/useTabBarLayout';
@@ -56,7 +57,7 @@ export function TabScreen({
               variant={isTitleSmall ? 'headline' : 'largeTitle'}
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
               style={styles.title}
             >
               {title}

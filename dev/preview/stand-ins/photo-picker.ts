@@ -19,7 +19,7 @@ function generatePhoto(): string {
   const context = canvas.getContext('2d');
   if (!context) throw new Error('Canvas 2D context is unavailable');
 
-  const shapes: [colour: string, x: number, y: number, width: number, height: number, radius: number][] = [
+  const shapes: [color: string, x: number, y: number, width: number, height: number, radius: number][] = [
     [`hsl(${hue} 22% 76%)`, 0, 0, PHOTO_WIDTH, PHOTO_HEIGHT, 0],
     ['#b08d6a', 0, 610, PHOTO_WIDTH, 290, 0],
     ['#26282d', 320, 230, 560, 390, 22],
@@ -27,8 +27,8 @@ function generatePhoto(): string {
     ['#c9ccd2', 250, 620, 700, 52, 20],
     ['#fafaf5', 790, 632, 110, 28, 4],
   ];
-  for (const [colour, ...bounds] of shapes) {
-    context.fillStyle = colour;
+  for (const [color, ...bounds] of shapes) {
+    context.fillStyle = color;
     context.beginPath();
     context.roundRect(...bounds);
     context.fill();

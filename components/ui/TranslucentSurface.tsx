@@ -5,14 +5,14 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
 
-type GlassSurfaceProps = {
+type TranslucentSurfaceProps = {
   readonly borderRadius: number;
   readonly style?: StyleProp<ViewStyle>;
   readonly children: ReactNode;
 };
 
 /** Liquid Glass where iOS has it. Elsewhere a nearly opaque fill, because Android does not blur. */
-export function GlassSurface({ borderRadius, style, children }: GlassSurfaceProps): ReactElement {
+export function TranslucentSurface({ borderRadius, style, children }: TranslucentSurfaceProps): ReactElement {
   const { colors, shadows, isDark } = useTheme();
   const scheme = isDark ? 'dark' : 'light';
 
