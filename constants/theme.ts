@@ -89,7 +89,6 @@ export const DARK_THEME: Theme = {
 export const FIXED_COLORS = {
   white: '#FFFFFF',
   black: '#000000',
-  deepTeal: '#044B59',
   glow: '#065A69',
   viewfinder: '#00D0E8',
   lightScrim: 'rgba(0, 0, 0, 0.24)',

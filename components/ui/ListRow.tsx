@@ -38,7 +38,6 @@ export type ListRowProps = {
   readonly role?: 'button' | 'radio' | 'checkbox';
   readonly accessibilityLabel?: string;
   readonly onPress?: () => void;
-  readonly onLongPress?: () => void;
 };
 
 export function ListRow({
@@ -61,7 +60,6 @@ export function ListRow({
   role = 'button',
   accessibilityLabel,
   onPress,
-  onLongPress,
 }: ListRowProps): ReactElement {
   const { tones } = useTheme();
   const isCompact = useIsCompact();
@@ -113,7 +111,6 @@ export function ListRow({
           aria-checked={role === 'button' ? undefined : isSelected}
           disabled={isDisabled}
           onPress={() => onPress()}
-          onLongPress={onLongPress}
           style={styles.content}
         >
           {content}

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { Toast } from '@/components/ui/Toast';
 import { useToast } from '@/hooks/useToast';
 import { renderScreen } from '@/tests/support/render-screen';
 
@@ -31,4 +33,16 @@ it('disappears after 3 seconds', async () => {
   await act(() => jest.advanceTimersByTimeAsync(3000));
 
   expect(screen.queryByText('Saved')).toBeNull();
+});
+
+it('moves to the top of the window above a sheet', async () => {
+  await renderScreen(
+    <Sheet isOpen title="Note" onClose={jest.fn()}>
+      <SaveButton />
+    </Sheet>,
+  );
+
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Save' })));
+
+  expect(screen.UNSAFE_getByType(Toast).props.position).toBe('top');
 });
