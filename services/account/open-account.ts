@@ -1,7 +1,8 @@
 import { v5 as createUuidV5 } from 'uuid';
 
-import { openDatabase, type Database, type Transaction } from '@/db/database';
+import type { Database, Transaction } from '@/db/database';
 import { deleteLocalValue } from '@/db/local-values';
+import { openDatabase } from '@/db/open-database';
 import {
   deletePhotoUpload,
   insertPhotoUploads,
