@@ -4,7 +4,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { getCategoryIcon } from '@/components/assets/category-icons';
 import { PhotoImage } from '@/components/photos/PhotoImage';
-import { PhotoViewer } from '@/components/photos/PhotoViewer';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Pill } from '@/components/ui/Pill';
@@ -20,31 +19,35 @@ type AssetGalleryProps = {
   readonly height: number;
   /** The width of each page of a pager that runs to the screen's edges. Without it, the photos form a mosaic. */
   readonly pageWidth?: number;
+  /** Receives an index into the `photos` of `useAssetPhotos`. */
+  readonly onOpenPhoto: (index: number) => void;
   readonly onAddPhoto: () => void;
 };
 
 /** The asset's photos with the cover first, or its category's icon. */
-export function AssetGallery({ asset, height, pageWidth, onAddPhoto }: AssetGalleryProps): ReactElement {
+export function AssetGallery({
+  asset,
+  height,
+  pageWidth,
+  onOpenPhoto,
+  onAddPhoto,
+}: AssetGalleryProps): ReactElement {
   const { t } = useTranslation('photos');
   const { tones } = useTheme();
-  const { photos, setCover, removePhoto } = useAssetPhotos(asset);
-  const [openIndex, setOpenIndex] = useState<number | null>(null);
+  const { photos, coverId } = useAssetPhotos(asset);
   const [pageIndex, setPageIndex] = useState(0);
-  const isEditable = isAssetEditable(asset);
   const isPager = pageWidth !== undefined;
   const photoIds = photos.map(({ id }) => id);
-  const coverId = photoIds.find((id) => id === asset.cover_photo_id) ?? photoIds[0];
   const otherIds = photoIds.filter((id) => id !== coverId);
   const cornerStyle = [styles.corner, isPager && styles.raisedCorner];
 
   if (coverId === undefined) {
-    if (openIndex !== null) setOpenIndex(null);
     return (
       <View
         style={[styles.placeholder, !isPager && styles.tile, { height, backgroundColor: tones.brand.tint }]}
       >
         <Icon name={getCategoryIcon(asset.category_icon)} size={76} tone="brand" />
-        {isEditable && (
+        {isAssetEditable(asset) && (
           <View pointerEvents="box-none" style={cornerStyle}>
             <IconButton icon="camera-outline" label={t('add')} onPress={onAddPhoto} />
           </View>
@@ -58,7 +61,7 @@ export function AssetGallery({ asset, height, pageWidth, onAddPhoto }: AssetGall
       <Touchable
         key={photoId}
         aria-label={t('position', { number: index + 1, total: photos.length })}
-        onPress={() => setOpenIndex(photoIds.indexOf(photoId))}
+        onPress={() => onOpenPhoto(photoIds.indexOf(photoId))}
         style={isPager ? { width: pageWidth, height } : [styles.tile, { flex: index === 0 ? 2 : 1 }]}
       >
         <PhotoImage
@@ -72,7 +75,7 @@ export function AssetGallery({ asset, height, pageWidth, onAddPhoto }: AssetGall
     );
   }
 
-  const isUploading = photos.some(({ upload_state }) => upload_state === 'pending');
+  const hasPendingUpload = photos.some(({ upload_state }) => upload_state === 'pending');
   const position = `${Math.min(pageIndex + 1, photos.length)} / ${photos.length}`;
 
   return (
@@ -100,17 +103,9 @@ export function AssetGallery({ asset, height, pageWidth, onAddPhoto }: AssetGall
         </View>
       )}
       <View pointerEvents="none" style={cornerStyle}>
-        {isUploading && <Pill icon="cloud-upload-outline" label={t('waiting')} />}
+        {hasPendingUpload && <Pill icon="cloud-upload-outline" label={t('waiting')} />}
         {photos.length > 1 && <Pill icon="images" label={isPager ? position : String(photos.length)} />}
       </View>
-      <PhotoViewer
-        photos={photos}
-        openIndex={openIndex}
-        coverId={coverId}
-        onCoverChange={isEditable ? (photoId) => void setCover(photoId) : undefined}
-        onRemove={isEditable ? (photoId) => void removePhoto(photoId) : undefined}
-        onClose={() => setOpenIndex(null)}
-      />
     </View>
   );
 }

@@ -19,6 +19,7 @@ export function AssetRow({ asset, thumbnailSize, children, ...rowProps }: AssetR
       title={asset.description}
       code={asset.code}
       subtitle={asset.holder_name ?? asset.location_name}
+      subtitleLineCount={2}
       leading={<AssetThumbnail asset={asset} size={thumbnailSize} />}
       badge={<AssetStatusPill asset={asset} />}
       {...rowProps}

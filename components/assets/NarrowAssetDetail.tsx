@@ -28,6 +28,7 @@ export type AssetDetailLayoutProps = {
   readonly asset: AssetSummary;
   readonly navigation: 'back' | 'none';
   readonly width: number;
+  readonly onOpenPhoto: (index: number) => void;
   readonly onOpenSheet: (name: AssetSheetName) => void;
 };
 
@@ -42,6 +43,7 @@ export function NarrowAssetDetail({
   asset,
   navigation,
   width,
+  onOpenPhoto,
   onOpenSheet,
 }: AssetDetailLayoutProps): ReactElement {
   const { t } = useTranslation(['assets', 'common']);
@@ -99,6 +101,7 @@ export function NarrowAssetDetail({
           asset={asset}
           height={insets.top + galleryHeight}
           pageWidth={width}
+          onOpenPhoto={onOpenPhoto}
           onAddPhoto={() => onOpenSheet('photo')}
         />
         <View style={[styles.sheet, { backgroundColor: colors.background }]}>

@@ -26,6 +26,7 @@ export function WideAssetDetail({
   asset,
   navigation,
   width,
+  onOpenPhoto,
   onOpenSheet,
 }: AssetDetailLayoutProps): ReactElement {
   const { t } = useTranslation(['assets', 'common']);
@@ -42,7 +43,11 @@ export function WideAssetDetail({
         {navigation === 'back' && (
           <IconButton icon="chevron-back" label={t('common:actions.back')} onPress={navigateBack} />
         )}
-        <ScrollView alwaysBounceVertical={false} style={styles.heading}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={styles.heading}
+          contentContainerStyle={styles.headingContent}
+        >
           <AssetHeading asset={asset} />
         </ScrollView>
         {edit && <IconButton {...edit} />}
@@ -58,7 +63,12 @@ export function WideAssetDetail({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}
       >
-        <AssetGallery asset={asset} height={galleryHeight} onAddPhoto={() => onOpenSheet('photo')} />
+        <AssetGallery
+          asset={asset}
+          height={galleryHeight}
+          onOpenPhoto={onOpenPhoto}
+          onAddPhoto={() => onOpenSheet('photo')}
+        />
         <AssetOverview asset={asset} onVerify={() => onOpenSheet('verify')} />
         <View style={styles.columns}>
           <View style={styles.column}>
@@ -88,6 +98,7 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingBottom: SPACING.lg },
   // The header is fixed, and a description can have 500 characters.
   heading: { flex: 1, maxHeight: 160 },
+  headingContent: { paddingVertical: SPACING.xs },
   columns: { flexDirection: 'row', gap: SPACING.page },
   column: { flex: 1, gap: SPACING.md },
 });

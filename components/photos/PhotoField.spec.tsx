@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { PhotoField } from '@/components/photos/PhotoField';
 import type { DraftPhoto } from '@/domain/photos/draft-photo';
 import type { PhotoPickResult } from '@/services/services';
+import { pressControl } from '@/tests/support/asset-screens';
 import { renderScreen } from '@/tests/support/render-screen';
 
 function PhotoForm(): ReactElement {
@@ -53,4 +54,16 @@ it('links to the settings when access is blocked', async () => {
   await chooseFromGallery({ status: 'blocked' });
 
   expect(await screen.findByText('Open settings')).toBeOnTheScreen();
+});
+
+it('does not reopen the viewer for a photo that is added after the last one was removed', async () => {
+  await chooseFromGallery(buildSelection(1));
+  await pressControl('Photo 1 of 1');
+  await pressControl('Remove photo');
+
+  await pressControl('Add photo');
+  await pressControl('Choose from gallery');
+
+  await screen.findByLabelText('Remove: Photo 1 of 1');
+  expect(screen.queryByLabelText('Remove photo')).toBeNull();
 });

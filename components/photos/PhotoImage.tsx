@@ -15,11 +15,20 @@ type PhotoImageProps = {
   readonly contentFit?: 'cover' | 'contain';
   /** Replaces the placeholders while the photo is loading or unavailable. */
   readonly fallback?: ReactNode;
+  /** Shows only the icon of a failed download, for a frame that badges overlap. */
+  readonly isErrorLabelHidden?: boolean;
   /** Gives the frame its size and radius. */
   readonly style?: StyleProp<ViewStyle>;
 };
 
 const FADE_DURATION_MS = 120;
+
+function describeDownloadError(error: Error) {
+  if (hasStatus(error, 404)) return { icon: 'hourglass-outline', labelKey: 'notArrived' } as const;
+  if (error instanceof NetworkError)
+    return { icon: 'cloud-offline-outline', labelKey: 'notDownloaded' } as const;
+  return { icon: 'alert-circle-outline', labelKey: 'notLoaded' } as const;
+}
 
 /** A photo from this device, the cache or the server. Decorative: label the control around it. */
 export function PhotoImage({
@@ -27,6 +36,7 @@ export function PhotoImage({
   size = 'thumbnail',
   contentFit = 'cover',
   fallback,
+  isErrorLabelHidden = false,
   style,
 }: PhotoImageProps): ReactElement {
   const { t } = useTranslation('photos');
@@ -36,10 +46,8 @@ export function PhotoImage({
   function renderPlaceholder(): ReactNode {
     if (fallback !== undefined) return fallback;
     if (error === null) return <PhotoPlaceholder icon="image-outline" />;
-    if (hasStatus(error, 404)) return <PhotoPlaceholder icon="hourglass-outline" label={t('notArrived')} />;
-    if (error instanceof NetworkError)
-      return <PhotoPlaceholder icon="cloud-offline-outline" label={t('notDownloaded')} />;
-    return <PhotoPlaceholder icon="alert-circle-outline" label={t('notLoaded')} />;
+    const { icon, labelKey } = describeDownloadError(error);
+    return <PhotoPlaceholder icon={icon} label={isErrorLabelHidden ? undefined : t(labelKey)} />;
   }
 
   return (

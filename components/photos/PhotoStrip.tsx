@@ -8,6 +8,7 @@ import { PhotoTile, type DisplayedPhoto } from '@/components/photos/PhotoTile';
 import { PhotoViewer, type PhotoActions } from '@/components/photos/PhotoViewer';
 import { RADII, SPACING } from '@/constants/layout';
 import { usePhotoTileSize } from '@/hooks/photos/usePhotoTileSize';
+import { useIsCompact } from '@/hooks/useIsCompact';
 
 type PhotoStripProps = PhotoActions & {
   readonly photos: readonly DisplayedPhoto[];
@@ -35,10 +36,10 @@ export function PhotoStrip({
 }: PhotoStripProps): ReactElement | null {
   const { t } = useTranslation('photos');
   const size = usePhotoTileSize(tileSize);
+  const isCompact = useIsCompact();
   const [openIndex, setOpenIndex] = useState<number | null>(null);
 
-  if (photos.length === 0 && openIndex !== null) setOpenIndex(null);
-  if (photos.length === 0 && missingCount <= 0 && !children) return null;
+  if (photos.length === 0 && missingCount <= 0 && !children && openIndex === null) return null;
 
   const tiles = (
     <>
@@ -54,8 +55,14 @@ export function PhotoStrip({
         />
       ))}
       {Array.from({ length: missingCount }, (_, index) => (
-        <View key={index} style={[styles.missingTile, { width: size, height: size }]}>
-          <PhotoPlaceholder icon="hourglass-outline" label={t('notArrived')} />
+        <View
+          key={index}
+          accessible
+          role="img"
+          aria-label={t('notArrived')}
+          style={[styles.missingTile, { width: size, height: size }]}
+        >
+          <PhotoPlaceholder icon="hourglass-outline" label={isCompact ? undefined : t('notArrived')} />
         </View>
       ))}
       {children}

@@ -43,7 +43,7 @@ export function PhotoTile({ photo, label, size, isCover, onPress, onRemove }: Ph
   return (
     <View style={{ width: size, height: size }}>
       <Touchable aria-label={labelParts.filter(Boolean).join(', ')} onPress={onPress} style={styles.tile}>
-        <PhotoImage photoId={photo.id} style={styles.image} />
+        <PhotoImage photoId={photo.id} isErrorLabelHidden style={styles.image} />
         {isCover && (
           <View style={[styles.badge, styles.coverBadge]}>
             <Text variant="micro" tone="white" maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}>

@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -35,6 +35,12 @@ export function PhotoViewer(props: PhotoViewerProps): ReactElement {
   const { t } = useTranslation('photos');
   const { openIndex, photos, onClose } = props;
   const isOpen = openIndex !== null && photos.length > 0;
+
+  // Otherwise the next photo to be added would reopen the viewer.
+  useEffect(() => {
+    if (openIndex !== null && photos.length === 0) onClose();
+  }, [openIndex, photos.length, onClose]);
+
   return (
     <Overlay
       isOpen={isOpen}

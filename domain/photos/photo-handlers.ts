@@ -11,6 +11,8 @@ export const PHOTO_HANDLERS = {
       if (isEvidence && photo.by_user_id !== actor.id && !hasPermission(actor.role, 'manageOrganisation')) {
         throw new RuleError('forbidden');
       }
+      const asset = photo?.parent_type === 'asset' ? await rows.findRow('assets', photo.parent_id) : null;
+      if (asset?.status === 'disposed') throw new RuleError('asset_disposed');
     },
     async apply(rows, { record_id }) {
       const coveredAssets = await rows.findRows('assets', { cover_photo_id: record_id });

@@ -11,6 +11,8 @@ import { requestConfirmation } from '@/store/feedback-store';
 export type AssetPhotos = {
   /** Oldest first. */
   photos: readonly ListedPhoto[];
+  /** The chosen cover, or else the oldest photo. */
+  coverId: string | undefined;
   addPhotos(photos: DraftPhoto[]): Promise<void>;
   setCover(photoId: string): Promise<void>;
   /** Asks first. */
@@ -21,12 +23,14 @@ export function useAssetPhotos(asset: AssetSummary): AssetPhotos {
   const { t } = useTranslation(['assets', 'common']);
   const toast = useToast();
   const { queueChanges } = useQueueChanges();
+  const photos = usePhotos(asset.id) ?? [];
 
   return {
-    photos: usePhotos(asset.id) ?? [],
-    async addPhotos(photos) {
-      if (await queueChanges({ photos: attachPhotos(photos, 'asset', asset.id) })) {
-        toast.showSuccess(t('photos.added', { count: photos.length }));
+    photos,
+    coverId: (photos.find(({ id }) => id === asset.cover_photo_id) ?? photos[0])?.id,
+    async addPhotos(newPhotos) {
+      if (await queueChanges({ photos: attachPhotos(newPhotos, 'asset', asset.id) })) {
+        toast.showSuccess(t('photos.added', { count: newPhotos.length }));
       }
     },
     async setCover(cover_photo_id) {

@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { tapButton } from './support/assets';
+import { insertLaptop, openAsset, takePhoto, tapButton } from './support/assets';
 import { expect, test } from './support/fixtures';
 
 const CENTRE = { x: 195, y: 420 };
@@ -81,4 +81,17 @@ test('a downward swipe closes the viewer', async ({ openDevice }) => {
   await dragFromCentre(page, 0, 250);
 
   await expect(viewer).toBeHidden();
+});
+
+test('the viewer stays open when the asset’s layout changes', async ({ api, openDevice }) => {
+  await insertLaptop(api);
+  const { page } = await openDevice('officer');
+  await openAsset(page, 'A-0001');
+  await takePhoto(page);
+  await tapButton(page, 'Photo 1 of 1');
+
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await page.getByRole('heading', { name: 'History' }).waitFor();
+
+  await expect(page.getByRole('dialog', { name: 'Photos' })).toBeVisible();
 });

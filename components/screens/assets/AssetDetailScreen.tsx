@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { AssetPhotoViewer } from '@/components/assets/AssetPhotoViewer';
 import { AssetSheets, type AssetSheetName } from '@/components/assets/AssetSheets';
 import { NarrowAssetDetail } from '@/components/assets/NarrowAssetDetail';
 import { WideAssetDetail } from '@/components/assets/WideAssetDetail';
@@ -28,6 +29,8 @@ export function AssetDetailScreen({ assetId, navigation = 'back' }: AssetDetailS
   // The estimate serves the first frame, until the layout is measured.
   const [width, setWidth] = useState(windowWidth - (navigation === 'none' ? SIZES.rail + SIZES.listPane : 0));
   const [openSheet, setOpenSheet] = useState<AssetSheetName | null>(null);
+  // Held above the two layouts, so that rotating a tablet keeps the viewer open.
+  const [openPhotoIndex, setOpenPhotoIndex] = useState<number | null>(null);
   const query = useDatabaseQuery(['assetSummary', assetId], (reader) => findAssetSummary(reader, assetId));
 
   if (!query.data) {
@@ -40,7 +43,13 @@ export function AssetDetailScreen({ assetId, navigation = 'back' }: AssetDetailS
     );
   }
 
-  const layoutProps = { asset: query.data, navigation, width, onOpenSheet: setOpenSheet };
+  const layoutProps = {
+    asset: query.data,
+    navigation,
+    width,
+    onOpenPhoto: setOpenPhotoIndex,
+    onOpenSheet: setOpenSheet,
+  };
   return (
     <View
       style={[styles.screen, { backgroundColor: colors.background }]}
@@ -51,6 +60,11 @@ export function AssetDetailScreen({ assetId, navigation = 'back' }: AssetDetailS
       ) : (
         <NarrowAssetDetail {...layoutProps} />
       )}
+      <AssetPhotoViewer
+        asset={query.data}
+        openIndex={openPhotoIndex}
+        onClose={() => setOpenPhotoIndex(null)}
+      />
       <AssetSheets asset={query.data} openSheet={openSheet} onOpenSheet={setOpenSheet} />
     </View>
   );

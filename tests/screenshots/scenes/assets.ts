@@ -249,7 +249,7 @@ export const scenes = [
       await device.setOffline(true);
       await device.clearCacheDirectory();
       await device.restart(`${new URL(page.url()).pathname}/edit`);
-      await page.getByText('Needs connection').first().waitFor();
+      await page.getByRole('button', { name: 'Photo 2 of 2', exact: true }).waitFor();
     },
     OWN_DEVICE,
   ),
