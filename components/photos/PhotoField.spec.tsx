@@ -17,7 +17,7 @@ function buildSelection(photoCount: number): PhotoPickResult {
   return { status: 'picked', uris: Array.from({ length: photoCount }, () => 'data:image/jpeg;base64,/9j/') };
 }
 
-async function chooseFromGallery(result: PhotoPickResult): Promise<void> {
+async function chooseFromGallery(result: PhotoPickResult | Promise<PhotoPickResult>): Promise<void> {
   const pick = async (): Promise<PhotoPickResult> => result;
   await renderScreen(<PhotoForm />, { services: { photoPicker: { takePhoto: pick, pickPhotos: pick } } });
   fireEvent.press(screen.getByRole('button', { name: 'Add photo' }));
@@ -30,6 +30,17 @@ it('takes the first 10 photos of a larger selection', async () => {
   expect(await screen.findByLabelText('Photo 10 of 10')).toBeOnTheScreen();
   expect(screen.getByText('There was room for only 10 more photos.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Add photo' })).toBeNull();
+});
+
+it('shows progress until the picked photos are ready', async () => {
+  let finishResizing = (_result: PhotoPickResult): void => undefined;
+  await chooseFromGallery(new Promise((resolve) => (finishResizing = resolve)));
+  expect(await screen.findByText('Adding photos…')).toBeOnTheScreen();
+
+  finishResizing(buildSelection(1));
+
+  await screen.findByLabelText('Photo 1 of 1');
+  expect(screen.queryByText('Adding photos…')).toBeNull();
 });
 
 it('removes a photo', async () => {

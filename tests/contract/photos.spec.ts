@@ -3,14 +3,15 @@ import { randomUUID } from 'node:crypto';
 import type { ApiSession } from '@/dev/demo/api-session';
 import { buildPhotoForm, uploadDemoPhoto } from '@/dev/demo/upload-demo-photo';
 import { describeContract } from '@/tests/contract/support/describe-contract';
-import { registerAsset } from '@/tests/contract/support/register';
+import { pullAsset, pushRefused, registerAsset } from '@/tests/contract/support/register';
 
 describeContract('photos', (createOrganisation) => {
   let officer: ApiSession;
+  let supervisor: ApiSession;
   let photo: { id: string; parent_type: 'asset'; parent_id: string };
 
   beforeAll(async () => {
-    ({ officer } = (await createOrganisation()).api);
+    ({ officer, supervisor } = (await createOrganisation()).api);
   });
 
   beforeEach(async () => {
@@ -47,6 +48,21 @@ describeContract('photos', (createOrganisation) => {
     await uploadDemoPhoto(officer, 'laptop', photo);
 
     expect(await pullPhotos()).toEqual([]);
+  });
+
+  it('refuses to delete a photo of a disposed asset', async () => {
+    await uploadDemoPhoto(officer, 'laptop', photo);
+    const { id, custody_movement_id } = await pullAsset(supervisor, photo.parent_id);
+    await supervisor.insertRow('movements', {
+      asset_id: id,
+      base_movement_id: custody_movement_id,
+      kind: 'dispose',
+      note: 'Sold',
+    });
+
+    const problem = await pushRefused(officer, { table: 'photos', op: 'delete', record_id: photo.id });
+
+    expect(problem?.error_code).toBe('asset_disposed');
   });
 
   it('refuses a file that is not an image', async () => {

@@ -236,6 +236,18 @@ export const scenes = [
     await tapButton(context.page, 'Add photo');
     await context.page.getByText('Take a photo').waitFor();
   }),
+  createScene(
+    'photo-progress',
+    async (context) => {
+      const { page, device } = context;
+      await device.updateSettings({ photoSource: 'file' });
+      await openRegisterForm(context);
+      // An intercepted file chooser stays pending.
+      await Promise.all([page.waitForEvent('filechooser'), takePhoto(page)]);
+      await page.getByText('Adding photos').waitFor();
+    },
+    OWN_DEVICE,
+  ),
   createScene('photo-viewer', async ({ page }) => {
     await openAsset(page, 'A-0003');
     await tapButton(page, 'Photo 1 of 2');
