@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PickerSheet } from '@/components/ui/PickerSheet';
 import { SelectField } from '@/components/ui/SelectField';
-import { getTimeZoneCity, listTimeZones } from '@/utils/list-time-zones';
+import { findTimeZone, getTimeZoneCity, listTimeZones } from '@/utils/list-time-zones';
 import { searchItems } from '@/utils/search-index';
 
 type TimeZoneFieldProps = { readonly timeZone: string; readonly onChange: (timeZone: string) => void };
@@ -13,6 +13,8 @@ export function TimeZoneField({ timeZone, onChange }: TimeZoneFieldProps): React
   const [options] = useState(listTimeZones);
   const [isOpen, setIsOpen] = useState(false);
   const [searchText, setSearchText] = useState('');
+  const selectedOption = findTimeZone(options, timeZone);
+  const deviceOption = findTimeZone(options, Intl.DateTimeFormat().resolvedOptions().timeZone);
 
   return (
     <>
@@ -28,8 +30,8 @@ export function TimeZoneField({ timeZone, onChange }: TimeZoneFieldProps): React
         title={t('organisation.timeZone')}
         searchPlaceholder={t('organisation.searchTimeZones')}
         options={searchItems(options, searchText)}
-        recentOptions={options.filter(({ id }) => id === timeZone)}
-        selectedIds={[timeZone]}
+        recentOptions={options.filter((option) => option === selectedOption || option === deviceOption)}
+        selectedIds={[selectedOption?.id ?? timeZone]}
         onSearch={setSearchText}
         onSelect={({ id }) => onChange(id)}
         onClose={() => setIsOpen(false)}
