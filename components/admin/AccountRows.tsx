@@ -9,6 +9,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useAccount } from '@/context/AccountContext';
+import type { ChangeInput } from '@/domain/changes/change';
 import type { Role, Schemas, UserProfile } from '@/domain/rows';
 import { useSheetSubject } from '@/hooks/admin/useSheetSubject';
 import { useIsOnline } from '@/hooks/sync/useSyncStatus';
@@ -48,12 +49,12 @@ export function AccountRows({ profile }: { readonly profile: UserProfile }): Rea
       isDestructive: true,
     };
     if (id === userId && !(await requestConfirmation(demotion))) return;
-    if (
-      !(await queueChanges({
-        changes: [{ type: 'user_profiles.update', record_id: id, payload: { role: chosenRole } }],
-      }))
-    )
-      return;
+    const change: ChangeInput = {
+      type: 'user_profiles.update',
+      record_id: id,
+      payload: { role: chosenRole },
+    };
+    if (!(await queueChanges({ changes: [change] }))) return;
     setIsRoleSheetOpen(false);
     toast.showSuccess(t('saved', { name }));
   }

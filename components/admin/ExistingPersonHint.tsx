@@ -3,9 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { listPersonOptions } from '@/db/people/person-options';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { foldText } from '@/utils/matches-search';
+import { useNamesakes } from '@/hooks/admin/useNamesakes';
 
 type ExistingPersonHintProps = {
   readonly name: string;
@@ -20,9 +18,7 @@ export function ExistingPersonHint({
   onChange,
 }: ExistingPersonHintProps): ReactElement | null {
   const { t } = useTranslation('admin');
-  const people = useDatabaseQuery(['invitablePeople'], listPersonOptions).data ?? [];
-  const typedKey = foldText(name.trim());
-  const matches = people.filter(({ email, nameKey }) => email === null && nameKey === typedKey);
+  const matches = useNamesakes('user_profiles', { id: null, name }).filter(({ email }) => email === null);
 
   if (matches.length === 0) return null;
   return (

@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DraftFormScreen } from '@/components/admin/DraftFormScreen';
 import { ExistingPersonHint } from '@/components/admin/ExistingPersonHint';
 import type { RecordFormProps } from '@/components/admin/RecordFormLoader';
 import { RoleChoices } from '@/components/admin/RoleChoices';
 import { EmailField } from '@/components/auth/EmailField';
-import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
-import { FormScreen } from '@/components/ui/FormScreen';
 import { Segmented } from '@/components/ui/Segmented';
 import { TextField } from '@/components/ui/TextField';
 import { useAccount } from '@/context/AccountContext';
@@ -16,7 +14,6 @@ import { findTextError } from '@/domain/assets/custom-inputs';
 import { LIMITS } from '@/domain/limits';
 import type { Role, Schemas } from '@/domain/rows';
 import { useCredentialErrors } from '@/hooks/auth/useCredentialErrors';
-import { useIsOnline } from '@/hooks/sync/useSyncStatus';
 import { useAction } from '@/hooks/useAction';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useFormFailure } from '@/hooks/useFormFailure';
@@ -40,9 +37,8 @@ type InviteFormProps = RecordFormProps<'user_profiles', InviteValues> & {
 const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 export function InviteForm({ row, draft, onInvited }: InviteFormProps): ReactElement {
-  const { t } = useTranslation(['admin', 'common']);
+  const { t } = useTranslation('admin');
   const { api, sync } = useAccount();
-  const isOnline = useIsOnline();
   const appLanguage = useLanguage();
   const getErrorMessage = useInputErrorMessage();
   const { getEmailError } = useCredentialErrors();
@@ -80,24 +76,19 @@ export function InviteForm({ row, draft, onInvited }: InviteFormProps): ReactEle
     onSubmit: invite.run,
   });
   const { values, errors } = form;
-  const failureMessage = failure.getMessage();
-  const footer = (
-    <>
-      {failureMessage && <Banner tone="danger" message={failureMessage} />}
-      <Button
-        label={t(isOnline ? 'invite.submit' : 'common:states.needsConnection')}
-        isDisabled={!isOnline}
-        isLoading={form.isSubmitting}
-        onPress={() => form.submit()}
-      />
-    </>
-  );
 
   return (
-    <FormScreen title={t('invite.title')} submitCount={form.submitCount} footer={footer} onBack={form.close}>
+    <DraftFormScreen
+      title={t('invite.title')}
+      form={form}
+      failureMessage={failure.getMessage()}
+      submitLabel={t('invite.submit')}
+      needsConnection
+    >
       <TextField
         label={t('name')}
         autoCapitalize="words"
+        autoFocus={row === null}
         value={values.name}
         error={errors.name}
         onChangeText={(name) => form.setValues({ name, personId: row?.id ?? null })}
@@ -111,6 +102,7 @@ export function InviteForm({ row, draft, onInvited }: InviteFormProps): ReactEle
       )}
       <EmailField
         autoComplete="off"
+        autoFocus={row !== null}
         value={values.email}
         error={errors.email ?? failure.getMessage('email')}
         onChangeText={(email) => {
@@ -129,6 +121,6 @@ export function InviteForm({ row, draft, onInvited }: InviteFormProps): ReactEle
           onChange={(language) => form.setValues({ language })}
         />
       </Field>
-    </FormScreen>
+    </DraftFormScreen>
   );
 }

@@ -12,6 +12,7 @@ import { SPACING } from '@/constants/layout';
 import type { ManagedLocation } from '@/db/admin/managed-records';
 import { PATH_SEPARATOR } from '@/db/locations/location-tree';
 import type { LocationNode } from '@/domain/admin/build-location-tree';
+import { useIsCompact } from '@/hooks/useIsCompact';
 
 type LocationTreeRowProps = {
   readonly node: LocationNode<ManagedLocation>;
@@ -34,6 +35,7 @@ export function LocationTreeRow({
   onOpenMenu,
 }: LocationTreeRowProps): ReactElement {
   const { t } = useTranslation(['admin', 'common']);
+  const isCompact = useIsCompact();
   const { id, name, kind, ancestors, childCount, totalAssetCount } = node;
   const isExpandable = childCount > 0 && !isSearchResult;
   const path = ancestors.map((ancestor) => ancestor.name).join(PATH_SEPARATOR);
@@ -56,11 +58,13 @@ export function LocationTreeRow({
           )}
         </View>
       )}
-      <IconTile
-        icon={LOCATION_ICONS[kind]}
-        size="small"
-        tone={node.archived_at === null ? 'brand' : 'neutral'}
-      />
+      {!isCompact && (
+        <IconTile
+          icon={LOCATION_ICONS[kind]}
+          size="small"
+          tone={node.archived_at === null ? 'brand' : 'neutral'}
+        />
+      )}
     </View>
   );
 
@@ -70,6 +74,7 @@ export function LocationTreeRow({
       subtitle={subtitle}
       badge={<SyncStatePill recordId={id} />}
       leading={leading}
+      keepsLeading={!isSearchResult}
       accessibilityLabel={
         isExpandable
           ? t(isExpanded ? 'locations.collapse' : 'locations.expand', { name, subtitle })

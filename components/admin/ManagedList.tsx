@@ -18,7 +18,7 @@ type ManagedListProps<Item> = {
   readonly items: readonly Item[];
   readonly searchText: string;
   readonly searchPlaceholder?: string;
-  readonly filter: ReactNode;
+  readonly filter?: ReactNode;
   readonly addAction: Pick<ButtonProps, 'label' | 'onPress'>;
   readonly emptyState: EmptyStateProps;
   readonly renderRow: (item: Item) => ReactElement;

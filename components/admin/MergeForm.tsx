@@ -2,18 +2,19 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getRecordName, MergeRecordRow } from '@/components/admin/MergeRecordRow';
+import { MergeRecordRow } from '@/components/admin/MergeRecordRow';
 import { MergeTargetPicker } from '@/components/admin/MergeTargetPicker';
+import { OnlineButton } from '@/components/sync/OnlineButton';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { useAccount } from '@/context/AccountContext';
 import type { MergeableTable } from '@/db/admin/record-usage';
+import { getRecordName, suggestMergeTargetId } from '@/domain/admin/merge-rules';
 import type { Row } from '@/domain/rows';
-import { useIsOnline } from '@/hooks/sync/useSyncStatus';
+import { useNamesakes } from '@/hooks/admin/useNamesakes';
 import { useAction } from '@/hooks/useAction';
 import { useFormFailure } from '@/hooks/useFormFailure';
 import { useRow } from '@/hooks/useRow';
@@ -29,19 +30,21 @@ type MergeFormProps = {
 };
 
 export function MergeForm({ table, source, mode }: MergeFormProps): ReactElement {
-  const { t } = useTranslation(['admin', 'common']);
+  const { t } = useTranslation('admin');
   const { api, sync } = useAccount();
   const toast = useToast();
-  const isOnline = useIsOnline();
   const failure = useFormFailure({
     location_cycle: 'target',
     location_too_deep: 'target',
     unknown_reference: 'target',
   });
-  const [targetId, setTargetId] = useState<string | null>(null);
+  const [chosenId, setChosenId] = useState<string | null>(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const target = useRow(table, targetId).data;
   const name = getRecordName(source);
+  const parentId = 'parent_id' in source ? source.parent_id : null;
+  const namesakes = useNamesakes(table, { id: source.id, name, parentId });
+  const targetId = chosenId ?? (mode === 'merge' ? suggestMergeTargetId(source, namesakes) : null);
+  const target = useRow(table, targetId).data;
   const openPicker = (): void => setIsPickerOpen(true);
 
   const submit = useAction(async (chosenTarget: Row<MergeableTable>) => {
@@ -69,9 +72,8 @@ export function MergeForm({ table, source, mode }: MergeFormProps): ReactElement
   const footer = (
     <>
       {failureMessage && <Banner tone="danger" message={failureMessage} />}
-      <Button
-        label={isOnline ? t(`${mode}.submit`) : t('common:states.needsConnection')}
-        isDisabled={!isOnline}
+      <OnlineButton
+        label={t(`${mode}.submit`)}
         isLoading={submit.isPending}
         onPress={() => (target ? void submit.run(target) : openPicker())}
       />
@@ -100,6 +102,9 @@ export function MergeForm({ table, source, mode }: MergeFormProps): ReactElement
         </ListGroup>
       </Field>
       <Banner tone="neutral" message={t(`merge.effects.${table}`)} />
+      {'kind' in source && source.kind === 'store' && (
+        <Banner tone="warning" message={t('merge.storeHint')} />
+      )}
       {'email' in source && source.email !== null && (
         <Banner tone="warning" message={t('merge.endsAccount', { email: source.email })} />
       )}
@@ -111,7 +116,7 @@ export function MergeForm({ table, source, mode }: MergeFormProps): ReactElement
         selectedIds={targetId === null ? [] : [targetId]}
         onSelect={(id) => {
           failure.clear();
-          setTargetId(id);
+          setChosenId(id);
         }}
         onClose={() => setIsPickerOpen(false)}
       />

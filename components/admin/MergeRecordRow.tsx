@@ -7,7 +7,10 @@ import { Avatar } from '@/components/ui/Avatar';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { countRecordAssets, type MergeableTable } from '@/db/admin/record-usage';
+import type { Reader } from '@/db/database';
+import { findLocationContents } from '@/db/locations/location-contents';
 import { getLocationPath } from '@/db/locations/location-tree';
+import { getRecordName } from '@/domain/admin/merge-rules';
 import type { Row } from '@/domain/rows';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
@@ -17,8 +20,13 @@ type MergeRecordRowProps = {
   readonly onPress?: () => void;
 };
 
-export function getRecordName(record: Row<MergeableTable>): string {
-  return 'display_name' in record ? record.display_name : record.name;
+/** A location's count includes its descendants, as in the Locations list. */
+async function countAssets(reader: Reader, table: MergeableTable, id: string): Promise<number> {
+  const children = table === 'locations' ? ((await findLocationContents(reader, id))?.children ?? []) : [];
+  return children.reduce(
+    (total, child) => total + child.asset_count,
+    await countRecordAssets(reader, table, id),
+  );
 }
 
 function renderPicture(record: Row<MergeableTable>): ReactElement {
@@ -31,7 +39,7 @@ export function MergeRecordRow({ table, record, onPress }: MergeRecordRowProps):
   const { t } = useTranslation('admin');
   const parentId = 'parent_id' in record ? record.parent_id : null;
   const { data } = useDatabaseQuery(['mergeRecordDetails', table, record.id, parentId], async (reader) => ({
-    assetCount: await countRecordAssets(reader, table, record.id),
+    assetCount: await countAssets(reader, table, record.id),
     parentPath: parentId && (await getLocationPath(reader, parentId)),
   }));
   const identifiers = 'email' in record ? [record.staff_number, record.email] : [data?.parentPath];

@@ -23,6 +23,7 @@ type NameSheetProps = {
   /** For the warning about a name that is taken. */
   readonly records: readonly { id: string; nameKey: string }[];
   readonly isOpen: boolean;
+  readonly onSaved?: (id: string) => void;
   readonly onClose: () => void;
 };
 
@@ -31,6 +32,7 @@ export function NameSheet({
   subject: { id, row },
   records,
   isOpen,
+  onSaved,
   onClose,
 }: NameSheetProps): ReactElement {
   const { t } = useTranslation(['admin', 'common']);
@@ -51,6 +53,7 @@ export function NameSheet({
       if (!(await queueChanges({ changes: [change] }))) return;
       onClose();
       toast.showSuccess(t('saved', payload));
+      onSaved?.(id);
     },
   });
   const nameKey = foldText(form.values.name.trim());

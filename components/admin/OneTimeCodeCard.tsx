@@ -20,7 +20,7 @@ export function OneTimeCodeCard({
 }: {
   readonly invitation: Schemas['Invitation'];
 }): ReactElement {
-  const { t } = useTranslation('admin');
+  const { t } = useTranslation(['admin', 'auth']);
   const { serverUrl } = useAccount();
   const { formatDate, formatTime } = useFormat();
   const { profile, one_time_code, expires_at, is_mail_queued } = invitation;
@@ -51,7 +51,7 @@ export function OneTimeCodeCard({
         message={t(is_mail_queued ? 'code.mailed' : 'code.notMailed')}
       />
       <ListGroup>
-        <KeyValueRow label={t('password.email')} value={profile.email ?? ''} />
+        <KeyValueRow label={t('auth:signIn.email')} value={profile.email ?? ''} />
         <KeyValueRow label={t('code.server')} value={formatServerUrl(serverUrl)} />
       </ListGroup>
     </>

@@ -12,6 +12,7 @@ import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { useAccount } from '@/context/AccountContext';
 import { countRecordAssets } from '@/db/admin/record-usage';
+import type { ChangeInput } from '@/domain/changes/change';
 import type { UserProfile } from '@/domain/rows';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useFormat } from '@/hooks/useFormat';
@@ -32,13 +33,13 @@ export function PersonDetails({ profile }: { readonly profile: UserProfile }): R
     ).data ?? 0;
 
   async function saveActive(isActive: boolean): Promise<void> {
-    if (
-      await queueChanges({
-        changes: [{ type: 'user_profiles.update', record_id: id, payload: { active: isActive } }],
-      })
-    ) {
-      toast.showSuccess(t(isActive ? 'people.reactivated' : 'people.deactivated', { name }));
-    }
+    const change: ChangeInput = {
+      type: 'user_profiles.update',
+      record_id: id,
+      payload: { active: isActive },
+    };
+    if (!(await queueChanges({ changes: [change] }))) return;
+    toast.showSuccess(t(isActive ? 'people.reactivated' : 'people.deactivated', { name }));
   }
 
   async function deactivatePerson(): Promise<void> {

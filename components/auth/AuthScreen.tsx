@@ -5,9 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
 import { AppLogo } from '@/components/app/AppLogo';
+import { Card } from '@/components/ui/Card';
 import { FocusedStatusBar } from '@/components/ui/FocusedStatusBar';
 import { Text } from '@/components/ui/Text';
-import { SPACING } from '@/constants/layout';
+import { RADII, SPACING } from '@/constants/layout';
 import { DARK_THEME, FIXED_COLORS } from '@/constants/theme';
 import { ColorSchemeContext } from '@/context/ColorSchemeContext';
 
@@ -16,6 +17,7 @@ type AuthScreenProps = {
   readonly subtitle: string;
   /** Sits at the bottom of the page and scrolls with it. */
   readonly footer?: ReactNode;
+  /** The content of the card. */
   readonly children: ReactNode;
 };
 
@@ -55,7 +57,7 @@ export function AuthScreen({ title, subtitle, footer, children }: AuthScreenProp
               </Text>
               <Text tone="secondary">{subtitle}</Text>
             </View>
-            {children}
+            <Card style={styles.card}>{children}</Card>
           </View>
           {footer}
         </KeyboardAwareScrollView>
@@ -68,5 +70,6 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: DARK_THEME.colors.background },
   scrollContent: { flexGrow: 1, alignItems: 'center', gap: SPACING.lg, paddingHorizontal: 24 },
   content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg, width: '100%', maxWidth: 420 },
+  card: { gap: SPACING.lg, padding: SPACING.page, borderRadius: RADII.sheet },
   titles: { gap: 2, paddingBottom: SPACING.md },
 });

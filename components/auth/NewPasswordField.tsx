@@ -5,7 +5,7 @@ import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import { MIN_PASSWORD_LENGTH } from '@/domain/admin/credential-rules';
 
 export function NewPasswordField(props: Omit<TextFieldProps, 'label'>): ReactElement {
-  const { t } = useTranslation('admin');
+  const { t } = useTranslation('auth');
   return (
     <TextField
       label={t('password.new')}

@@ -1,12 +1,9 @@
 import { Redirect, router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { AuthScreen } from '@/components/auth/AuthScreen';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { RADII, SPACING } from '@/constants/layout';
 import { useServerUrl } from '@/hooks/auth/useServerUrl';
 
 type PasswordScreenProps = {
@@ -17,7 +14,7 @@ type PasswordScreenProps = {
 
 /** The frame of the signed-out password forms. Without a server, as after a deep link, it opens Sign-in. */
 export function PasswordScreen({ title, subtitle, children }: PasswordScreenProps): ReactElement {
-  const { t } = useTranslation('admin');
+  const { t } = useTranslation('auth');
   const serverUrl = useServerUrl();
   if (serverUrl === null) return <Redirect href="/sign-in" />;
 
@@ -32,11 +29,7 @@ export function PasswordScreen({ title, subtitle, children }: PasswordScreenProp
   );
   return (
     <AuthScreen title={title} subtitle={subtitle} footer={backButton}>
-      <Card style={styles.card}>{children(serverUrl)}</Card>
+      {children(serverUrl)}
     </AuthScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: SPACING.lg, padding: SPACING.page, borderRadius: RADII.sheet },
-});

@@ -27,6 +27,7 @@ export function CategoryIconField({ icon, onChange }: CategoryIconFieldProps): R
           title={t('icon')}
           subtitle={t('iconHint')}
           leading={<IconTile icon={selectedIcon} size="large" />}
+          keepsLeading
           hasChevron
           onPress={() => setIsOpen(true)}
         />

@@ -10,7 +10,6 @@ import { ListRow } from '@/components/ui/ListRow';
 import { moveField } from '@/domain/assets/template-fields';
 import { LIMITS } from '@/domain/limits';
 import type { FormField } from '@/domain/rows';
-import { useIsCompact } from '@/hooks/useIsCompact';
 
 type TemplateFieldListProps = {
   readonly fields: readonly FormField[];
@@ -26,7 +25,6 @@ export function TemplateFieldList({
   onAdd,
 }: TemplateFieldListProps): ReactElement {
   const { t } = useTranslation('templates');
-  const isCompact = useIsCompact();
   const isFull = fields.length >= LIMITS.formFieldCount;
 
   return (
@@ -36,7 +34,7 @@ export function TemplateFieldList({
           key={field.key}
           title={field.label}
           subtitle={t(`types.${field.type}`) + (field.required ? ` · ${t('field.required')}` : '')}
-          leading={!isCompact && <IconTile icon={FIELD_TYPE_ICONS[field.type]} tone="neutral" size="small" />}
+          leading={<IconTile icon={FIELD_TYPE_ICONS[field.type]} tone="neutral" size="small" />}
           onPress={() => onEdit(field)}
           action={
             <View style={styles.buttons}>

@@ -84,6 +84,7 @@ export function TemplateFieldSheet({
     >
       <TextField
         label={t('field.label')}
+        autoFocus={isNew}
         value={label}
         error={isSubmitted ? labelError : undefined}
         onChangeText={(text) => setInput({ ...input, label: text })}
@@ -105,7 +106,7 @@ export function TemplateFieldSheet({
       {type === 'choice' && (
         <TextField
           label={t('field.options')}
-          hint={t('field.optionsHint')}
+          hint={t(isTypeFixed ? 'field.savedOptionsHint' : 'field.optionsHint')}
           multiline
           value={optionsText}
           error={isSubmitted ? optionsError : undefined}

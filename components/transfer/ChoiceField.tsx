@@ -7,7 +7,6 @@ type ChoiceFieldProps<Option extends PickerOption> = Omit<SelectFieldProps, 'val
   /** Undefined while loading. */
   readonly options: readonly Option[] | undefined;
   readonly selectedId: string | undefined;
-  readonly emptyMessage?: string;
   readonly onSelect: (option: Option) => void;
 };
 
@@ -15,7 +14,6 @@ type ChoiceFieldProps<Option extends PickerOption> = Omit<SelectFieldProps, 'val
 export function ChoiceField<Option extends PickerOption>({
   options,
   selectedId,
-  emptyMessage,
   onSelect,
   ...fieldProps
 }: ChoiceFieldProps<Option>): ReactElement {
@@ -28,7 +26,7 @@ export function ChoiceField<Option extends PickerOption>({
         onPress={() => setIsOpen(true)}
       />
       <PickerSheet
-        {...{ isOpen, options, emptyMessage, onSelect }}
+        {...{ isOpen, options, onSelect }}
         title={fieldProps.label}
         selectedIds={selectedId === undefined ? [] : [selectedId]}
         onClose={() => setIsOpen(false)}

@@ -1,8 +1,8 @@
 import { format } from 'date-fns';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 
-import { TransferButton } from '@/components/transfer/TransferButton';
-import { TransferNotice } from '@/components/transfer/TransferNotice';
+import { OnlineButton } from '@/components/sync/OnlineButton';
+import { Banner } from '@/components/ui/Banner';
 import { Sheet } from '@/components/ui/Sheet';
 import { useAccount } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
@@ -63,7 +63,7 @@ export function DownloadSheet({
     <Sheet
       {...sheetProps}
       footer={
-        <TransferButton
+        <OnlineButton
           icon="share-outline"
           label={actionLabel}
           isDisabled={download === null}
@@ -74,7 +74,7 @@ export function DownloadSheet({
       onClose={dismissSheet}
       onClosed={shareDownloadedFile}
     >
-      <TransferNotice errorMessage={action.errorMessage} />
+      {action.errorMessage !== null && <Banner tone="danger" message={action.errorMessage} />}
       {children}
     </Sheet>
   );

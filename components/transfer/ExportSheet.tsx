@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChoiceField } from '@/components/transfer/ChoiceField';
 import { DownloadSheet } from '@/components/transfer/DownloadSheet';
+import { Banner } from '@/components/ui/Banner';
 import { Field } from '@/components/ui/Field';
 import { Segmented } from '@/components/ui/Segmented';
 import { listExportSources } from '@/db/transfer/export-sources';
@@ -14,13 +15,11 @@ import type { Download } from '@/services/transfer/download-file';
 
 export type ExportType = Schemas['ExportType'];
 
-type Source = { readonly id: string; readonly title: string };
-
 type ExportSheetProps = {
   readonly isOpen: boolean;
   readonly type: ExportType;
-  /** The run or the take. Without it, the sheet asks for one. */
-  readonly source?: Source;
+  /** The run or the take. Without it, the sheet offers all of them and starts with the latest. */
+  readonly source?: { readonly id: string; readonly title: string };
   readonly onClose: () => void;
 };
 
@@ -28,11 +27,23 @@ const FORMATS = ['xlsx', 'csv'] as const;
 
 export function ExportSheet({ type, source, ...sheetProps }: ExportSheetProps): ReactElement {
   const { t } = useTranslation('transfer');
+  const { formatDate } = useFormat();
   const language = useLanguage();
   const [format, setFormat] = useState<Schemas['ExportFormat']>('xlsx');
-  const [chosenSource, setChosenSource] = useState<Source>();
-  const needsSource = type === 'run' || type === 'take';
-  const currentSource = source ?? chosenSource;
+  const [chosenSourceId, setChosenSourceId] = useState<string>();
+  const sourceType = (type === 'run' || type === 'take') && source === undefined ? type : null;
+  const { data: sources } = useDatabaseQuery(
+    ['exportSources', sourceType],
+    async (reader) => (sourceType ? listExportSources(reader, sourceType) : []),
+    { isEnabled: sheetProps.isOpen },
+  );
+  const sourceOptions = sources?.map(({ id, name, created_at }) => ({
+    id,
+    title: name,
+    subtitle: formatDate(created_at),
+  }));
+  const currentSource =
+    source ?? sourceOptions?.find(({ id }) => id === chosenSourceId) ?? sourceOptions?.[0];
   const title = t(`export.types.${type}.title`);
 
   const download: Download = {
@@ -47,10 +58,18 @@ export function ExportSheet({ type, source, ...sheetProps }: ExportSheetProps): 
       title={title}
       subtitle={source?.title ?? t(`export.types.${type}.hint`)}
       actionLabel={t('export.action')}
-      download={needsSource && !currentSource ? null : download}
+      download={sourceType && !currentSource ? null : download}
     >
-      {needsSource && !source && (
-        <SourceField type={type} selectedId={chosenSource?.id} onSelect={setChosenSource} />
+      {sourceType && sources?.length === 0 && (
+        <Banner tone="neutral" message={t(`export.noSources.${sourceType}`)} />
+      )}
+      {sourceType && currentSource && (
+        <ChoiceField
+          label={t(`export.sources.${sourceType}`)}
+          options={sourceOptions}
+          selectedId={currentSource.id}
+          onSelect={({ id }) => setChosenSourceId(id)}
+        />
       )}
       <Field label={t('export.format')} hint={t(`export.formats.${format}.hint`)}>
         <Segmented
@@ -61,28 +80,5 @@ export function ExportSheet({ type, source, ...sheetProps }: ExportSheetProps): 
         />
       </Field>
     </DownloadSheet>
-  );
-}
-
-type SourceFieldProps = {
-  readonly type: 'run' | 'take';
-  readonly selectedId: string | undefined;
-  readonly onSelect: (source: Source) => void;
-};
-
-function SourceField({ type, ...fieldProps }: SourceFieldProps): ReactElement {
-  const { t } = useTranslation('transfer');
-  const { formatDate } = useFormat();
-  const sources = useDatabaseQuery(['exportSources', type], (reader) => listExportSources(reader, type)).data;
-  return (
-    <ChoiceField
-      {...fieldProps}
-      label={t(`export.sources.${type}`)}
-      options={sources?.map(({ id, name, created_at }) => ({
-        id,
-        title: name,
-        subtitle: formatDate(created_at),
-      }))}
-    />
   );
 }

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OnlineButton } from '@/components/sync/OnlineButton';
 import { ChoiceField } from '@/components/transfer/ChoiceField';
 import { ColumnMapping } from '@/components/transfer/ColumnMapping';
 import { getFieldLabel } from '@/components/transfer/get-field-label';
 import { QuestionCard } from '@/components/transfer/QuestionCard';
 import { StepHeading } from '@/components/transfer/StepHeading';
-import { TransferButton } from '@/components/transfer/TransferButton';
 import { TransferNotice } from '@/components/transfer/TransferNotice';
 import { Banner } from '@/components/ui/Banner';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
@@ -46,7 +46,7 @@ export function ImportColumnsStep({ flow, file }: ImportColumnsStepProps): React
       title={t('import.title')}
       onBack={() => flow.showStep('file')}
       footer={
-        <TransferButton
+        <OnlineButton
           label={t('import.columns.action')}
           isDisabled={missingField !== undefined}
           isLoading={flow.isPending}

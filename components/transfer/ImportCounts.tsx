@@ -12,6 +12,7 @@ import { SPACING } from '@/constants/layout';
 import type { ReviewedFile } from '@/hooks/transfer/useImportFlow';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsCompact } from '@/hooks/useIsCompact';
+import { useIsTablet } from '@/hooks/useIsTablet';
 
 const OUTCOMES = [
   { name: 'created', tone: 'success' },
@@ -27,6 +28,7 @@ export function ImportCounts({ file }: { readonly file: ReviewedFile }): ReactEl
   const { t } = useTranslation('transfer');
   const { formatNumber } = useFormat();
   const isCompact = useIsCompact();
+  const isTablet = useIsTablet();
   const { counts } = file.report;
   const addedReferences = REFERENCES.filter((name) => counts[name] > 0);
   const keptKey = file.options.type === 'assets' ? 'import.keptCustody' : 'import.keptBalances';
@@ -40,7 +42,7 @@ export function ImportCounts({ file }: { readonly file: ReviewedFile }): ReactEl
             accessible
             role="group"
             aria-label={`${t(`import.counts.${name}`)}: ${formatNumber(counts[name])}`}
-            style={isCompact ? styles.wideOutcome : styles.outcome}
+            style={[styles.outcome, isTablet && styles.tabletOutcome, isCompact && styles.compactOutcome]}
           >
             <Text variant="number" tone={counts[name] > 0 ? tone : 'secondary'}>
               {formatNumber(counts[name])}
@@ -69,5 +71,6 @@ export function ImportCounts({ file }: { readonly file: ReviewedFile }): ReactEl
 const styles = StyleSheet.create({
   outcomes: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   outcome: { flexGrow: 1, flexBasis: '40%' },
-  wideOutcome: { width: '100%' },
+  tabletOutcome: { flexBasis: '20%' },
+  compactOutcome: { flexBasis: '100%' },
 });

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OnlineButton } from '@/components/sync/OnlineButton';
 import { StepHeading } from '@/components/transfer/StepHeading';
-import { TransferButton } from '@/components/transfer/TransferButton';
 import { TransferNotice } from '@/components/transfer/TransferNotice';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
@@ -28,7 +28,7 @@ export function ImportFileStep({ flow }: { readonly flow: ImportFlow }): ReactEl
     <StackScreen
       title={t('import.title')}
       footer={
-        <TransferButton
+        <OnlineButton
           icon="folder-open-outline"
           label={t('import.file.choose')}
           isLoading={flow.isPending}

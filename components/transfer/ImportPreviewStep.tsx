@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OnlineButton } from '@/components/sync/OnlineButton';
 import { ImportCounts } from '@/components/transfer/ImportCounts';
 import { ImportQuestions } from '@/components/transfer/ImportQuestions';
 import { ImportReportList } from '@/components/transfer/ImportReportList';
 import { StepHeading } from '@/components/transfer/StepHeading';
-import { TransferButton } from '@/components/transfer/TransferButton';
 import { TransferNotice } from '@/components/transfer/TransferNotice';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -25,7 +25,7 @@ export function ImportPreviewStep({ flow, file }: ImportPreviewStepProps): React
   const footer = hasNoChanges ? (
     <Button label={t('import.preview.chooseAnother')} onPress={() => flow.showStep('file')} />
   ) : (
-    <TransferButton
+    <OnlineButton
       label={
         isUnsettled ? t('import.preview.answerFirst') : t('import.preview.action', { count: changeCount })
       }

@@ -63,7 +63,11 @@ export function LabelSheet({ selection, children, ...sheetProps }: LabelSheetPro
           onChangeText={setSkipText}
           style={styles.skipField}
         />
-        <LabelSheetPicture layout={layout} skipCount={isSkipCountValid ? skipCount : 0} />
+        <LabelSheetPicture
+          layout={layout}
+          skipCount={isSkipCountValid ? skipCount : 0}
+          printCount={selection?.ids?.length ?? selection?.count}
+        />
       </View>
       <Text variant="caption" tone="secondary">
         {t('labels.scaleHint')}

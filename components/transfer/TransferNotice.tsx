@@ -6,9 +6,9 @@ import { useIsOnline } from '@/hooks/sync/useSyncStatus';
 
 /** Says why a transfer cannot start, or why the last one failed. */
 export function TransferNotice({
-  errorMessage,
+  errorMessage = null,
 }: {
-  readonly errorMessage: string | null;
+  readonly errorMessage?: string | null;
 }): ReactElement | null {
   const { t } = useTranslation('transfer');
   const isOnline = useIsOnline();

@@ -9,7 +9,7 @@ export type CredentialErrors = Record<
 
 /** Each function returns what is wrong with its input, in the user's words. */
 export function useCredentialErrors(): CredentialErrors {
-  const { t } = useTranslation('admin');
+  const { t } = useTranslation('auth');
   return {
     getEmailError: (email) => (isEmailAddress(email) ? undefined : t('password.invalidEmail')),
     getPasswordError(password) {

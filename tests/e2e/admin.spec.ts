@@ -60,3 +60,16 @@ test('a duplicate that was just added can be merged', async ({ openDevice, api }
     expect.objectContaining({ display_name: 'O. Hart', active: false }),
   );
 });
+
+test('a tablet shows a person beside the list', async ({ openDevice, api }) => {
+  await api.insertRow('user_profiles', { display_name: 'Zoé Martin' });
+  const device = await openDevice('supervisor');
+  const { page } = device;
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await device.restart('/manage/people');
+
+  await page.getByRole('button', { name: 'Zoé Martin' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Zoé Martin' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Olivia Hart' })).toBeVisible();
+});

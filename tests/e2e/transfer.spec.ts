@@ -43,7 +43,7 @@ test('a new organisation goes from its spreadsheet to an exported run', async ({
     await supervisor.restart('/import');
     await chooseCsvFile(page, REGISTER, 'latin1');
     await expect(page.getByText('Does this text look right?')).toBeVisible();
-    await pressButton(page, 'Keep 1 more as a custom field');
+    await pressButton(page, 'Keep 1 other column as a custom field');
     await pressButton(page, 'Preview import');
     await page.getByRole('radio', { name: 'The day' }).click();
     await expect(page.getByText('Row 5 · Asset tag')).toBeVisible();

@@ -2,18 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CoordinatesField } from '@/components/admin/CoordinatesField';
+import { DraftFormScreen } from '@/components/admin/DraftFormScreen';
 import { RecordFormLoader, type RecordFormProps } from '@/components/admin/RecordFormLoader';
 import { LocationField } from '@/components/pickers/LocationField';
-import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
-import { FormScreen } from '@/components/ui/FormScreen';
 import { Segmented } from '@/components/ui/Segmented';
 import { TextField } from '@/components/ui/TextField';
 import { useServices } from '@/context/ServicesContext';
 import { findTextError } from '@/domain/assets/custom-inputs';
 import { LIMITS } from '@/domain/limits';
 import type { Location } from '@/domain/rows';
+import { useNamesakes } from '@/hooks/admin/useNamesakes';
 import { useSaveRecord } from '@/hooks/admin/useSaveRecord';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useFormFailure } from '@/hooks/useFormFailure';
@@ -72,7 +71,11 @@ function LocationForm({ row, isNew, draft, draftKey }: LocationFormProps): React
       saveRecord({ id, base, name, values: { ...values, name: name.trim() } }),
   });
   const { values } = form;
-  const failureMessage = failure.getMessage();
+  const namesakes = useNamesakes('locations', {
+    id: values.id,
+    name: values.name,
+    parentId: values.parent_id,
+  });
 
   function setParent(parent_id: string | null): void {
     failure.clear();
@@ -80,24 +83,18 @@ function LocationForm({ row, isNew, draft, draftKey }: LocationFormProps): React
   }
 
   return (
-    <FormScreen
+    <DraftFormScreen
       title={t(isNew ? 'locations.newTitle' : 'locations.editTitle')}
-      submitCount={form.submitCount}
-      footer={
-        <Button
-          label={t('common:actions.save')}
-          isLoading={form.isSubmitting}
-          onPress={() => form.submit()}
-        />
-      }
-      onBack={form.close}
+      form={form}
+      failureMessage={failure.getMessage()}
     >
-      {failureMessage && <Banner tone="danger" message={failureMessage} />}
       <TextField
         label={t('name')}
         isRequired
+        autoFocus={isNew}
         value={values.name}
         error={getErrorMessage(form.errors.name)}
+        warning={namesakes.length > 0 ? t('locations.nameTaken') : null}
         onChangeText={(name) => form.setValues({ name })}
       />
       <Field
@@ -122,6 +119,6 @@ function LocationForm({ row, isNew, draft, draftKey }: LocationFormProps): React
         onClear={() => setParent(null)}
       />
       <CoordinatesField lat={values.lat} lng={values.lng} onChange={form.setValues} />
-    </FormScreen>
+    </DraftFormScreen>
   );
 }

@@ -64,6 +64,14 @@ describe('the form', () => {
     expect(await findLocation(account, site.record_id)).toMatchObject({ lat: -26.2041, lng: 28.0473 });
   });
 
+  it('warns about a sibling of the same name', async () => {
+    await renderScreen(<LocationFormScreen parentId={site.record_id} />, { arrange });
+
+    fireEvent.changeText(screen.getByLabelText('Name'), 'room 12');
+
+    expect(await screen.findByText(/already a location with this name/)).toBeOnTheScreen();
+  });
+
   it('refuses to put a location inside its own room', async () => {
     await renderScreen(<LocationFormScreen id={site.record_id} />, { arrange });
 

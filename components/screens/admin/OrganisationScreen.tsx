@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DraftFormScreen } from '@/components/admin/DraftFormScreen';
 import { RecordFormLoader, type RecordFormProps } from '@/components/admin/RecordFormLoader';
 import { TimeZoneField } from '@/components/admin/TimeZoneField';
-import { Button } from '@/components/ui/Button';
-import { FormScreen } from '@/components/ui/FormScreen';
 import { TextField } from '@/components/ui/TextField';
 import { findTextError } from '@/domain/assets/custom-inputs';
 import { LIMITS } from '@/domain/limits';
@@ -33,7 +32,7 @@ function OrganisationForm({
   draft,
   draftKey,
 }: RecordFormProps<'organisations', OrganisationValues>): ReactElement {
-  const { t } = useTranslation(['admin', 'common']);
+  const { t } = useTranslation('admin');
   const getErrorMessage = useInputErrorMessage();
   const saveRecord = useSaveRecord('organisations', draftKey);
   const id = useProfile().org_id;
@@ -47,18 +46,7 @@ function OrganisationForm({
   });
 
   return (
-    <FormScreen
-      title={t('organisation.title')}
-      submitCount={form.submitCount}
-      footer={
-        <Button
-          label={t('common:actions.save')}
-          isLoading={form.isSubmitting}
-          onPress={() => form.submit()}
-        />
-      }
-      onBack={form.close}
-    >
+    <DraftFormScreen title={t('organisation.title')} form={form}>
       <TextField
         label={t('name')}
         autoCapitalize="words"
@@ -70,6 +58,6 @@ function OrganisationForm({
         timeZone={form.values.time_zone}
         onChange={(time_zone) => form.setValues({ time_zone })}
       />
-    </FormScreen>
+    </DraftFormScreen>
   );
 }

@@ -58,6 +58,14 @@ it('refuses a staff number that is taken', async () => {
   expect(screen.getByText('Someone else already has this staff number.')).toBeOnTheScreen();
 });
 
+it('warns that a new person’s name is already on the list', async () => {
+  await renderScreen(<PersonFormScreen />, { arrange });
+
+  fireEvent.changeText(screen.getByLabelText('Name'), 'lea moreau ');
+
+  expect(await screen.findByText('Someone on the list already has this name')).toBeOnTheScreen();
+});
+
 it('deactivates a person after a confirmation', async () => {
   const { account } = await renderScreen(<ManagedPersonScreen id={personId} />, { arrange });
 

@@ -3,13 +3,16 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ManagedList } from '@/components/admin/ManagedList';
+import { ManagedPersonScreen } from '@/components/screens/admin/ManagedPersonScreen';
 import { SyncStatePill } from '@/components/sync/SyncStatePill';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Avatar } from '@/components/ui/Avatar';
 import { ListRow } from '@/components/ui/ListRow';
 import { Segmented } from '@/components/ui/Segmented';
+import { SplitView } from '@/components/ui/SplitView';
 import { listManagedPeople, type ManagedPerson } from '@/db/admin/managed-records';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import { searchItems } from '@/utils/search-index';
 
 const FILTER_NAMES = ['everyone', 'accounts', 'inactive'] as const;
@@ -27,6 +30,10 @@ export function PeopleScreen(): ReactElement {
   const [filterName, setFilterName] = useState<FilterName>('everyone');
   const [searchText, setSearchText] = useState('');
   const [isAddMenuOpen, setIsAddMenuOpen] = useState(false);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const isTablet = useIsTablet();
+  const people = searchItems(query.data?.filter(FILTERS[filterName]) ?? [], searchText.trim());
+  const detailId = isTablet ? (selectedId ?? people[0]?.id) : undefined;
   const filterOptions = FILTER_NAMES.map((value) => ({ value, label: t(`people.filters.${value}`) }));
 
   function renderRow({ id, display_name, staff_number, email, role, active }: ManagedPerson): ReactElement {
@@ -37,17 +44,18 @@ export function PeopleScreen(): ReactElement {
         subtitle={email === null ? t('people.noAccount') : t(`common:roles.${role}`)}
         badge={<SyncStatePill recordId={id} />}
         leading={<Avatar name={display_name} tone={active ? undefined : 'neutral'} />}
-        hasChevron
-        onPress={() => router.push(`/manage/people/${id}`)}
+        hasChevron={!isTablet}
+        isSelected={id === detailId}
+        onPress={() => (isTablet ? setSelectedId(id) : router.push(`/manage/people/${id}`))}
       />
     );
   }
 
-  return (
+  const list = (
     <ManagedList
       {...{ query, searchText, renderRow }}
       title={t('people.title')}
-      items={searchItems(query.data?.filter(FILTERS[filterName]) ?? [], searchText.trim())}
+      items={people}
       searchPlaceholder={t('pickers:person.search')}
       filter={
         <Segmented label={t('filter')} options={filterOptions} value={filterName} onChange={setFilterName} />
@@ -82,5 +90,13 @@ export function PeopleScreen(): ReactElement {
         onClose={() => setIsAddMenuOpen(false)}
       />
     </ManagedList>
+  );
+
+  return (
+    <SplitView
+      list={list}
+      detail={detailId && <ManagedPersonScreen key={detailId} id={detailId} navigation="none" />}
+      placeholder={{ icon: 'person', tone: 'neutral', title: t('people.noSelection') }}
+    />
   );
 }

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DraftFormScreen } from '@/components/admin/DraftFormScreen';
 import { RecordFormLoader, type RecordFormProps } from '@/components/admin/RecordFormLoader';
-import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
-import { FormScreen } from '@/components/ui/FormScreen';
 import { TextField } from '@/components/ui/TextField';
 import { useServices } from '@/context/ServicesContext';
 import { findTextError } from '@/domain/assets/custom-inputs';
 import { LIMITS } from '@/domain/limits';
 import type { UserProfile } from '@/domain/rows';
+import { useNamesakes } from '@/hooks/admin/useNamesakes';
 import { useSaveRecord } from '@/hooks/admin/useSaveRecord';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useFormFailure } from '@/hooks/useFormFailure';
@@ -31,7 +30,7 @@ export function PersonFormScreen({ id }: { readonly id?: string }): ReactElement
 }
 
 function PersonForm({ row, draft, draftKey }: RecordFormProps<'user_profiles', PersonValues>): ReactElement {
-  const { t } = useTranslation(['admin', 'common']);
+  const { t } = useTranslation('admin');
   const { createUuid } = useServices();
   const getErrorMessage = useInputErrorMessage();
   const failure = useFormFailure({ duplicate_staff_number: 'staffNumber' });
@@ -57,28 +56,22 @@ function PersonForm({ row, draft, draftKey }: RecordFormProps<'user_profiles', P
         values: { display_name: name.trim(), staff_number: staffNumber.trim() || null },
       }),
   });
-  const failureMessage = failure.getMessage();
+  const namesakes = useNamesakes('user_profiles', form.values);
 
   return (
-    <FormScreen
+    <DraftFormScreen
       title={t(row ? 'people.editTitle' : 'people.newTitle')}
-      submitCount={form.submitCount}
-      footer={
-        <Button
-          label={t('common:actions.save')}
-          isLoading={form.isSubmitting}
-          onPress={() => form.submit()}
-        />
-      }
-      onBack={form.close}
+      form={form}
+      failureMessage={failure.getMessage()}
     >
-      {failureMessage && <Banner tone="danger" message={failureMessage} />}
       <TextField
         label={t('name')}
         isRequired
+        autoFocus={row === null}
         autoCapitalize="words"
         value={form.values.name}
         error={getErrorMessage(form.errors.name)}
+        warning={namesakes.length > 0 ? t('people.nameTaken') : null}
         onChangeText={(name) => form.setValues({ name })}
       />
       <TextField
@@ -92,6 +85,6 @@ function PersonForm({ row, draft, draftKey }: RecordFormProps<'user_profiles', P
           form.setValues({ staffNumber });
         }}
       />
-    </FormScreen>
+    </DraftFormScreen>
   );
 }

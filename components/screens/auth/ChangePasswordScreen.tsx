@@ -2,15 +2,13 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
+import { DraftFormScreen } from '@/components/admin/DraftFormScreen';
 import { NewPasswordField } from '@/components/auth/NewPasswordField';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
-import { FormScreen } from '@/components/ui/FormScreen';
 import { TextField } from '@/components/ui/TextField';
 import { useAccount } from '@/context/AccountContext';
 import type { Schemas } from '@/domain/rows';
 import { useCredentialErrors } from '@/hooks/auth/useCredentialErrors';
-import { useIsOnline } from '@/hooks/sync/useSyncStatus';
 import { useAction } from '@/hooks/useAction';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useFormFailure } from '@/hooks/useFormFailure';
@@ -19,10 +17,9 @@ import { getData } from '@/services/api/api-client';
 import { navigateBack } from '@/utils/navigate-back';
 
 export function ChangePasswordScreen(): ReactElement {
-  const { t } = useTranslation(['admin', 'common']);
+  const { t } = useTranslation(['auth', 'common']);
   const { api } = useAccount();
   const toast = useToast();
-  const isOnline = useIsOnline();
   const { getPasswordError } = useCredentialErrors();
   const failure = useFormFailure({ invalid_value: 'current_password' });
   const newPasswordRef = useRef<TextInput>(null);
@@ -42,24 +39,15 @@ export function ChangePasswordScreen(): ReactElement {
     }),
     onSubmit: changePassword.run,
   });
-  const failureMessage = failure.getMessage();
-  const footer = (
-    <Button
-      label={t(isOnline ? 'password.change' : 'common:states.needsConnection')}
-      isDisabled={!isOnline}
-      isLoading={form.isSubmitting}
-      onPress={() => form.submit()}
-    />
-  );
 
   return (
-    <FormScreen
+    <DraftFormScreen
       title={t('password.change')}
-      submitCount={form.submitCount}
-      footer={footer}
-      onBack={form.close}
+      form={form}
+      failureMessage={failure.getMessage()}
+      submitLabel={t('password.change')}
+      needsConnection
     >
-      {failureMessage && <Banner tone="danger" message={failureMessage} />}
       <TextField
         label={t('password.current')}
         isPassword
@@ -85,6 +73,6 @@ export function ChangePasswordScreen(): ReactElement {
         onSubmitEditing={() => form.submit()}
       />
       <Banner tone="neutral" message={t('password.changeHint')} />
-    </FormScreen>
+    </DraftFormScreen>
   );
 }

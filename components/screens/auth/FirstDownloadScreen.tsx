@@ -5,10 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { AuthScreen } from '@/components/auth/AuthScreen';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { RADII, SPACING } from '@/constants/layout';
+import { SPACING } from '@/constants/layout';
 import { useAccount } from '@/context/AccountContext';
 import { useSignOut } from '@/hooks/auth/useSignOut';
 import { useIsOnline, useSyncActivity } from '@/hooks/sync/useSyncStatus';
@@ -29,30 +28,27 @@ export function FirstDownloadScreen(): ReactElement {
       subtitle={t('download.subtitle')}
       footer={<Button variant="text" size="medium" label={t('signOut.action')} onPress={signOut} />}
     >
-      <Card style={styles.card}>
-        <View style={styles.statusRow}>
-          <Text variant="headline" style={styles.status}>
-            {t(isStopped ? 'download.paused' : 'download.running')}
-          </Text>
-          <Text variant="headline" tone="brand">
-            {formatPercent(downloadRatio)}
-          </Text>
-        </View>
-        <ProgressBar ratio={downloadRatio} label={t('download.running')} />
-        {!isOnline && <Banner tone="warning" icon="cloud-offline" message={t('download.offline')} />}
-        {isOnline && failureCode !== null && (
-          <>
-            <Banner tone="danger" message={t(`errors:${failureCode}`)} />
-            <Button label={t('common:actions.tryAgain')} isLoading={isSyncing} onPress={sync.syncNow} />
-          </>
-        )}
-      </Card>
+      <View style={styles.statusRow}>
+        <Text variant="headline" style={styles.status}>
+          {t(isStopped ? 'download.paused' : 'download.running')}
+        </Text>
+        <Text variant="headline" tone="brand">
+          {formatPercent(downloadRatio)}
+        </Text>
+      </View>
+      <ProgressBar ratio={downloadRatio} label={t('download.running')} />
+      {!isOnline && <Banner tone="warning" icon="cloud-offline" message={t('download.offline')} />}
+      {isOnline && failureCode !== null && (
+        <>
+          <Banner tone="danger" message={t(`errors:${failureCode}`)} />
+          <Button label={t('common:actions.tryAgain')} isLoading={isSyncing} onPress={sync.syncNow} />
+        </>
+      )}
     </AuthScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.lg, padding: SPACING.page, borderRadius: RADII.sheet },
   statusRow: { flexDirection: 'row', gap: SPACING.md },
   status: { flex: 1 },
 });

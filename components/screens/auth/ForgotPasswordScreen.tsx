@@ -14,7 +14,7 @@ import { useFormFailure } from '@/hooks/useFormFailure';
 import { createPublicClient } from '@/services/api/api-client';
 
 export function ForgotPasswordScreen(): ReactElement {
-  const { t } = useTranslation('admin');
+  const { t } = useTranslation('auth');
   return (
     <PasswordScreen title={t('password.forgotTitle')} subtitle={t('password.forgotSubtitle')}>
       {(serverUrl) => <ForgotPasswordForm serverUrl={serverUrl} />}
@@ -23,7 +23,7 @@ export function ForgotPasswordScreen(): ReactElement {
 }
 
 function ForgotPasswordForm({ serverUrl }: { readonly serverUrl: string }): ReactElement {
-  const { t } = useTranslation('admin');
+  const { t } = useTranslation('auth');
   const params = useLocalSearchParams<{ email?: string }>();
   const { network } = useServices();
   const { getEmailError } = useCredentialErrors();

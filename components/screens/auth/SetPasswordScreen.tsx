@@ -18,7 +18,7 @@ import { useFormFailure } from '@/hooks/useFormFailure';
 import { signInWithCode, type CodeCredentials } from '@/services/account/sign-in-with-code';
 
 export function SetPasswordScreen(): ReactElement {
-  const { t } = useTranslation('admin');
+  const { t } = useTranslation('auth');
   const { email = '', isReset } = useLocalSearchParams<{ email?: string; isReset?: string }>();
   return (
     <PasswordScreen
@@ -33,7 +33,7 @@ export function SetPasswordScreen(): ReactElement {
 type SetPasswordFormProps = { readonly serverUrl: string; readonly initialEmail: string };
 
 function SetPasswordForm({ serverUrl, initialEmail }: SetPasswordFormProps): ReactElement {
-  const { t } = useTranslation('admin');
+  const { t } = useTranslation('auth');
   const { network } = useServices();
   const sessionManager = useSessionManager();
   const { getEmailError, getPasswordError } = useCredentialErrors();

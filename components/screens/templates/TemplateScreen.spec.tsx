@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import TemplateRoute from '@/app/(app)/templates/[id]';
 import { TemplateScreen } from '@/components/screens/templates/TemplateScreen';
-import type { FormField, Role } from '@/domain/rows';
+import { TemplatesScreen } from '@/components/screens/templates/TemplatesScreen';
+import type { FormField } from '@/domain/rows';
 import {
   CATEGORY_ID,
   enterText,
@@ -14,9 +16,8 @@ import { renderScreen, type RenderedScreen } from '@/tests/support/render-screen
 const OWNER: FormField = { key: 'owner', label: 'Owner', type: 'text', required: false, options: [] };
 const WEIGHT: FormField = { key: 'weight', label: 'Weight', type: 'number', required: false, options: [] };
 
-function renderTemplate(fields: FormField[], role: Role = 'supervisor'): Promise<RenderedScreen> {
+function renderTemplate(fields: FormField[]): Promise<RenderedScreen> {
   return renderScreen(<TemplateScreen categoryId={CATEGORY_ID} />, {
-    role,
     arrange: (account) => storeRegister(account, fields),
   });
 }
@@ -77,6 +78,18 @@ it('changes only the icon', async () => {
 });
 
 it('is denied to an officer', async () => {
-  await renderTemplate([], 'officer');
+  await renderScreen(<TemplateRoute />, { role: 'officer' });
   expect(screen.getByText('Not available for your role')).toBeOnTheScreen();
+});
+
+it('opens the template of a category that was just added', async () => {
+  const { account, getRoute } = await renderScreen(<TemplatesScreen />, {
+    arrange: (account) => storeRegister(account),
+  });
+  await pressControl('Add a category');
+  await enterText('Name', 'Drone');
+  await pressControl('Save');
+
+  const [insert] = await listQueuedChanges(account);
+  expect(getRoute()).toBe(`/templates/${insert?.record_id}`);
 });

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TemplateEditor } from '@/components/templates/TemplateEditor';
-import { DeniedScreen } from '@/components/ui/DeniedScreen';
 import { QueryState } from '@/components/ui/QueryState';
 import { StackScreen } from '@/components/ui/StackScreen';
 import type { Reader } from '@/db/database';
@@ -10,7 +9,6 @@ import { findRow } from '@/db/rows';
 import type { TemplateDraft } from '@/domain/assets/template-fields';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useDraft } from '@/hooks/useDraft';
-import { usePermission } from '@/hooks/useProfile';
 
 async function findSavedTemplate(reader: Reader, categoryId: string): Promise<TemplateDraft | null> {
   const category = await findRow(reader, 'categories', categoryId);
@@ -21,14 +19,12 @@ async function findSavedTemplate(reader: Reader, categoryId: string): Promise<Te
 
 export function TemplateScreen({ categoryId }: { readonly categoryId: string }): ReactElement {
   const { t } = useTranslation('templates');
-  const isAllowed = usePermission('manageOrganisation');
   const draftKey = `template:${categoryId}`;
   const { isLoaded, initialValue, saveDraft } = useDraft<TemplateDraft>(draftKey);
   const query = useDatabaseQuery(['savedTemplate', categoryId], (reader) =>
     findSavedTemplate(reader, categoryId),
   );
 
-  if (!isAllowed) return <DeniedScreen title={t('title')} />;
   if (query.data && isLoaded) {
     return (
       <TemplateEditor initialDraft={initialValue ?? query.data} draftKey={draftKey} saveDraft={saveDraft} />

@@ -29,7 +29,7 @@ export function ExportScreen(): ReactElement {
   return (
     <StackScreen title={t('export.title')}>
       <ScreenScrollView>
-        <TransferNotice errorMessage={null} />
+        <TransferNotice />
         {SECTIONS.map(({ tab, types }) => (
           <Fragment key={tab}>
             <SectionHeader size="small" title={t(`common:tabs.${tab}`)} />

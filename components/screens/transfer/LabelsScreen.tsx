@@ -30,7 +30,7 @@ export function LabelsScreen(): ReactElement {
     <StackScreen title={t('labels.title')}>
       <ScreenScrollView>
         <Text tone="secondary">{t('labels.message')}</Text>
-        <TransferNotice errorMessage={null} />
+        <TransferNotice />
         <ListGroup>
           {KINDS.map(({ kind, icon }) => (
             <SettingsRow

@@ -109,15 +109,23 @@ describe('ImportScreen', () => {
 describe('ExportScreen', () => {
   it('hands the register to the share sheet', async () => {
     const { shareFile } = await renderWithServer(<ExportScreen />, [new ArrayBuffer(1)]);
-    pressButton(/Register/);
+    pressButton(/Asset register/);
 
     pressButton('Export and share');
 
     await waitFor(() =>
       expect(shareFile).toHaveBeenCalledWith(
-        expect.objectContaining({ name: expect.stringMatching(/^Register-.*\.xlsx$/) }),
+        expect.objectContaining({ name: expect.stringMatching(/^Asset-register-.*\.xlsx$/) }),
       ),
     );
+  });
+
+  it('says when there is no run to export', async () => {
+    await renderWithServer(<ExportScreen />, []);
+
+    pressButton(/Verification results/);
+
+    expect(await screen.findByText('There is no verification run to export yet.')).toBeTruthy();
   });
 });
 
