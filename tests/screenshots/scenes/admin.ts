@@ -1,27 +1,5 @@
-import type { Page } from '@playwright/test';
-
+import { buildRouteScene, pressButton, waitForText } from '../build-route-scene';
 import type { Scene, SceneContext } from '../scene';
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name }).last().click();
-}
-
-function waitForText(page: Page, text: string): Promise<void> {
-  return page.getByText(text).last().waitFor();
-}
-
-/** A demo scene that opens `route`, presses `buttonNames` in turn and waits for `text`. */
-function buildScene(name: string, route: string, text: string, buttonNames: (string | RegExp)[] = []): Scene {
-  return {
-    name,
-    role: 'supervisor',
-    async steps({ page, device }) {
-      await device.restart(route);
-      for (const buttonName of buttonNames) await pressButton(page, buttonName);
-      await waitForText(page, text);
-    },
-  };
-}
 
 async function fillInvitation({ page, device }: SceneContext, name: string, email: string): Promise<void> {
   await device.restart('/manage/invite');
@@ -32,27 +10,50 @@ async function fillInvitation({ page, device }: SceneContext, name: string, emai
 const EXPAND_DEPOT = /^Expand Works depot/;
 
 export const scenes = [
-  buildScene('manage', '/manage', 'Print labels'),
-  { ...buildScene('denied', '/manage', 'Not available for your role'), role: 'officer' },
-  { ...buildScene('checklist', '/', 'Get set up'), organisation: 'empty' },
-  buildScene('organisation', '/manage/organisation', 'Due dates end'),
-  buildScene('time-zones', '/manage/organisation', 'Abidjan', [/^Time zone/]),
-  buildScene('people', '/manage/people', 'Amina Yusuf'),
-  buildScene('person', '/manage/people', 'Invite to the app', [/Amina Yusuf/]),
-  buildScene('person-form', '/manage/people', 'Edit person', [/Amina Yusuf/, 'Name and staff number']),
-  buildScene('account', '/manage/people', 'New sign-in code', [/Field officer/]),
-  buildScene('role', '/manage/people', 'Change role', [/Field officer/, /^Role/]),
-  buildScene('deactivate', '/manage/people', 'They will be signed out', [/Field officer/, 'Deactivate']),
-  buildScene('merge', '/manage/people', 'The one to keep', [/Amina Yusuf/, /^Merge into/]),
-  buildScene('locations', '/manage/locations', 'Room 14', [/^Expand Civic centre/, /^Expand Floor 2/]),
-  { ...buildScene('locations-empty', '/manage/locations', 'No locations yet'), organisation: 'empty' },
-  buildScene('location-menu', '/manage/locations', 'See what is here', ['Actions for Works depot']),
-  buildScene('location-form', '/manage/locations', 'Use my position', ['Actions for Works depot', /^Edit$/]),
-  buildScene('categories', '/manage/categories', 'Laptop'),
-  buildScene('category-name', '/manage/categories', 'Save', [/^Laptop/, 'Rename']),
-  buildScene('cost-centres', '/manage/cost-centres', 'Cost centres'),
-  buildScene('change-password', '/change-password', 'Current password'),
-  { ...buildScene('forgot-password', '/forgot-password', 'Send me a code'), role: 'signed-out' },
+  buildRouteScene('manage', '/manage', 'Print labels'),
+  { ...buildRouteScene('denied', '/manage', 'Not available for your role'), role: 'officer' },
+  { ...buildRouteScene('checklist', '/', 'Get set up'), organisation: 'empty' },
+  buildRouteScene('organisation', '/manage/organisation', 'Due dates end'),
+  buildRouteScene('time-zones', '/manage/organisation', 'Abidjan', [/^Time zone/]),
+  buildRouteScene('people', '/manage/people', 'Amina Yusuf'),
+  buildRouteScene('person', '/manage/people', 'Invite to the app', [/Amina Yusuf/]),
+  buildRouteScene('person-form', '/manage/people', 'Edit person', [/Amina Yusuf/, 'Name and staff number']),
+  buildRouteScene('account', '/manage/people', 'New sign-in code', [/Field officer/]),
+  buildRouteScene('role', '/manage/people', 'Change role', [/Field officer/, /^Role/]),
+  {
+    ...buildRouteScene('deactivate', '/manage/people', 'New sign-in code', [/Field officer/]),
+    lastPress: {
+      getControl: (page) => page.getByRole('button', { name: /^(Deactivate|Désactiver)$/ }),
+      expectedRole: 'dialog',
+    },
+  },
+  {
+    ...buildRouteScene('sign-in-code', '/manage/people', 'Share code', [
+      /Field officer/,
+      /^New sign-in code/,
+    ]),
+    organisation: 'empty',
+  },
+  buildRouteScene('add-menu', '/manage/people', 'Add without an account', ['Add someone']),
+  {
+    ...buildRouteScene('categories-empty', '/manage/categories', 'No categories yet'),
+    organisation: 'empty',
+  },
+  {
+    ...buildRouteScene('cost-centres-empty', '/manage/cost-centres', 'No cost centres yet'),
+    organisation: 'empty',
+  },
+  buildRouteScene('merge', '/manage/people', 'The one to keep', [/Amina Yusuf/, /^Merge into/]),
+  buildRouteScene('locations', '/manage/locations', 'Room 14', [/^Expand Civic centre/, /^Expand Floor 2/]),
+  { ...buildRouteScene('locations-empty', '/manage/locations', 'No locations yet'), organisation: 'empty' },
+  buildRouteScene('location-menu', '/manage/locations', 'See what is here', ['Actions for Works depot']),
+  buildRouteScene('location-form', '/manage/locations', 'Use my position', [
+    'Actions for Works depot',
+    /^Edit$/,
+  ]),
+  buildRouteScene('categories', '/manage/categories', 'Laptop'),
+  buildRouteScene('category-name', '/manage/categories', 'Save', [/^Laptop/, 'Rename']),
+  buildRouteScene('cost-centres', '/manage/cost-centres', 'Cost centres'),
   {
     name: 'archive-refused',
     role: 'supervisor',
@@ -89,14 +90,14 @@ export const scenes = [
     },
   },
   {
-    name: 'set-password-refused',
-    role: 'signed-out',
-    async steps({ page, device }) {
-      await device.restart('/set-password?isReset=1&email=sam@example.org');
-      await page.getByLabel('One-time code').fill('7KQ2M-XW9RD');
-      await page.getByLabel('New password').fill('a new password');
-      await pressButton(page, 'Save and sign in');
-      await waitForText(page, 'This code is wrong or has expired.');
+    name: 'merge-suggested',
+    role: 'supervisor',
+    organisation: 'empty',
+    async steps({ page, device, api }) {
+      await api.insertRow('user_profiles', { display_name: 'Léa Moreau', staff_number: 'E-1042' });
+      const id = await api.insertRow('user_profiles', { display_name: 'Lea Moreau' });
+      await device.restart(`/manage/merge?table=user_profiles&id=${id}`);
+      await waitForText(page, 'E-1042');
     },
   },
 ] satisfies Scene[];

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { submitSignIn } from '@/tests/e2e/support/sign-in';
 
+import { buildRouteScene, pressButton, waitForText } from '../build-route-scene';
 import type { Scene } from '../scene';
 
 /** Lets the first download receive one page of many, then answers with `status`, or never when it is null. */
@@ -80,6 +81,20 @@ export const scenes = [
     steps: async ({ page, device }) => {
       await device.restart('/no-such-screen');
       await page.getByText('Not found').waitFor();
+    },
+  },
+  { ...buildRouteScene('accept-invitation', '/set-password', 'Welcome'), role: 'signed-out' },
+  buildRouteScene('change-password', '/change-password', 'Current password'),
+  { ...buildRouteScene('forgot-password', '/forgot-password', 'Send me a code'), role: 'signed-out' },
+  {
+    name: 'set-password-refused',
+    role: 'signed-out',
+    async steps({ page, device }) {
+      await device.restart('/set-password?isReset=1&email=sam@example.org');
+      await page.getByLabel('One-time code').fill('7KQ2M-XW9RD');
+      await page.getByLabel('New password').fill('a new password');
+      await pressButton(page, 'Save and sign in');
+      await waitForText(page, 'This code is wrong or has expired.');
     },
   },
 ] satisfies Scene[];

@@ -1,7 +1,6 @@
-import type { Page } from '@playwright/test';
-
 import { chooseCsvFile } from '@/tests/e2e/support/choose-file';
 
+import { buildRouteScene, pressButton, waitForText } from '../build-route-scene';
 import type { Scene, SceneContext } from '../scene';
 
 const REGISTER = `Fixed asset register 2026
@@ -12,9 +11,6 @@ Asset tag;Item name;Class;Location;Assigned to;Purchased;Cost
 00420;Height-adjustable desk;Furniture;Town hall > Floor 1 > Café;;;420,00
 00418;Epson projector;Projector;Library;;;640,00
 `;
-
-const pressButton = (page: Page, name: string | RegExp): Promise<void> =>
-  page.getByRole('button', { name }).last().click();
 
 async function openColumns({ page, device }: SceneContext, encoding?: BufferEncoding): Promise<void> {
   await device.restart('/import');
@@ -35,24 +31,8 @@ async function openPreview(context: SceneContext): Promise<void> {
   await context.page.getByText('An earlier row').waitFor();
 }
 
-function openSheet(route: string, rowName: RegExp, actionName: string): Scene['steps'] {
-  return async ({ page, device }) => {
-    await device.restart(route);
-    await pressButton(page, rowName);
-    await page.getByRole('button', { name: actionName }).waitFor();
-  };
-}
-
-function openScreen(route: string, text: string): Scene['steps'] {
-  return async ({ page, device }) => {
-    await device.restart(route);
-    await page.getByText(text).waitFor();
-  };
-}
-
 export const scenes = [
-  { name: 'import-file', role: 'supervisor', steps: openScreen('/import', 'What is in your file?') },
-  { name: 'import-denied', role: 'officer', steps: openScreen('/import', 'Not available for your role') },
+  buildRouteScene('import-file', '/import', 'What is in your file?'),
   {
     name: 'import-unreadable',
     role: 'supervisor',
@@ -87,25 +67,32 @@ export const scenes = [
       await context.page.getByText('3 rows imported').waitFor();
     },
   },
-  { name: 'export', role: 'supervisor', steps: openScreen('/export', 'Stock ledger') },
+  buildRouteScene('export', '/export', 'Stock ledger'),
   {
     name: 'export-offline',
     role: 'supervisor',
-    async steps(context) {
-      await openSheet('/export', /Register/, 'Export and share')(context);
-      await context.device.setOffline(true);
-      await context.page.getByRole('button', { name: 'Needs connection' }).waitFor();
+    async steps({ page, device }) {
+      await device.restart('/export');
+      await pressButton(page, /Asset register/);
+      await device.setOffline(true);
+      await waitForText(page, 'Needs connection');
     },
   },
+  buildRouteScene('export-run', '/export', 'Verification run', [/Verification results/]),
   {
-    name: 'export-run',
-    role: 'supervisor',
-    steps: openSheet('/export', /Verification results/, 'Export and share'),
+    ...buildRouteScene('export-no-runs', '/export', 'no verification run', [/Verification results/]),
+    organisation: 'empty',
   },
-  { name: 'labels', role: 'supervisor', steps: openScreen('/labels', 'Unused codes') },
+  buildRouteScene('labels', '/labels', 'Unused codes'),
+  buildRouteScene('labels-sheet', '/labels', 'Create PDF', [/Assets in a location/]),
   {
-    name: 'labels-sheet',
+    name: 'labels-unused',
     role: 'supervisor',
-    steps: openSheet('/labels', /Assets in a location/, 'Create PDF'),
+    async steps({ page, device }) {
+      await device.restart('/labels');
+      await pressButton(page, /Unused codes/);
+      await page.getByLabel('Number of labels').fill('6');
+      await page.getByLabel('Labels already used').fill('4');
+    },
   },
 ] satisfies Scene[];
