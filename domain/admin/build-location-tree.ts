@@ -1,10 +1,11 @@
 import type { Location } from '@/domain/rows';
+import { sortDepthFirst } from '@/utils/sort-depth-first';
 
 type TreeLocation = Pick<Location, 'id' | 'name' | 'parent_id'> & { asset_count: number };
 
 export type LocationNode<Item extends TreeLocation> = Item & {
   /** From the root down to the parent. */
-  ancestors: readonly Item[];
+  ancestors: readonly LocationNode<Item>[];
   childCount: number;
   /** Includes the descendants. */
   totalAssetCount: number;
@@ -14,24 +15,14 @@ export type LocationNode<Item extends TreeLocation> = Item & {
 export function buildLocationTree<Item extends TreeLocation>(
   locations: readonly Item[],
 ): LocationNode<Item>[] {
-  const roots: Item[] = [];
-  const childrenById = new Map(locations.map(({ id }) => [id, [] as Item[]]));
-  for (const location of locations) (childrenById.get(location.parent_id ?? '') ?? roots).push(location);
-
-  const nodes: LocationNode<Item>[] = [];
-  function addSubtree(location: Item, ancestors: readonly Item[]): number {
-    const children = childrenById.get(location.id) ?? [];
-    const node = {
-      ...location,
-      ancestors,
-      childCount: children.length,
-      totalAssetCount: location.asset_count,
-    };
-    nodes.push(node);
-    const path = [...ancestors, location];
-    for (const child of children) node.totalAssetCount += addSubtree(child, path);
-    return node.totalAssetCount;
+  const nodesById = new Map<string | null, LocationNode<Item>>();
+  for (const location of sortDepthFirst(locations)) {
+    const parent = nodesById.get(location.parent_id);
+    const ancestors = parent ? [...parent.ancestors, parent] : [];
+    if (parent) parent.childCount += 1;
+    for (const ancestor of ancestors) ancestor.totalAssetCount += location.asset_count;
+    const counts = { childCount: 0, totalAssetCount: location.asset_count };
+    nodesById.set(location.id, Object.assign(counts, location, { ancestors }));
   }
-  roots.forEach((root) => addSubtree(root, []));
-  return nodes;
+  return [...nodesById.values()];
 }

@@ -10,7 +10,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { ListRow } from '@/components/ui/ListRow';
 import { Segmented } from '@/components/ui/Segmented';
 import { SplitView } from '@/components/ui/SplitView';
-import { listManagedPeople, type ManagedPerson } from '@/db/admin/managed-records';
+import { listPeople, type Person } from '@/db/people/person-options';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { searchItems } from '@/utils/search-index';
@@ -18,7 +18,7 @@ import { searchItems } from '@/utils/search-index';
 const FILTER_NAMES = ['everyone', 'accounts', 'inactive'] as const;
 type FilterName = (typeof FILTER_NAMES)[number];
 
-const FILTERS: Record<FilterName, (person: ManagedPerson) => boolean> = {
+const FILTERS: Record<FilterName, (person: Person) => boolean> = {
   everyone: ({ active }) => active,
   accounts: ({ active, email }) => active && email !== null,
   inactive: ({ active }) => !active,
@@ -26,7 +26,7 @@ const FILTERS: Record<FilterName, (person: ManagedPerson) => boolean> = {
 
 export function PeopleScreen(): ReactElement {
   const { t } = useTranslation(['admin', 'common', 'pickers']);
-  const query = useDatabaseQuery(['managedPeople'], listManagedPeople);
+  const query = useDatabaseQuery(['managedPeople'], listPeople);
   const [filterName, setFilterName] = useState<FilterName>('everyone');
   const [searchText, setSearchText] = useState('');
   const [isAddMenuOpen, setIsAddMenuOpen] = useState(false);
@@ -36,7 +36,7 @@ export function PeopleScreen(): ReactElement {
   const detailId = isTablet ? (selectedId ?? people[0]?.id) : undefined;
   const filterOptions = FILTER_NAMES.map((value) => ({ value, label: t(`people.filters.${value}`) }));
 
-  function renderRow({ id, display_name, staff_number, email, role, active }: ManagedPerson): ReactElement {
+  function renderRow({ id, display_name, staff_number, email, role, active }: Person): ReactElement {
     return (
       <ListRow
         title={display_name}
