@@ -19,7 +19,9 @@ export function BatchEntry({ batch: { movement, assetIds }, isLast }: BatchEntry
   const { t } = useTranslation('checkout');
   // The list recycles this component for other batches.
   const [expandedId, setExpandedId] = useState<string | null>(null);
-  const shownIds = expandedId === movement.id ? assetIds : assetIds.slice(0, COLLAPSED_ASSET_COUNT);
+  // "Show 1 more" would take as much room as the asset that it hides.
+  const isExpanded = expandedId === movement.id || assetIds.length <= COLLAPSED_ASSET_COUNT + 1;
+  const shownIds = isExpanded ? assetIds : assetIds.slice(0, COLLAPSED_ASSET_COUNT);
   const hiddenCount = assetIds.length - shownIds.length;
   const assets = useDatabaseQuery(['assetSummaries', shownIds], (reader) =>
     listAssetSummaries(reader, shownIds),

@@ -11,6 +11,7 @@ import { useIsCompact } from '@/hooks/useIsCompact';
 type BatchSummaryProps = { readonly editor: MovementEditor; readonly onPress: () => void };
 
 const LISTED_CODE_COUNT = 3;
+const MAX_SUMMARISED_DESCRIPTION_LENGTH = 28;
 
 /** The scanned assets in one row, which leads back to the list. */
 export function BatchSummary({
@@ -28,8 +29,9 @@ export function BatchSummary({
     if (firstAsset === undefined) return t('batch.noneEligible');
     const { description } = firstAsset;
     if (assets.length === 1) return description;
-    // A narrow row would cut the number off the end.
-    if (isCompact) return t('location.assetCount', { count: assets.length });
+    // A narrow row or a long description would cut the number off the end.
+    if (isCompact || description.length > MAX_SUMMARISED_DESCRIPTION_LENGTH)
+      return t('location.assetCount', { count: assets.length });
     return t('batch.summary', { description, count: assets.length - 1 });
   }
 

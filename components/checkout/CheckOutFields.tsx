@@ -9,6 +9,7 @@ import { Field } from '@/components/ui/Field';
 import { Segmented } from '@/components/ui/Segmented';
 import { useAccount } from '@/context/AccountContext';
 import { listRecentLocationIds } from '@/db/checkout/recent-recipients';
+import { findSharedHolderId } from '@/domain/checkout/draft-entries';
 import { getDestination } from '@/domain/checkout/movement-draft';
 import type { MovementEditor } from '@/hooks/checkout/useMovementEditor';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -19,7 +20,7 @@ const RECENT_LOCATION_COUNT = 3;
 
 /** Recent locations show for both recipient types, so that one tap chooses any recent recipient. */
 export function CheckOutFields({
-  editor: { draft, setDetails },
+  editor: { draft, eligibleEntries, setDetails },
   isRecipientMissing,
 }: CheckOutFieldsProps): ReactElement {
   const { t } = useTranslation('checkout');
@@ -48,7 +49,11 @@ export function CheckOutFields({
           isLabelHidden
           error={isRecipientMissing ? t('checkOut.personRequired') : null}
         >
-          <PersonChoices personId={draft.to_user_id} onChange={(to_user_id) => setDetails({ to_user_id })} />
+          <PersonChoices
+            personId={draft.to_user_id}
+            excludedId={findSharedHolderId(eligibleEntries)}
+            onChange={(to_user_id) => setDetails({ to_user_id })}
+          />
         </Field>
       ) : (
         <LocationField

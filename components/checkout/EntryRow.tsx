@@ -10,6 +10,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { getEntryCondition, needsRepair } from '@/domain/checkout/draft-entries';
 import { includeItem, removeItem } from '@/domain/checkout/movement-draft';
+import { useDueStatus } from '@/hooks/checkout/useDueStatus';
 import type { AssetEntry, MovementEditor } from '@/hooks/checkout/useMovementEditor';
 import { useProblemMessage } from '@/hooks/checkout/useProblemMessage';
 
@@ -26,6 +27,7 @@ export function EntryRow({ entry, editor, isRemovable, onConditionPress }: Entry
   const { t } = useTranslation(['checkout', 'common']);
   const getProblemMessage = useProblemMessage();
   const { item, asset, problem } = entry;
+  const dueStatus = useDueStatus(asset.due_at);
 
   function removeEntry(): void {
     editor.updateDraft((draft) => removeItem(draft, asset.id));
@@ -103,6 +105,11 @@ export function EntryRow({ entry, editor, isRemovable, onConditionPress }: Entry
       })}
       onPress={onConditionPress}
     >
+      {dueStatus.tone === 'danger' && (
+        <Text variant="label" tone="danger">
+          {dueStatus.label}
+        </Text>
+      )}
       {asset.status === 'missing' && <Pill tone="success" label={t('batch.found')} />}
     </AssetRow>
   );

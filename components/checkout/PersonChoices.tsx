@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PersonPickerSheet } from '@/components/pickers/PersonPickerSheet';
 import { Avatar } from '@/components/ui/Avatar';
@@ -10,27 +10,35 @@ import { Touchable } from '@/components/ui/Touchable';
 import { RADII, SPACING } from '@/constants/layout';
 import { listRecentRecipients, type Recipient } from '@/db/checkout/recent-recipients';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { useIsCompact } from '@/hooks/useIsCompact';
 import { useProfile } from '@/hooks/useProfile';
 import { useRow } from '@/hooks/useRow';
 import { useTheme } from '@/hooks/useTheme';
 
-type PersonChoicesProps = { readonly personId: string | null; readonly onChange: (personId: string) => void };
+type PersonChoicesProps = {
+  readonly personId: string | null;
+  /** The present holder, in a transfer. */
+  readonly excludedId: string | null;
+  readonly onChange: (personId: string) => void;
+};
 
 const RECENT_COUNT = 3;
 const AVATAR_SIZE = 52;
+/** At the default text size. A narrower window shows one recipient fewer. */
+const FULL_ROW_MIN_WIDTH = 360;
 
 /** Recent recipients, the user and a search. A person who was found by searching takes the first position. */
-export function PersonChoices({ personId, onChange }: PersonChoicesProps): ReactElement {
+export function PersonChoices({ personId, excludedId, onChange }: PersonChoicesProps): ReactElement {
   const { t } = useTranslation(['checkout', 'common']);
   const { colors, shadows } = useTheme();
-  const shownCount = useIsCompact() ? RECENT_COUNT - 1 : RECENT_COUNT;
+  const { width, fontScale } = useWindowDimensions();
+  const shownCount = width / fontScale < FULL_ROW_MIN_WIDTH ? RECENT_COUNT - 1 : RECENT_COUNT;
   const profile = useProfile();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const selectedPerson = useRow('user_profiles', personId).data;
   const recentPeople =
-    useDatabaseQuery(['recentRecipients'], (reader) => listRecentRecipients(reader, profile.id, RECENT_COUNT))
-      .data ?? [];
+    useDatabaseQuery(['recentRecipients'], (reader) =>
+      listRecentRecipients(reader, profile.id, RECENT_COUNT + 1),
+    ).data?.filter(({ id }) => id !== excludedId) ?? [];
   const isListed = [profile, ...recentPeople.slice(0, shownCount)].some(({ id }) => id === personId);
   const otherPeople = selectedPerson && !isListed ? [selectedPerson, ...recentPeople] : recentPeople;
 
@@ -54,7 +62,7 @@ export function PersonChoices({ personId, onChange }: PersonChoicesProps): React
 
   return (
     <View style={styles.row}>
-      {[...otherPeople.slice(0, shownCount), profile].map(renderPerson)}
+      {[...otherPeople.slice(0, shownCount), profile].filter(({ id }) => id !== excludedId).map(renderPerson)}
       <Touchable
         aria-label={t('checkOut.searchPeople')}
         onPress={() => setIsPickerOpen(true)}
@@ -73,6 +81,7 @@ export function PersonChoices({ personId, onChange }: PersonChoicesProps): React
       <PersonPickerSheet
         isOpen={isPickerOpen}
         title={t('checkOut.recipient')}
+        excludedId={excludedId}
         selectedIds={personId === null ? [] : [personId]}
         onSelect={onChange}
         onClose={() => setIsPickerOpen(false)}

@@ -29,22 +29,19 @@ type Shortcut = (typeof ACTIONS | typeof LISTS)[number];
 export function QuickActions(): ReactElement {
   const isCompact = useIsCompact();
   const isTablet = useIsTablet();
-  const hasTiles = !isTablet && !isCompact;
 
   return (
     <>
-      {hasTiles && (
+      {isTablet || isCompact ? (
+        <ShortcutCards shortcuts={ACTIONS} />
+      ) : (
         <View style={styles.tiles}>
           {ACTIONS.map((shortcut) => (
             <ShortcutTile key={shortcut.key} shortcut={shortcut} />
           ))}
         </View>
       )}
-      <View style={styles.cards}>
-        {(hasTiles ? LISTS : [...ACTIONS, ...LISTS]).map((shortcut) => (
-          <ShortcutCard key={shortcut.key} shortcut={shortcut} />
-        ))}
-      </View>
+      <ShortcutCards shortcuts={LISTS} />
     </>
   );
 }
@@ -65,23 +62,28 @@ function ShortcutTile({ shortcut: { key, icon, path } }: { readonly shortcut: Sh
   );
 }
 
-function ShortcutCard({ shortcut: { key, icon, path } }: { readonly shortcut: Shortcut }): ReactElement {
+/** Cards of equal width in one row. Enlarged text sizes each to its label, and wraps the row. */
+function ShortcutCards({ shortcuts }: { readonly shortcuts: readonly Shortcut[] }): ReactElement {
   const { t } = useTranslation('home');
   const isCompact = useIsCompact();
   const isTablet = useIsTablet();
-  const label = t(`actions.${key}`);
 
   return (
-    <Card
-      accessibilityLabel={label}
-      onPress={() => router.navigate(path)}
-      style={[styles.card, !isCompact && { flexBasis: isTablet ? '30%' : '40%' }]}
-    >
-      <Icon name={icon} size={20} />
-      <Text variant={isTablet ? 'control' : 'label'} style={styles.cardLabel}>
-        {label}
-      </Text>
-    </Card>
+    <View style={styles.cards}>
+      {shortcuts.map(({ key, icon, path }) => (
+        <Card
+          key={key}
+          accessibilityLabel={t(`actions.${key}`)}
+          onPress={() => router.navigate(path)}
+          style={[styles.card, !isCompact && styles.equalCard]}
+        >
+          <Icon name={icon} size={20} />
+          <Text variant={isTablet ? 'control' : 'label'} style={styles.cardLabel}>
+            {t(`actions.${key}`)}
+          </Text>
+        </Card>
+      ))}
+    </View>
   );
 }
 
@@ -108,5 +110,6 @@ const styles = StyleSheet.create({
     padding: SPACING.sm,
     borderRadius: RADII.button,
   },
+  equalCard: { flexBasis: 0 },
   cardLabel: { flexShrink: 1 },
 });

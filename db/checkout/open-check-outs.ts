@@ -1,13 +1,12 @@
-import { listAssetSummaries, type AssetSummary } from '@/db/assets/asset-summaries';
+import { selectAssetSummaries, type AssetSummary } from '@/db/assets/asset-summaries';
 import type { Reader } from '@/db/database';
+import type { Page } from '@/db/rows';
 
 export type DueFilter = 'overdue' | 'dueSoon' | 'all';
 export type CheckOutGrouping = 'dueDate' | 'person' | 'location';
 
 /** ISO timestamps. The latest `due_at` that is overdue, and the latest that is due soon. */
 export type DueBounds = { overdueLimit: string; dueSoonLimit: string };
-
-export type Page = { limit: number; offset: number };
 
 const IS_OPEN = 'checked_out_at IS NOT NULL AND deleted_at IS NULL';
 
@@ -26,24 +25,6 @@ const GROUP_ORDERS: Record<CheckOutGrouping, string> = {
            holder_user_id, iif(holder_user_id IS NULL, location_id, ''),`,
   location: '(SELECT name FROM locations WHERE id = location_id) COLLATE NOCASE, location_id,',
 };
-
-/** `sql` selects only ids, so that sorting a long list does not build a summary of every asset. */
-export async function selectAssetSummaries(
-  reader: Reader,
-  sql: string,
-  parameters: readonly string[],
-  { limit, offset }: Page,
-): Promise<AssetSummary[]> {
-  const rows = await reader.selectRows<{ id: string }>(`${sql} LIMIT ? OFFSET ?`, [
-    ...parameters,
-    limit,
-    offset,
-  ]);
-  return listAssetSummaries(
-    reader,
-    rows.map(({ id }) => id),
-  );
-}
 
 export async function countOpenCheckOuts(
   reader: Reader,
@@ -67,7 +48,7 @@ export function listOpenCheckOuts(
 ): Promise<AssetSummary[]> {
   return selectAssetSummaries(
     reader,
-    `SELECT id FROM assets INDEXED BY assets_by_due_at, ${BOUNDS}
+    `SELECT assets.rowid AS asset_rowid FROM assets INDEXED BY assets_by_due_at, ${BOUNDS}
      WHERE ${IS_OPEN} AND ${DUE_CONDITIONS[filter]}
      ORDER BY ${GROUP_ORDERS[grouping]} due_at NULLS LAST, code_key`,
     [bounds.overdueLimit, bounds.dueSoonLimit],

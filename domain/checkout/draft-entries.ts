@@ -48,6 +48,12 @@ export function needsRepair(entry: DraftEntry): boolean {
   return ['poor', 'broken'].includes(getEntryCondition(entry));
 }
 
+/** The person who holds every one of `entries`, or null. */
+export function findSharedHolderId(entries: readonly DraftEntry[]): string | null {
+  const [holderId = null, ...otherIds] = new Set(entries.map(({ asset }) => asset.holder_user_id));
+  return otherIds.length === 0 ? holderId : null;
+}
+
 export function getReturnLocationId(asset: Asset): string {
   return asset.return_location_id ?? asset.location_id;
 }

@@ -21,7 +21,7 @@ const ASSETS = [
   buildRadio('available'),
   buildHeldRadio('held-1', LEA),
   buildHeldRadio('held-2', LEA),
-  buildHeldRadio('other', PRIYA),
+  buildHeldRadio('other', PRIYA, { due_at: '2020-01-01T23:59:59.999Z' }),
 ];
 
 async function renderForm(
@@ -71,6 +71,15 @@ describe('check out', () => {
     await pressButton('Check out');
 
     expect(await screen.findByText('Choose a recipient')).toBeOnTheScreen();
+  });
+
+  it('does not offer the holder as the recipient of a transfer', async () => {
+    await renderForm('check_out', { assetId: 'held-1' });
+
+    await pressButton('Search people');
+
+    await screen.findByRole('radio', { name: /Priya Nair/ });
+    expect(screen.queryByRole('radio', { name: /Léa Moreau/ })).toBeNull();
   });
 
   it('adds a person on the spot', async () => {
@@ -165,6 +174,12 @@ describe('check in', () => {
 
     const expected = { kind: 'check_in', from_user_id: LEA.id, to_location_id: STORE.id };
     expect(await waitForMovements(rendered)).toMatchObject([expected, expected]);
+  });
+
+  it('says that a return is late', async () => {
+    await renderForm('check_in', { assetId: 'other' });
+
+    expect(screen.getByText(/days overdue$/)).toBeOnTheScreen();
   });
 
   it('offers a supervisor a repair task for a broken return', async () => {

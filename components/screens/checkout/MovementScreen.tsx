@@ -23,6 +23,7 @@ import { usePositionFix } from '@/hooks/position/usePositionFix';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useDraft, type Draft } from '@/hooks/useDraft';
 import { requestConfirmation } from '@/store/feedback-store';
+import { sortNaturally } from '@/utils/search-index';
 import { navigateBack } from '@/utils/navigate-back';
 
 export type MovementParams = { readonly assetId?: string; readonly personId?: string };
@@ -39,7 +40,7 @@ export function MovementScreen({
   const query = useDatabaseQuery(['movementAssets', draftKey], async (reader) => {
     const filter = personId ? { holder_user_id: personId, deleted_at: null } : { id: assetId };
     const assets = await findRows(reader, 'assets', filter);
-    return assets.length === 0 ? null : assets;
+    return assets.length === 0 ? null : sortNaturally(assets, ({ code }) => code);
   });
   // The form keeps the assets that it opened with: saving changes which ones the query finds.
   const [openedAssets, setOpenedAssets] = useState<Asset[] | null>(null);

@@ -35,6 +35,12 @@ async function openAssetRoute({ api, device }: SceneContext, route: string, code
   await device.page.getByText(code).first().waitFor();
 }
 
+async function openExtendSheet(context: SceneContext): Promise<void> {
+  await openAssetRoute(context, '/asset/', 'A-0003');
+  await clickButton(context.page, 'Extend');
+  await context.page.getByRole('radio', { name: '+1 week' }).click();
+}
+
 async function openPerson({ page, device }: SceneContext, name: string): Promise<void> {
   await device.restart('/checked-out');
   await page.getByRole('radio', { name: /^All/ }).waitFor();
@@ -176,10 +182,13 @@ export const scenes = [
     await clickButton(context.page, /^Move to:/);
     await context.page.getByText('Council hall').waitFor();
   }),
-  createScene('extend', async (context) => {
-    await openAssetRoute(context, '/asset/', 'A-0003');
-    await clickButton(context.page, 'Extend');
-    await context.page.getByRole('radio', { name: '+1 week' }).click();
+  // The asset's screen has another layout on tablets, and switching to it closes the sheet.
+  createScene('extend', openExtendSheet, {
+    variants: ['phone-light', 'phone-dark', 'phone-long-names', 'phone-large-text', 'small-french'],
+  }),
+  createScene('extend-tablet', openExtendSheet, {
+    displayName: 'tablet-landscape',
+    variants: ['tablet-light'],
   }),
   createScene('custody', (context) => openAssetRoute(context, '/asset/', 'A-0003')),
   createScene('list', async ({ page, device }) => {

@@ -9,6 +9,16 @@ async function waitForHome(page: Page): Promise<void> {
 
 export const scenes = [
   { name: 'officer', role: 'officer', steps: ({ page }) => waitForHome(page) },
+  {
+    name: 'shortcuts',
+    role: 'officer',
+    displayName: 'small-phone',
+    variants: ['small-french'],
+    steps: async ({ page }) => {
+      await waitForHome(page);
+      await page.getByRole('button', { name: /^Honda EU22i/ }).scrollIntoViewIfNeeded();
+    },
+  },
   { name: 'supervisor', role: 'supervisor', steps: ({ page }) => waitForHome(page) },
   { name: 'empty', role: 'officer', organisation: 'empty', steps: ({ page }) => waitForHome(page) },
   {

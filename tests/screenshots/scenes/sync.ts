@@ -37,6 +37,16 @@ export const scenes = [
   { name: 'custody-conflict', role: 'officer', organisation: 'empty', steps: causeCustodyConflict },
   { name: 'duplicate-code', role: 'officer', organisation: 'empty', steps: causeDuplicateCode },
   {
+    name: 'change-code',
+    role: 'officer',
+    organisation: 'empty',
+    steps: async (context) => {
+      await causeDuplicateCode(context);
+      await context.page.getByRole('button', { name: 'Choose another code' }).click();
+      await context.page.getByRole('button', { name: 'Use this code' }).waitFor();
+    },
+  },
+  {
     name: 'photo-refused',
     role: 'officer',
     organisation: 'empty',
