@@ -62,12 +62,12 @@ test('a duplicate registration syncs under another code', async ({ openDevice, a
   ]);
 });
 
-test('"Same asset" drops the duplicate registration', async ({ openDevice, api }) => {
+test('"It is the same asset" drops the duplicate registration', async ({ openDevice, api }) => {
   const device = await openDevice('officer');
   const { page } = device;
   await causeDuplicateCode({ device, api });
 
-  await page.getByRole('button', { name: 'Same asset' }).click();
+  await page.getByRole('button', { name: 'It is the same asset' }).click();
   await page.getByRole('button', { name: 'Yes, combine them' }).click();
 
   await waitUntilSynced(page);
