@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 
 import type { ImportReport } from '@/domain/transfer/import-report';
 import { ApiError, NetworkError } from '@/services/api/errors';
+import { buildLocationInsert } from '@/tests/support/build-changes';
+import { buildRunInsert } from '@/tests/support/build-run-changes';
 import { renderScreen } from '@/tests/support/render-screen';
 
 import { ExportScreen } from './ExportScreen';
@@ -118,6 +120,23 @@ describe('ExportScreen', () => {
         expect.objectContaining({ name: expect.stringMatching(/^Asset-register-.*\.xlsx$/) }),
       ),
     );
+  });
+
+  it('starts with the latest run', async () => {
+    const site = buildLocationInsert('Town hall');
+    await renderScreen(<ExportScreen />, {
+      async arrange(account) {
+        await account.queueChanges({
+          changes: [site, buildRunInsert(site.record_id, { name: 'Spring audit' })],
+        });
+        jest.setSystemTime(Date.now() + 60_000);
+        await account.queueChanges({ changes: [buildRunInsert(site.record_id, { name: 'Autumn audit' })] });
+      },
+    });
+
+    pressButton(/Verification results/);
+
+    expect(await screen.findByRole('button', { name: 'Verification run: Autumn audit' })).toBeTruthy();
   });
 
   it('says when there is no run to export', async () => {
