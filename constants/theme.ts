@@ -12,6 +12,7 @@ export type Theme = {
     readonly text: string;
     readonly secondaryText: string;
     readonly border: string;
+    readonly buttonBorder: string;
     readonly strongBorder: string;
     readonly primary: string;
     readonly onPrimary: string;
@@ -36,6 +37,7 @@ export const LIGHT_THEME: Theme = {
     text: '#18181B',
     secondaryText: '#5F5F69',
     border: 'rgba(24, 24, 27, 0.08)',
+    buttonBorder: 'rgba(24, 24, 27, 0.15)',
     strongBorder: 'rgba(24, 24, 27, 0.26)',
     primary: '#18181B',
     onPrimary: '#FFFFFF',
@@ -68,6 +70,7 @@ export const DARK_THEME: Theme = {
     text: '#F4F4F5',
     secondaryText: '#A1A1AA',
     border: 'rgba(255, 255, 255, 0.09)',
+    buttonBorder: 'rgba(255, 255, 255, 0.2)',
     strongBorder: 'rgba(255, 255, 255, 0.3)',
     primary: '#F4F4F5',
     onPrimary: '#18181B',

@@ -43,7 +43,7 @@ function getSurfaceStyle({ colors, tones }: Theme, variant: ButtonVariant): View
     case 'secondary':
       return {
         backgroundColor: colors.surface,
-        borderColor: colors.border,
+        borderColor: colors.buttonBorder,
         borderWidth: BORDER_WIDTH,
         // Keeps the height equal to that of the borderless variants.
         paddingVertical: SPACING.sm - BORDER_WIDTH,

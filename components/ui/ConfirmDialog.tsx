@@ -8,13 +8,11 @@ import { Card } from '@/components/ui/Card';
 import { Overlay } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
 import { RADII, SPACING } from '@/constants/layout';
-import { useTheme } from '@/hooks/useTheme';
 import { resolveConfirmation, useFeedbackStore } from '@/store/feedback-store';
 
 /** Shows the dialog that `requestConfirmation` asked for. */
 export function ConfirmDialog(): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const confirmation = useFeedbackStore((state) => state.confirmation);
 
   return (
@@ -39,7 +37,6 @@ export function ConfirmDialog(): ReactElement {
                 size="medium"
                 label={confirmation.cancelLabel ?? t('actions.cancel')}
                 onPress={() => resolveConfirmation(false)}
-                style={{ backgroundColor: colors.fill }}
               />
               <Button
                 variant={confirmation.isDestructive ? 'danger' : 'primary'}
