@@ -80,9 +80,8 @@ function buildSearchCondition(searchText: string): Condition {
   return joinConditions([joinConditions(wordConditions, 'AND'), assetCondition], 'OR');
 }
 
-function buildCondition(tab: TaskTab, { type, assigneeId, searchText }: TaskFilter): Condition {
+function buildFilterCondition({ type, assigneeId, searchText }: TaskFilter): Condition {
   const conditions: Condition[] = [];
-  if (tab !== 'unread') conditions.push({ sql: 'tasks.status = ?', parameters: [tab] });
   if (type !== null) conditions.push({ sql: 'tasks.type = ?', parameters: [type] });
   if (assigneeId !== null) conditions.push({ sql: 'tasks.assignee_id = ?', parameters: [assigneeId] });
   if (searchText.trim() !== '') conditions.push(buildSearchCondition(searchText));
@@ -96,7 +95,8 @@ export function listTasks(
   filter: TaskFilter,
   page: Page,
 ): Promise<TaskSummary[]> {
-  const { sql, parameters } = buildCondition(tab, filter);
+  const statusConditions = tab === 'unread' ? [] : [{ sql: 'tasks.status = ?', parameters: [tab] }];
+  const { sql, parameters } = joinConditions([...statusConditions, buildFilterCondition(filter)], 'AND');
   const source =
     tab === 'unread' ? 'unread_tasks CROSS JOIN tasks ON tasks.id = unread_tasks.task_id' : 'tasks';
   const order = tab !== 'unread' && isActiveStatus(tab) ? DUE_ORDER : UPDATE_ORDER;
@@ -108,14 +108,16 @@ export function listTasks(
 
 /** Each count is at most `MAX_TASK_COUNT`. */
 export async function countTasks(reader: Reader, filter: TaskFilter): Promise<Record<TaskStatus, number>> {
-  const conditions = TASK_STATUSES.map((status) => buildCondition(status, filter));
-  const columns = conditions.map(
-    ({ sql }, index) =>
-      `(SELECT count(*) FROM (SELECT 1 FROM tasks WHERE ${sql} LIMIT ${MAX_TASK_COUNT})) AS ${TASK_STATUSES[index]}`,
+  const { sql, parameters } = buildFilterCondition(filter);
+  // A search runs once for all statuses. Without one, each count reads an index and stops at the limit.
+  const materialization = filter.searchText.trim() === '' ? 'NOT MATERIALIZED' : 'MATERIALIZED';
+  const columns = TASK_STATUSES.map(
+    (status) =>
+      `(SELECT count(*) FROM (SELECT 1 FROM matches WHERE status = '${status}' LIMIT ${MAX_TASK_COUNT})) AS ${status}`,
   );
   const counts = await reader.selectRow(
-    `SELECT ${columns.join(', ')}`,
-    conditions.flatMap(({ parameters }) => parameters),
+    `WITH matches AS ${materialization} (SELECT status FROM tasks WHERE ${sql}) SELECT ${columns.join(', ')}`,
+    parameters,
   );
   return counts as Record<TaskStatus, number>;
 }

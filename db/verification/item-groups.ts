@@ -52,11 +52,13 @@ export type GroupCounts = Record<ItemGroup, number>;
 
 /** Reads every item of the run. Use `findRun` for progress. */
 export async function countItemGroups(reader: Reader, runId: string): Promise<GroupCounts> {
-  const columns = Object.entries(GROUP_CONDITIONS).map(
-    ([group, condition]) => `count(*) FILTER (WHERE ${condition}) AS ${group}`,
-  );
+  // Counting `unaccounted` by its condition would read the asset of each unscanned item a second time.
+  const columns = Object.entries(GROUP_CONDITIONS)
+    .filter(([group]) => group !== 'unaccounted')
+    .map(([group, condition]) => `count(*) FILTER (WHERE ${condition}) AS ${group}`);
   const counts = await reader.selectRow<GroupCounts>(
-    `SELECT ${columns.join(', ')} FROM ${ITEM_SOURCE} WHERE items.run_id = ?`,
+    `SELECT *, anyResult - found - unexpected - accounted AS unaccounted
+     FROM (SELECT ${columns.join(', ')} FROM ${ITEM_SOURCE} WHERE items.run_id = ?)`,
     [runId],
   );
   return counts as GroupCounts;
