@@ -30,10 +30,39 @@ function splitHistory(movements: readonly Movement[], runId: string, actor: Acto
   };
 }
 
-/** Reverts each value that the undone scans set and that nothing has changed since. */
+/**
+ * Also undoes the move from the item's registered room to the room of the scan, if the scan's author or `actor` made
+ * it, the asset has not moved since and no scan remains.
+ */
+function includeMove(history: ScanHistory, asset: Asset, item: VerificationItem, actor: Actor): ScanHistory {
+  const { undone, remaining, remainingScans } = history;
+  const move = remaining.find(
+    ({ id, kind, at, from_location_id, to_location_id, by_user_id }) =>
+      id === asset.custody_movement_id &&
+      kind === 'move' &&
+      undone.some((scan) => at >= scan.at) &&
+      from_location_id === item.registered_location_id &&
+      to_location_id === item.found_location_id &&
+      (by_user_id === item.by_user_id || by_user_id === actor.id),
+  );
+  if (move === undefined || remainingScans.length > 0) return history;
+  return {
+    undone: [...undone, move],
+    remaining: remaining.filter(({ id }) => id !== move.id),
+    remainingScans,
+  };
+}
+
+/** Reverts each value that the undone movements set and that nothing has changed since. */
 function restoreAsset(asset: Asset, item: VerificationItem, history: ScanHistory): Asset {
   const { undone, remaining, remainingScans } = history;
   const restored = { ...asset };
+
+  if (undone.some(({ id }) => id === asset.custody_movement_id)) {
+    restored.location_id = item.registered_location_id;
+    restored.custody_movement_id =
+      remaining.filter(({ kind }) => kind !== 'verify').at(-1)?.id ?? item.custody_movement_id;
+  }
 
   if (undone.some(({ at }) => at === asset.last_verified_at)) {
     restored.last_verified_at = remaining
@@ -70,7 +99,8 @@ export async function applyUndo(
   const run = await rows.findRow('verification_runs', item.run_id);
   const asset = await rows.findRow('assets', item.asset_id);
   if (run === null || asset === null || run.status === 'closed') return;
-  const history = splitHistory(await rows.findRows('movements', { asset_id: asset.id }), run.id, actor);
+  const movements = await rows.findRows('movements', { asset_id: asset.id });
+  const history = includeMove(splitHistory(movements, run.id, actor), asset, item, actor);
   if (history.undone.length === 0) return;
 
   const restored = restoreAsset(asset, item, history);

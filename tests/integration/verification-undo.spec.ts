@@ -95,3 +95,62 @@ it('marks the asset missing when a supervisor undoes a scan of a submitted run',
   expect(await supervisor.getItem(runId, chairId)).toMatchObject({ result: 'missing' });
   expect(await supervisor.getAsset(chairId)).toMatchObject({ status: 'missing' });
 });
+
+describe('a scan in the wrong room that was followed by a move', () => {
+  let runId: string;
+
+  beforeEach(async () => {
+    const { officer, laptopId, room2Id } = scenario;
+    runId = await scenario.createRun(scenario.id);
+    await officer.queueEarlier(10, buildScanChange(runId, laptopId, { found_location_id: room2Id }));
+  });
+
+  it('moves the asset back and removes the move from its history', async () => {
+    const { officer, laptopId, room1Id, room2Id } = scenario;
+    await officer.queueMovement(laptopId, { kind: 'move', to_location_id: room2Id });
+    await scenario.syncAll(officer);
+
+    await officer.device.queueChanges(buildUndoChange(runId, laptopId));
+    await officer.syncUnchanged();
+
+    expect(await officer.getAsset(laptopId)).toMatchObject({ location_id: room1Id });
+    expect(await officer.device.findRows('movements', { asset_id: laptopId })).toMatchObject([
+      { kind: 'register' },
+    ]);
+  });
+
+  it('marks the asset missing on submission', async () => {
+    const { officer, laptopId, room2Id } = scenario;
+    await officer.queueMovement(laptopId, { kind: 'move', to_location_id: room2Id });
+
+    await officer.device.queueChanges(
+      buildUndoChange(runId, laptopId),
+      buildRunStatusUpdate(runId, 'submitted'),
+    );
+    await officer.syncUnchanged();
+
+    expect(await officer.getItem(runId, laptopId)).toMatchObject({ result: 'missing' });
+  });
+
+  it('keeps a move that a colleague made', async () => {
+    const { officer, colleague, laptopId, room2Id } = scenario;
+    await colleague.queueMovement(laptopId, { kind: 'move', to_location_id: room2Id });
+    await scenario.syncAll(officer, colleague);
+
+    await officer.device.queueChanges(buildUndoChange(runId, laptopId));
+    await officer.syncUnchanged();
+
+    expect(await officer.getAsset(laptopId)).toMatchObject({ location_id: room2Id });
+  });
+
+  it('keeps the move when the asset has moved again', async () => {
+    const { officer, laptopId, room2Id } = scenario;
+    await officer.queueMovement(laptopId, { kind: 'move', to_location_id: room2Id });
+    await officer.queueMovement(laptopId, { kind: 'move', to_location_id: scenario.id });
+
+    await officer.device.queueChanges(buildUndoChange(runId, laptopId));
+    await officer.syncUnchanged();
+
+    expect(await officer.device.findRows('movements', { asset_id: laptopId, kind: 'move' })).toHaveLength(2);
+  });
+});
