@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { getDueTone } from '@/components/tasks/get-due-tone';
 import { TaskStatusPill } from '@/components/tasks/TaskStatusPill';
 import { Pill } from '@/components/ui/Pill';
-import type { Tone } from '@/constants/theme';
 import type { Task } from '@/domain/rows';
 import { isActiveStatus } from '@/domain/tasks/task-rules';
 import { useFormat } from '@/hooks/useFormat';
@@ -13,11 +13,6 @@ type TaskDuePillProps = {
   /** "2 days overdue" instead of the day alone. */
   readonly isDetailed?: boolean;
 };
-
-function getDueTone(remainingDayCount: number): Tone {
-  if (remainingDayCount < 0) return 'danger';
-  return remainingDayCount === 0 ? 'warning' : 'neutral';
-}
 
 /** The due day of an active task, or the status of a finished one. */
 export function TaskDuePill({ task, isDetailed = false }: TaskDuePillProps): ReactElement | null {

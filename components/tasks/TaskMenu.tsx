@@ -7,7 +7,7 @@ import { ActionSheet } from '@/components/ui/ActionSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import type { Task } from '@/domain/rows';
 import { isActiveStatus } from '@/domain/tasks/task-rules';
-import { useTaskStatus } from '@/hooks/tasks/useTaskStatus';
+import { useTaskStatusChange } from '@/hooks/tasks/useTaskStatusChange';
 import { useQueueChanges } from '@/hooks/useQueueChanges';
 import { useToast } from '@/hooks/useToast';
 import { requestConfirmation } from '@/store/feedback-store';
@@ -16,7 +16,7 @@ import { requestConfirmation } from '@/store/feedback-store';
 export function TaskMenu({ task }: { readonly task: Task }): ReactElement {
   const { t } = useTranslation(['tasks', 'common']);
   const { queueChanges } = useQueueChanges();
-  const changeStatus = useTaskStatus(task);
+  const changeStatus = useTaskStatusChange(task);
   const toast = useToast();
   const [openSheet, setOpenSheet] = useState<'menu' | 'assignee' | null>(null);
   const isActive = isActiveStatus(task.status);

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { Segmented } from '@/components/ui/Segmented';
 import type { Task } from '@/domain/rows';
-import { useTaskStatus } from '@/hooks/tasks/useTaskStatus';
+import { useTaskStatusChange } from '@/hooks/tasks/useTaskStatusChange';
 import { usePermission } from '@/hooks/useProfile';
 
 const SELECTABLE_STATUSES = ['open', 'in_progress', 'done'] as const;
@@ -12,7 +12,7 @@ const SELECTABLE_STATUSES = ['open', 'in_progress', 'done'] as const;
 export function TaskStatusControl({ task }: { readonly task: Task }): ReactElement {
   const { t } = useTranslation('tasks');
   const isSupervisor = usePermission('manageTasks');
-  const changeStatus = useTaskStatus(task);
+  const changeStatus = useTaskStatusChange(task);
 
   if (task.status === 'cancelled') {
     return (

@@ -26,7 +26,12 @@ type TeamSheetProps = TeamListProps & { readonly isOpen: boolean; readonly onClo
 export function TeamSheet({ isOpen, onSelect, onClose }: TeamSheetProps): ReactElement {
   const { t } = useTranslation('tasks');
   return (
-    <Sheet isOpen={isOpen} title={t('team.title')} onClose={onClose}>
+    <Sheet
+      isOpen={isOpen}
+      title={t('team.title')}
+      subtitle={t('team.donePeriod', { days: RECENT_DAY_COUNT })}
+      onClose={onClose}
+    >
       <TeamList onSelect={onSelect} />
     </Sheet>
   );
@@ -62,7 +67,7 @@ function WorkloadCard({ workload, onSelect }: TeamListProps & { readonly workloa
     { status: 'in_progress', label: t('filters.in_progress'), taskCount: workload.in_progress_count },
     {
       status: 'done',
-      label: t('team.doneRecently', { days: RECENT_DAY_COUNT }),
+      label: t('filters.done'),
       taskCount: workload.done_count,
     },
   ] as const;

@@ -12,13 +12,18 @@ import { listRemainingRooms } from '@/db/verification/run-items';
 import type { VerificationRun } from '@/domain/rows';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
-type RemainingRoomsProps = { readonly run: VerificationRun; readonly onSelect: (roomId: string) => void };
+type RemainingRoomsProps = {
+  readonly run: VerificationRun;
+  /** Above the rooms. */
+  readonly header?: ReactElement;
+  readonly onSelect: (roomId: string) => void;
+};
 
 /** The room picker offers the others. */
 const MAX_LISTED_COUNT = 20;
 
 /** The rooms that still have assets to find, or the way to the summary when there are none. */
-export function RemainingRooms({ run, onSelect }: RemainingRoomsProps): ReactElement | null {
+export function RemainingRooms({ run, header, onSelect }: RemainingRoomsProps): ReactElement | null {
   const { t } = useTranslation('verification');
   const { data: rooms } = useDatabaseQuery(['remainingRooms', run.id], (reader) =>
     listRemainingRooms(reader, run.id),
@@ -38,6 +43,7 @@ export function RemainingRooms({ run, onSelect }: RemainingRoomsProps): ReactEle
   }
   return (
     <>
+      {header}
       <SectionHeader size="small" title={t('scanner.remainingRooms', { count: rooms.length })} />
       <ListGroup>
         {rooms.slice(0, MAX_LISTED_COUNT).map(({ id, path, item_count }) => (

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -36,12 +37,8 @@ export function RoomRemainder({
 
   if (data === undefined) return null;
   if (data.itemCount === 0) {
-    return (
-      <>
-        <SectionHeader size="small" tone="success" title={t('scanner.roomDone')} />
-        <RemainingRooms run={run} onSelect={onSelectRoom} />
-      </>
-    );
+    const header = <Banner tone="success" message={t('scanner.roomDone')} />;
+    return <RemainingRooms run={run} header={header} onSelect={onSelectRoom} />;
   }
   return (
     <>

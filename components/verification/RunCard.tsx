@@ -38,7 +38,7 @@ export function RunCard({ run, onPress, isSelected }: RunCardProps): ReactElemen
         <Text
           role={isListEntry ? undefined : 'heading'}
           variant={isListEntry ? 'headline' : 'heading'}
-          numberOfLines={isListEntry ? 3 : undefined}
+          numberOfLines={isListEntry ? 3 : 5}
         >
           {run.name}
         </Text>
@@ -49,7 +49,7 @@ export function RunCard({ run, onPress, isSelected }: RunCardProps): ReactElemen
           </Text>
         )}
         {details.length > 0 && (
-          <Text variant="caption" tone="secondary" numberOfLines={isListEntry ? 2 : undefined}>
+          <Text variant="caption" tone="secondary" numberOfLines={isListEntry ? 2 : 3}>
             {details.join(' · ')}
           </Text>
         )}

@@ -33,7 +33,7 @@ const EMPTY_TITLE_KEYS = {
   accounted: 'empty.other',
   conditionChanged: 'empty.other',
   misplaced: 'empty.other',
-  foundByHand: 'empty.other',
+  foundManually: 'empty.other',
   annotated: 'empty.other',
 } as const satisfies Record<ItemGroup, string>;
 

@@ -24,7 +24,7 @@ function ResultPill({ item }: { readonly item: RunItem }): ReactElement {
   if (item.result === 'unexpected') return <Pill tone="warning" label={t('item.unexpected')} />;
   if (isMisplaced(item)) return <Pill tone="warning" label={t('item.misplaced')} />;
   return (
-    <Pill tone="success" icon="checkmark" label={t(item.is_scanned ? 'item.found' : 'item.foundByHand')} />
+    <Pill tone="success" icon="checkmark" label={t(item.is_scanned ? 'item.found' : 'item.foundManually')} />
   );
 }
 

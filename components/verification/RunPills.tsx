@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SyncStatePill } from '@/components/sync/SyncStatePill';
+import { getDueTone } from '@/components/tasks/get-due-tone';
 import { Pill } from '@/components/ui/Pill';
 import { SPACING } from '@/constants/layout';
 import type { VerificationRun } from '@/domain/rows';
@@ -26,11 +27,9 @@ function StatusPill({ run }: RunProps): ReactElement | null {
   }
   if (run.status === 'submitted') return <Pill tone="info" icon="eye-outline" label={t('run.submitted')} />;
   if (run.due_at === null) return null;
-  const dayCount = countDaysUntil(run.due_at, timeZone);
-  const upcomingTone = dayCount === 0 ? 'warning' : 'neutral';
   return (
     <Pill
-      tone={dayCount < 0 ? 'danger' : upcomingTone}
+      tone={getDueTone(countDaysUntil(run.due_at, timeZone))}
       icon="calendar-outline"
       label={formatDueStatus(run.due_at, timeZone)}
     />

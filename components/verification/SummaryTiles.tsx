@@ -29,7 +29,7 @@ const RESULT_TILES = [
   { group: 'accounted', icon: 'swap-horizontal', tone: 'info' },
 ] as const;
 
-const REVIEW_GROUPS = ['conditionChanged', 'misplaced', 'foundByHand', 'annotated'] as const;
+const REVIEW_GROUPS = ['conditionChanged', 'misplaced', 'foundManually', 'annotated'] as const;
 
 /** The results of a run, and what a reviewer should look at. Each one selects the list below. */
 export function SummaryTiles({ counts, selectedGroup, getLabel, onSelect }: SummaryTilesProps): ReactElement {

@@ -1,4 +1,5 @@
 import type { Reader } from '@/db/database';
+import type { Page } from '@/db/rows';
 import { getCodeKey } from '@/domain/assets/normalise-code';
 import { parseSearch } from '@/domain/assets/parse-search';
 import type { Task } from '@/domain/rows';
@@ -27,7 +28,6 @@ export type TaskTab = TaskStatus | 'unread';
 export const MAX_TASK_COUNT = 100;
 
 type Condition = { sql: string; parameters: SqlValue[] };
-type Page = { limit: number; offset: number };
 
 const SUMMARY_COLUMNS = `
   tasks.*,

@@ -42,7 +42,7 @@ export const GROUP_CONDITIONS = {
   accounted: `items.result IN ('pending', 'missing', 'accounted_elsewhere') AND ${IS_ACCOUNTED}`,
   conditionChanged: `${IS_SEEN} AND items.condition <> items.previous_condition`,
   misplaced: `${IS_SEEN} AND items.found_location_id <> items.registered_location_id`,
-  foundByHand: `${IS_SEEN} AND NOT items.is_scanned`,
+  foundManually: `${IS_SEEN} AND NOT items.is_scanned`,
   annotated: `${IS_SEEN} AND (items.note <> '' OR ${PHOTO_COUNT} > 0)`,
 };
 

@@ -1,7 +1,7 @@
 import { listAssetSummaries, type AssetSummary } from '@/db/assets/asset-summaries';
 import type { Reader } from '@/db/database';
 import { PATH_SEPARATOR } from '@/db/locations/location-tree';
-import { JSON_ARRAY } from '@/db/rows';
+import { JSON_ARRAY, type Page } from '@/db/rows';
 import {
   GROUP_CONDITIONS,
   IS_ACCOUNTED,
@@ -107,7 +107,7 @@ async function listRooms(reader: Reader, filter: Filter): Promise<Room[]> {
 export async function listRunItems(
   reader: Reader,
   query: ItemQuery,
-  { limit, offset }: { limit: number; offset: number },
+  { limit, offset }: Page,
 ): Promise<ListedRunItem[]> {
   const filter = buildFilter(query);
   const pageRooms: Room[] = [];

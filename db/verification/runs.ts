@@ -1,6 +1,6 @@
 import type { Reader } from '@/db/database';
 import { LOCATION_SUBTREE } from '@/db/locations/location-tree';
-import { JSON_ARRAY } from '@/db/rows';
+import { JSON_ARRAY, type Page } from '@/db/rows';
 import type { VerificationItem, VerificationRun } from '@/domain/rows';
 import { listExpectedStatuses } from '@/domain/verification/apply-run-changes';
 
@@ -35,7 +35,7 @@ const SELECT_RUNS = `
   SELECT runs.*,
     (SELECT name FROM locations WHERE id = runs.location_id) AS location_name,
     (
-      SELECT group_concat(display_name, ', ') FROM user_profiles
+      SELECT group_concat(display_name, ', ' ORDER BY display_name) FROM user_profiles
       WHERE id IN (SELECT value FROM json_each(runs.assignee_ids))
     ) AS assignee_names,
     ${buildProgressColumns('runs.id')},
@@ -59,7 +59,7 @@ export function listRuns(
   reader: Reader,
   status: RunStatus,
   userId: string,
-  { limit, offset }: { limit: number; offset: number },
+  { limit, offset }: Page,
 ): Promise<RunWithProgress[]> {
   return reader.selectRows(
     `${SELECT_RUNS} WHERE status = ?

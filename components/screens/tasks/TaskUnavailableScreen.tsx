@@ -23,8 +23,8 @@ export function TaskUnavailableScreen({ query, ...headerProps }: TaskUnavailable
           <EmptyState
             icon="swap-horizontal"
             tone="neutral"
-            title={t('detail.goneTitle')}
-            message={t('detail.goneMessage')}
+            title={t('detail.unavailableTitle')}
+            message={t('detail.unavailableMessage')}
           />
         </ScreenScrollView>
       ) : (

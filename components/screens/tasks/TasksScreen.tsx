@@ -46,12 +46,17 @@ export function TasksScreen({ kind }: TasksScreenProps): ReactElement {
     searchText: searchText ?? '',
   };
   const unreadCount = useUnreadTaskCount(type);
-  const { data: counts } = useDatabaseQuery(['taskCounts', filter], (reader) => countTasks(reader, filter), {
-    keepsPreviousData: true,
-  });
+  const { data: counts, isPlaceholderData } = useDatabaseQuery(
+    ['taskCounts', filter],
+    (reader) => countTasks(reader, filter),
+    {
+      keepsPreviousData: true,
+    },
+  );
 
   const isFiltered = searchText !== null || assigneeId !== null;
-  const hasFilters = isFiltered || counts === undefined || TASK_STATUSES.some((status) => counts[status] > 0);
+  const isEmpty = !isPlaceholderData && TASK_STATUSES.every((status) => counts?.[status] === 0);
+  const hasToolbar = isFiltered || !isEmpty;
 
   const createTask = (): void => router.push(type === null ? '/task/new' : `/task/new?type=${type}`);
 
@@ -88,7 +93,7 @@ export function TasksScreen({ kind }: TasksScreenProps): ReactElement {
         </>
       }
       toolbar={
-        hasFilters && (
+        hasToolbar && (
           <>
             {searchText !== null && (
               <SearchField

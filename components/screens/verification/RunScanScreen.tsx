@@ -73,7 +73,9 @@ function RunScanner({ run }: { readonly run: RunWithProgress }): ReactElement {
             onSelectRoom={selectRoom}
           />
         )}
-        {roomId === null && !lookup && !lastItem && <RemainingRooms run={run} onSelect={selectRoom} />}
+        {roomId === null && !lookup && (!lastItem || run.missing_count === 0) && (
+          <RemainingRooms run={run} onSelect={selectRoom} />
+        )}
       </Scanner>
       <LocationPickerSheet
         isOpen={isRoomPickerOpen}

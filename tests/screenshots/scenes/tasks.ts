@@ -90,6 +90,14 @@ export const scenes = [
     },
   },
   {
+    name: 'cancelled',
+    role: 'officer',
+    async steps({ page }) {
+      await openTasksTab(page, 'Cancelled');
+      await openTask(page, 'Move the desks out of Room 14');
+    },
+  },
+  {
     name: 'split-view',
     role: 'supervisor',
     displayName: 'tablet-landscape',

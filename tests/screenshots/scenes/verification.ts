@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { DEFAULT_POSITION } from '@/dev/preview/preview-settings';
+
 import type { Scene, SceneContext } from '../scene';
 
 const OPEN_RUN = 'Civic centre, floor 2';
@@ -114,6 +116,18 @@ export const scenes = [
     async steps(context) {
       await scanInRoom(context, 'Room 12', 'Z-999');
       await context.page.getByText('Link to an existing asset').waitFor();
+    },
+  },
+  {
+    name: 'scanner-far-away',
+    role: 'officer',
+    hasOwnDevice: true,
+    async steps(context) {
+      await context.device.updateSettings({
+        position: { ...DEFAULT_POSITION, lat: DEFAULT_POSITION.lat + 0.1 },
+      });
+      await openRun(context, OPEN_RUN, '/scan');
+      await context.page.getByText(/more than 500 m/).waitFor();
     },
   },
   {

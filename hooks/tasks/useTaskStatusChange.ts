@@ -7,7 +7,7 @@ import { useQueueChanges } from '@/hooks/useQueueChanges';
 import { useToast } from '@/hooks/useToast';
 
 /** Returns the function that changes the status. A service job that lacks its sign-off opens its report instead. */
-export function useTaskStatus(task: Task): (status: TaskStatus) => Promise<void> {
+export function useTaskStatusChange(task: Task): (status: TaskStatus) => Promise<void> {
   const { t } = useTranslation('tasks');
   const { queueChanges } = useQueueChanges({ allowsOverlap: true });
   const toast = useToast();
