@@ -1,8 +1,6 @@
 import type { Schema } from '@/db/load-schema';
 import type { SqlValue, Unsubscribe } from '@/services/services';
 
-export { openDatabase } from '@/db/open-database';
-
 export type Reader = {
   /** Decodes result columns that are named like a JSON_TEXT or BOOLEAN column, or that start with `is_` or `has_`. */
   selectRows<Row>(sql: string, parameters?: readonly SqlValue[]): Promise<Row[]>;

@@ -4,8 +4,6 @@ import { IS_PRESENT } from '@/db/locations/location-contents';
 import type { Category, Location, Row } from '@/domain/rows';
 import { sortByName, type SearchKeys } from '@/utils/search-index';
 
-export { listPeople as listManagedPeople, type Person as ManagedPerson } from '@/db/people/person-options';
-
 /** `asset_count` excludes the descendants. */
 type LocationRow = Pick<Location, 'id' | 'name' | 'kind' | 'parent_id' | 'archived_at'> & {
   asset_count: number;
