@@ -17,6 +17,8 @@ const [expoIgnorePattern, ...otherIgnorePatterns] = iosPreset.transformIgnorePat
 /** @type {import('jest').Config} */
 module.exports = {
   testTimeout: 30_000,
+  // A worker's heap grows with each file. Freeing gigabytes at exit can exceed the 500 ms that Jest allows.
+  workerIdleMemoryLimit: '512MB',
   projects: [
     {
       ...nodeConfig,
