@@ -68,11 +68,6 @@ func Unavailable(dependency string, cause error) *Error {
 	return unavailable
 }
 
-// NotImplemented returns a 501.
-func NotImplemented() *Error {
-	return New(http.StatusNotImplemented, api.ErrorCodeNotImplemented, "this route is not implemented")
-}
-
 // With returns a copy of the error with one more member of the Problem schema.
 func (e *Error) With(member string, value any) *Error {
 	extended := *e
