@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
   },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingBottom: SPACING.lg },
   // The header is fixed, and a description can have 500 characters.
-  heading: { flex: 1, maxHeight: 160 },
+  heading: { flex: 1, maxHeight: 240 },
   headingContent: { paddingVertical: SPACING.xs },
   columns: { flexDirection: 'row', gap: SPACING.page },
   column: { flex: 1, gap: SPACING.md },

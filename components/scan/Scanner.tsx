@@ -29,8 +29,6 @@ type ScannerProps = {
   readonly isPanelFixed?: boolean;
   /** Replaces the default of going back. */
   readonly onClose?: () => void;
-  /** Over the camera, below the title. */
-  readonly toolbar?: ReactNode;
   /** The scrolling content of the panel below the camera, or beside it in landscape. */
   readonly children?: ReactNode;
   /** Fixed at the bottom of the panel. */
@@ -45,7 +43,6 @@ export function Scanner({
   isPaused = false,
   isPanelFixed = false,
   onClose = navigateBack,
-  toolbar,
   children,
   footer,
 }: ScannerProps): ReactElement {
@@ -108,7 +105,6 @@ export function Scanner({
               {!isRefused && <TorchButton scanner={scanner} />}
             </View>
           </View>
-          {toolbar}
           {(isEntryOpen || isRefused) && (
             <View style={styles.entry}>
               <CodeEntry
