@@ -39,3 +39,7 @@ describe.each(Object.entries({ en, fr, es }))('%s', (_, messages) => {
     expect(keys).toEqual(expect.arrayContaining(otherKeys));
   });
 });
+
+it('uses non-breaking spaces around French punctuation', () => {
+  expect(flattenMessages(fr).filter(([, text]) => / [?!:;»]|« /.test(text))).toEqual([]);
+});
