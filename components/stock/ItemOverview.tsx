@@ -81,7 +81,7 @@ export function ItemOverview({ item }: { readonly item: StockItem }): ReactEleme
           </View>
         ))}
       </Card>
-      {canManage && (
+      {canManage && total > 0 && (
         <ButtonRow>
           <Button
             variant="secondary"

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getLedgerTitle } from '@/components/stock/LedgerRow';
-import { OnlineButton } from '@/components/stock/OnlineButton';
+import { OnlineButton } from '@/components/sync/OnlineButton';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { KeyValueRow } from '@/components/ui/KeyValueRow';
@@ -22,6 +22,14 @@ import { useToast } from '@/hooks/useToast';
 import { sendStockCall } from '@/services/stock/send-stock-call';
 
 type LedgerEntrySheetProps = { readonly entry: LedgerEntry; readonly onClosed: () => void };
+
+const REASON_LABEL_KEYS = {
+  disburse: 'form.disburse.reason',
+  receipt: 'form.receive.reason',
+  transfer: 'form.transfer.reason',
+  adjustment: 'form.disburse.reason',
+  reversal: 'form.disburse.reason',
+} as const;
 
 /** The details of a transaction, and its reversal. It opens when it mounts. */
 export function LedgerEntrySheet({ entry, onClosed }: LedgerEntrySheetProps): ReactElement {
@@ -99,12 +107,7 @@ export function LedgerEntrySheet({ entry, onClosed }: LedgerEntrySheetProps): Re
           value={`${format.formatSignedNumber(entry.qty_change)} ${entry.unit ?? ''}`}
         />
         <KeyValueRow label={t('ledger.store')} value={entry.location_name ?? ''} />
-        {entry.reason !== '' && (
-          <KeyValueRow
-            label={t(entry.kind === 'receipt' ? 'form.receive.reason' : 'form.disburse.reason')}
-            value={entry.reason}
-          />
-        )}
+        {entry.reason !== '' && <KeyValueRow label={t(REASON_LABEL_KEYS[entry.kind])} value={entry.reason} />}
         {entry.user_name !== null && <KeyValueRow label={t('ledger.recordedBy')} value={entry.user_name} />}
         <KeyValueRow
           label={t('ledger.time')}

@@ -1,14 +1,15 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { OUTCOME_STYLES } from '@/components/stock/outcome-styles';
-import { OnlineButton } from '@/components/stock/OnlineButton';
+import { OnlineButton } from '@/components/sync/OnlineButton';
 import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { IconTile } from '@/components/ui/IconTile';
 import { KeyValueRow } from '@/components/ui/KeyValueRow';
 import { ListGroup } from '@/components/ui/ListGroup';
+import { LiveRegion } from '@/components/ui/LiveRegion';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import { useAccount } from '@/context/AccountContext';
@@ -35,17 +36,13 @@ export function LedgerFormResult({
   const { kind } = form;
   const unit = item?.unit ?? null;
   const source = useRow('locations', form.sourceId).data;
-  const destination = useRow('locations', kind === 'disburse' ? null : form.destinationId).data;
+  const destination = useRow('locations', form.destinationId).data;
+  const balanceStore = kind === 'receive' ? destination : source;
   const unconfirmedCall = useUnconfirmedCalls().find((stored) => stored.call.body.id === call.body.id);
   const outcome = balance === null ? (unconfirmedCall?.outcome ?? 'unknown') : 'applied';
   const quantity = getQuantityText(parseQuantity(form.quantityText).quantity ?? 0, unit);
   const heading =
     outcome === 'applied' ? t(`form.${kind}.done`, { quantity }) : t(`unconfirmed.${outcome}.title`);
-
-  // iOS has no live regions.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(heading);
-  }, [heading]);
 
   const acknowledgement = useAction(async (onDismissed: () => void) => {
     if (outcome !== 'unknown') await dismissStockCall(account, call.body.id);
@@ -81,7 +78,7 @@ export function LedgerFormResult({
 
   return (
     <FormScreen title={t(`form.${kind}.title`)} footer={footer}>
-      <View accessible role="alert" style={styles.summary}>
+      <LiveRegion message={heading} role="alert" style={styles.summary}>
         <IconTile size="huge" {...OUTCOME_STYLES[outcome]} />
         <Text variant="title" isCentered>
           {heading}
@@ -89,7 +86,7 @@ export function LedgerFormResult({
         <Text tone="secondary" isCentered>
           {outcome === 'applied' ? item?.name : t(`unconfirmed.${outcome}.message`)}
         </Text>
-      </View>
+      </LiveRegion>
       <ListGroup>
         {outcome !== 'applied' && <KeyValueRow label={item?.name ?? ''} value={quantity} />}
         {source && <KeyValueRow label={t('form.source')} value={source.name} />}
@@ -98,9 +95,9 @@ export function LedgerFormResult({
         {Boolean(call.body.reason) && (
           <KeyValueRow label={t(`form.${kind}.reason`)} value={call.body.reason ?? ''} />
         )}
-        {balance !== null && (
+        {balance !== null && balanceStore && (
           <KeyValueRow
-            label={t('form.newBalance', { store: (source ?? destination)?.name ?? '' })}
+            label={t('form.newBalance', { store: balanceStore.name })}
             value={getQuantityText(balance, unit)}
           />
         )}

@@ -10,12 +10,29 @@ import { SourceField } from '@/components/stock/SourceField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
+import { IconButton } from '@/components/ui/IconButton';
 import type { LedgerFormState } from '@/hooks/stock/useLedgerForm';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsCompact } from '@/hooks/useIsCompact';
+
+function ChangeItemButton({ onPress }: { readonly onPress: () => void }): ReactElement {
+  const { t } = useTranslation('stock');
+  if (useIsCompact())
+    return <IconButton variant="fill" icon="search" label={t('item.change')} onPress={onPress} />;
+  return (
+    <Button
+      variant="text"
+      size="small"
+      label={t('item.changeShort')}
+      accessibilityLabel={t('item.change')}
+      onPress={onPress}
+    />
+  );
+}
 
 /** The item, the quantity and, unless stock is received, the store that it leaves. */
 export function LedgerQuantityCard({ state }: { readonly state: LedgerFormState }): ReactElement {
-  const { t } = useTranslation(['stock', 'common']);
+  const { t } = useTranslation('stock');
   const { formatNumber } = useFormat();
   const [openSheet, setOpenSheet] = useState<'scan' | 'pick' | null>(null);
   const { form, errors, item, updateValues, submitCount } = state;
@@ -47,21 +64,9 @@ export function LedgerQuantityCard({ state }: { readonly state: LedgerFormState 
         </Field>
       ) : (
         <Card>
-          <ItemHeading
-            item={item}
-            action={
-              <Button
-                variant="text"
-                size="small"
-                label={t('common:actions.change')}
-                accessibilityLabel={t('item.change')}
-                onPress={() => setOpenSheet('pick')}
-              />
-            }
-          />
+          <ItemHeading item={item} action={<ChangeItemButton onPress={() => setOpenSheet('pick')} />} />
           <QuantityStepper
             label={t('quantity.label')}
-            isLabelHidden
             text={form.quantityText}
             error={getQuantityError()}
             onChangeText={(quantityText) => updateValues({ quantityText })}

@@ -10,7 +10,6 @@ import { Pill } from '@/components/ui/Pill';
 import type { Tone } from '@/constants/theme';
 import type { LedgerEntry } from '@/db/stock/ledger-entries';
 import { useFormat } from '@/hooks/useFormat';
-import { useIsCompact } from '@/hooks/useIsCompact';
 
 type LedgerRowProps = { readonly entry: LedgerEntry; readonly onPress: () => void };
 
@@ -42,14 +41,13 @@ export function getLedgerTitle(entry: LedgerEntry, t: TFunction<'stock'>): strin
 export function LedgerRow({ entry, onPress }: LedgerRowProps): ReactElement {
   const { t } = useTranslation('stock');
   const { formatDateTime, formatSignedNumber } = useFormat();
-  const isCompact = useIsCompact();
   const changeTone = entry.qty_change > 0 ? 'success' : 'default';
   return (
     <ListRow
       title={getLedgerTitle(entry, t)}
       titleTone={entry.is_reversed ? 'secondary' : 'default'}
       subtitle={[formatDateTime(entry.at), entry.location_name, entry.reason].filter(Boolean).join(' · ')}
-      leading={!isCompact && <IconTile size="small" {...KIND_STYLES[entry.kind]} />}
+      leading={<IconTile size="small" {...KIND_STYLES[entry.kind]} />}
       trailing={
         <QuantityLabel
           value={formatSignedNumber(entry.qty_change)}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
@@ -11,13 +11,17 @@ import { formatQuantityInput, stepQuantity } from '@/domain/stock/quantity';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useTheme } from '@/hooks/useTheme';
 
-type QuantityStepperProps = {
-  readonly label: string;
-  readonly isLabelHidden?: boolean;
+export type QuantityInputProps = {
+  readonly ref?: Ref<TextInput>;
   readonly text: string;
-  readonly error: string | null;
   readonly onChangeText: (text: string) => void;
   readonly onSubmitEditing?: () => void;
+};
+
+type QuantityStepperProps = QuantityInputProps & {
+  /** For screen readers. */
+  readonly label: string;
+  readonly error: string | null;
 };
 
 const BUTTON_SIZE = 56;
@@ -31,10 +35,12 @@ function getFontSize(text: string): number {
 
 /** A large decimal input between a minus and a plus button. */
 export function QuantityStepper({
+  ref,
+  label,
+  error,
   text,
   onChangeText,
   onSubmitEditing,
-  ...fieldProps
 }: QuantityStepperProps): ReactElement {
   const { t } = useTranslation('stock');
   const { colors, tones, isDark } = useTheme();
@@ -47,7 +53,7 @@ export function QuantityStepper({
   }
 
   return (
-    <Field {...fieldProps}>
+    <Field label={label} isLabelHidden error={error}>
       <View style={styles.row}>
         <IconButton
           icon="remove"
@@ -57,8 +63,9 @@ export function QuantityStepper({
           onPress={() => applyStep(-1)}
         />
         <TextInput
-          aria-label={fieldProps.label}
-          accessibilityHint={fieldProps.error ?? undefined}
+          ref={ref}
+          aria-label={label}
+          accessibilityHint={error ?? undefined}
           value={text}
           onChangeText={onChangeText}
           onSubmitEditing={onSubmitEditing}
@@ -75,7 +82,7 @@ export function QuantityStepper({
             text === ''
               ? [styles.emptyInput, { borderColor: colors.strongBorder }]
               : { fontSize: getFontSize(text) },
-            { color: fieldProps.error ? tones.danger.foreground : colors.text },
+            { color: error ? tones.danger.foreground : colors.text },
           ]}
         />
         <IconButton

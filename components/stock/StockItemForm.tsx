@@ -24,13 +24,20 @@ import { navigateBack } from '@/utils/navigate-back';
 type StockItemFormProps = {
   /** Null adds an item. */
   readonly item: StockItem | null;
+  /** Prefills the code of a new item. Saving then returns to the screen that scanned it. */
+  readonly scannedCode?: string;
   readonly draft: Draft<ItemFormValues>;
   readonly draftKey: string;
 };
 
 const SUGGESTED_UNITS = ['each', 'boxes', 'pairs', 'litres', 'metres', 'kilograms'] as const;
 
-export function StockItemForm({ item, draft, draftKey }: StockItemFormProps): ReactElement {
+/** A GS1 string also holds a batch or a date, so only its GTIN identifies the item. */
+function getItemCode(scannedCode: string): string {
+  return findGs1Gtin(scannedCode) ?? scannedCode;
+}
+
+export function StockItemForm({ item, scannedCode, draft, draftKey }: StockItemFormProps): ReactElement {
   const { t } = useTranslation(['stock', 'common']);
   const language = useLanguage();
   const { showSuccess } = useToast();
@@ -48,7 +55,7 @@ export function StockItemForm({ item, draft, draftKey }: StockItemFormProps): Re
     draft,
     createValues: () => ({
       baseItem: item,
-      code: item?.code ?? '',
+      code: item?.code ?? getItemCode(scannedCode ?? ''),
       name: item?.name ?? '',
       unit: item?.unit ?? t('itemForm.units.each'),
       reorderLevelText: item?.reorder_level ? formatQuantityInput(item.reorder_level, language) : '',
@@ -57,7 +64,7 @@ export function StockItemForm({ item, draft, draftKey }: StockItemFormProps): Re
     async onSubmit(submittedValues) {
       if (!(await queueChanges({ changes: buildItemChanges(submittedValues, newItemId), draftKey }))) return;
       showSuccess(t('itemForm.saved'));
-      if (item === null) router.replace(`/stock-item/${newItemId}`);
+      if (item === null && scannedCode === undefined) router.replace(`/stock-item/${newItemId}`);
       else navigateBack();
     },
   });
@@ -106,7 +113,7 @@ export function StockItemForm({ item, draft, draftKey }: StockItemFormProps): Re
         warning={item !== null && item.unit !== values.unit ? t('itemForm.unitWarning') : null}
         onChangeText={(unit) => setValues({ unit })}
       />
-      <ChipRow isScrollable>
+      <ChipRow>
         {SUGGESTED_UNITS.map((key) => t(`itemForm.units.${key}`)).map((unit) => (
           <Chip
             key={unit}
@@ -127,7 +134,7 @@ export function StockItemForm({ item, draft, draftKey }: StockItemFormProps): Re
       />
       <ScanSheet
         isOpen={isScanning}
-        onScan={(code) => setCode(findGs1Gtin(code) ?? code)}
+        onScan={(code) => setCode(getItemCode(code))}
         onClose={() => setIsScanning(false)}
       />
     </FormScreen>

@@ -8,7 +8,6 @@ import { ListRow } from '@/components/ui/ListRow';
 import type { StockItemSummary } from '@/db/stock/stock-items';
 import { getStockLevel } from '@/domain/stock/stock-level';
 import { useFormat } from '@/hooks/useFormat';
-import { useIsCompact } from '@/hooks/useIsCompact';
 
 type StockItemRowProps = {
   readonly item: StockItemSummary;
@@ -20,13 +19,12 @@ const TILE_TONES = { in_stock: 'brand', low: 'warning', out: 'danger' } as const
 
 export function StockItemRow({ item, isSelected, onPress }: StockItemRowProps): ReactElement {
   const { formatNumber } = useFormat();
-  const isCompact = useIsCompact();
   const level = getStockLevel(item.quantity, item.reorder_level);
   return (
     <ListRow
       title={item.name}
       code={item.code}
-      leading={!isCompact && <IconTile icon="cube-outline" tone={TILE_TONES[level]} />}
+      leading={<IconTile icon="cube-outline" tone={TILE_TONES[level]} />}
       badge={level !== 'in_stock' && <StockLevelPill level={level} />}
       trailing={<QuantityLabel value={formatNumber(item.quantity)} unit={item.unit} />}
       isSelected={isSelected}

@@ -58,7 +58,10 @@ export function StockShortcuts(): ReactElement {
             <IconTile icon={icon} tone={tone} size="small" />
             {Boolean(count) && !isCompact && <Text variant="heading">{count}</Text>}
           </View>
-          <Text variant="labelStrong">{label}</Text>
+          <Text variant="labelStrong" style={isCompact && styles.rowLabel}>
+            {label}
+          </Text>
+          {Boolean(count) && isCompact && <Text variant="heading">{count}</Text>}
         </Card>
       ))}
     </View>
@@ -71,5 +74,6 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingVertical: SPACING.md, paddingHorizontal: 10 },
   columnCard: { flexGrow: 1 },
   rowCard: { flexDirection: 'row', alignItems: 'center' },
+  rowLabel: { flex: 1 },
   tileRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

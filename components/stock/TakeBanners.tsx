@@ -20,11 +20,11 @@ export function TakeBanners({ take }: { readonly take: StockTake }): ReactElemen
   const { lateCounts, isDuplicate } = useTakeRefusals(take.id);
   const count = lateCounts.length;
 
-  const resend = useAction(async () => {
+  const countResend = useAction(async () => {
     await database.write((transaction) => requeueLateCounts(transaction, take.id));
     sync.requestSync();
   });
-  const merge = useAction(async () => {
+  const takeMerge = useAction(async () => {
     const takeId = await database.write((transaction) => mergeDuplicateTake(transaction, profile, take));
     sync.requestSync();
     if (takeId === take.id) return showSuccess(t('refused.resent'));
@@ -43,7 +43,7 @@ export function TakeBanners({ take }: { readonly take: StockTake }): ReactElemen
         <Banner
           tone="danger"
           message={t('refused.duplicate')}
-          action={{ label: t('refused.merge'), onPress: merge.run }}
+          action={{ label: t('refused.merge'), onPress: takeMerge.run }}
         />
       )}
       {count > 0 &&
@@ -51,7 +51,7 @@ export function TakeBanners({ take }: { readonly take: StockTake }): ReactElemen
           <Banner
             tone="danger"
             message={t('refused.sendable', { count })}
-            action={{ label: t('refused.send'), onPress: resend.run }}
+            action={{ label: t('refused.send'), onPress: countResend.run }}
           />
         ) : (
           <Banner

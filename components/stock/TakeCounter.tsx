@@ -28,8 +28,11 @@ export function TakeCounter({ take, draft }: TakeCounterProps): ReactElement {
   const isComplete = take.uncounted_count === 0 && take.counted_count > 0;
   const [chosenGroup, setChosenGroup] = useState<TakeLineGroup | null>(null);
   const [openSheet, setOpenSheet] = useState<'scan' | 'pick' | null>(null);
+  // An input cannot take the focus while the scanner's modal covers it.
+  const [hasScannerClosed, setHasScannerClosed] = useState(false);
 
   function selectItem(itemId: string, isScanned = false): void {
+    setHasScannerClosed(false);
     state.selectItem(itemId, isScanned);
     listRef.current?.scrollToOffset({ offset: 0, animated: true });
   }
@@ -46,9 +49,9 @@ export function TakeCounter({ take, draft }: TakeCounterProps): ReactElement {
     else setOpenSheet('scan');
   }
 
-  async function saveCount(): Promise<void> {
+  async function saveEntry(): Promise<void> {
     const isScanned = entry?.isScanned;
-    if ((await state.saveCount()) && isScanned) setOpenSheet('scan');
+    if ((await state.saveEntry()) && isScanned) setOpenSheet('scan');
   }
 
   return (
@@ -75,7 +78,14 @@ export function TakeCounter({ take, draft }: TakeCounterProps): ReactElement {
       >
         <TakeBanners take={take} />
         {entry !== null && line !== null ? (
-          <CountCard state={state} entry={entry} line={line} onSave={saveCount} onClose={leaveEntry} />
+          <CountCard
+            state={state}
+            entry={entry}
+            line={line}
+            isFocusRequested={entry.isScanned && hasScannerClosed}
+            onSave={saveEntry}
+            onClose={leaveEntry}
+          />
         ) : (
           <ItemPrompt
             title={t(isComplete ? 'count.completeTitle' : 'count.promptTitle')}
@@ -90,6 +100,7 @@ export function TakeCounter({ take, draft }: TakeCounterProps): ReactElement {
         isOpen={openSheet === 'scan'}
         onSelect={(itemId) => selectItem(itemId, true)}
         onClose={() => setOpenSheet(null)}
+        onClosed={() => setHasScannerClosed(true)}
       />
       <ItemPickerSheet
         isOpen={openSheet === 'pick'}

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OnlineButton } from '@/components/stock/OnlineButton';
+import { OnlineButton } from '@/components/sync/OnlineButton';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Sheet } from '@/components/ui/Sheet';
@@ -26,8 +26,9 @@ export function TakeDecisionButtons({ takeId, decision }: TakeDecisionButtonsPro
 
   function openSheet(): void {
     const names = recountItems.map(({ name }) => name).join(', ');
-    if (reason === '' && names !== '')
+    if (reason === '' && names !== '') {
       setReason(t('review.recountReason', { names }).slice(0, LIMITS.noteLength));
+    }
     setIsSheetOpen(true);
   }
 

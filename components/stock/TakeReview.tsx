@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RecountSheet } from '@/components/stock/RecountSheet';
 import { TakeBanners } from '@/components/stock/TakeBanners';
 import { TakeDecisionButtons } from '@/components/stock/TakeDecisionButtons';
 import { TakeHeading } from '@/components/stock/TakeHeading';
@@ -13,47 +14,27 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { StackScreen } from '@/components/ui/StackScreen';
-import { getCountDraftKey } from '@/db/stock/count-drafts';
-import type { TakeLineGroup, TakeSummary } from '@/db/stock/stock-takes';
+import type { TakeLine, TakeLineGroup, TakeSummary } from '@/db/stock/stock-takes';
 import { useTakeDecision } from '@/hooks/stock/useTakeDecision';
+import { useTakeEnding } from '@/hooks/stock/useTakeEnding';
 import { useTakeRefusals } from '@/hooks/stock/useTakes';
 import { usePermission } from '@/hooks/useProfile';
-import { useQueueChanges } from '@/hooks/useQueueChanges';
-import { useToast } from '@/hooks/useToast';
-import { requestConfirmation } from '@/store/feedback-store';
-import { navigateBack } from '@/utils/navigate-back';
 
 /** A take's variances, with Submit while it is open and a supervisor's decision once it is submitted. */
 export function TakeReview({ take }: { readonly take: TakeSummary }): ReactElement {
   const { t } = useTranslation(['stock', 'common']);
-  const { showSuccess } = useToast();
-  const { queueChanges, isSaving } = useQueueChanges();
+  const { submitTake, cancelTake, isSaving } = useTakeEnding(take.id);
   const canSubmit = usePermission('manageStock') && take.status === 'open';
   const canDecide = usePermission('approveTakes') && take.status === 'submitted';
   const decision = useTakeDecision(take.id);
   const { lateCounts, isDuplicate } = useTakeRefusals(take.id);
   const [chosenGroup, setChosenGroup] = useState<TakeLineGroup | null>(null);
+  const [recountLine, setRecountLine] = useState<TakeLine | null>(null);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
-  async function endCounting(status: 'submitted' | 'rejected'): Promise<void> {
-    const isSaved = await queueChanges({
-      changes: [{ type: 'stock_takes.update', record_id: take.id, payload: { status } }],
-      draftKey: getCountDraftKey(take.id),
-    });
-    if (!isSaved) return;
-    showSuccess(t(status === 'submitted' ? 'review.submitted' : 'review.cancelled'));
-    navigateBack();
-  }
-
-  async function cancelTake(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('review.cancelTitle'),
-      message: t('review.cancelMessage'),
-      confirmLabel: t('review.cancel'),
-      cancelLabel: t('review.keepCounting'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await endCounting('rejected');
+  function openLine(line: TakeLine): void {
+    if (canSubmit) setRecountLine(line);
+    else router.push(`/stock-item/${line.item_id}`);
   }
 
   function renderFooter(): ReactNode {
@@ -61,12 +42,7 @@ export function TakeReview({ take }: { readonly take: TakeSummary }): ReactEleme
     if (!canSubmit) return null;
     const isBlocked = take.counted_count === 0 || lateCounts.length > 0 || isDuplicate;
     return (
-      <Button
-        label={t('review.submit')}
-        isDisabled={isBlocked}
-        isLoading={isSaving}
-        onPress={() => endCounting('submitted')}
-      />
+      <Button label={t('review.submit')} isDisabled={isBlocked} isLoading={isSaving} onPress={submitTake} />
     );
   }
 
@@ -106,7 +82,7 @@ export function TakeReview({ take }: { readonly take: TakeSummary }): ReactEleme
         groups={groups}
         group={groups.find((group) => group === chosenGroup) ?? defaultGroup}
         onGroupChange={setChosenGroup}
-        onLinePress={({ item_id }) => router.push(`/stock-item/${item_id}`)}
+        onLinePress={openLine}
       >
         <Card>
           <TakeHeading take={take} />
@@ -122,6 +98,14 @@ export function TakeReview({ take }: { readonly take: TakeSummary }): ReactEleme
           />
         )}
       </TakeLineList>
+      {recountLine !== null && (
+        <RecountSheet
+          key={recountLine.item_id}
+          takeId={take.id}
+          line={recountLine}
+          onClosed={() => setRecountLine(null)}
+        />
+      )}
       <ActionSheet
         isOpen={isMenuOpen}
         title={t('takes.single')}

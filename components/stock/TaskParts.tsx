@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { OnlineButton } from '@/components/stock/OnlineButton';
 import { QuantityLabel } from '@/components/stock/QuantityLabel';
 import { UnconfirmedCalls } from '@/components/stock/UnconfirmedCalls';
+import { OnlineButton } from '@/components/sync/OnlineButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';

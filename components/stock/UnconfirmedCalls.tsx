@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { OnlineButton } from '@/components/stock/OnlineButton';
 import { OUTCOME_STYLES } from '@/components/stock/outcome-styles';
+import { OnlineButton } from '@/components/sync/OnlineButton';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
+import { LiveRegion } from '@/components/ui/LiveRegion';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import { useAccount } from '@/context/AccountContext';
@@ -15,6 +16,7 @@ import type { UnconfirmedCall } from '@/db/stock/unconfirmed-calls';
 import { useQuantityText } from '@/hooks/stock/useQuantityText';
 import { useUnconfirmedCalls } from '@/hooks/stock/useUnconfirmedCalls';
 import { useAction } from '@/hooks/useAction';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useToast } from '@/hooks/useToast';
 import { dismissStockCall, sendStockCall } from '@/services/stock/send-stock-call';
 
@@ -26,9 +28,12 @@ function UnconfirmedCallCard({
   const { t } = useTranslation(['stock', 'common']);
   const account = useAccount();
   const getQuantityText = useQuantityText();
+  const isCompact = useIsCompact();
   const { showSuccess, showWarning } = useToast();
   const { call, outcome, item_name, unit } = unconfirmedCall;
   const quantity = call.kind === 'reverse' ? '' : getQuantityText(call.body.qty, unit);
+  const title = t(`unconfirmed.${outcome}.title`);
+  const description = t(`unconfirmed.calls.${call.kind}`, { quantity, name: item_name ?? '' });
 
   const dismissal = useAction(() => dismissStockCall(account, call.body.id));
   const retry = useAction(async () => {
@@ -39,16 +44,14 @@ function UnconfirmedCallCard({
   return (
     <Card>
       <View style={styles.row}>
-        <IconTile {...OUTCOME_STYLES[outcome]} />
-        <View accessible aria-live="polite" style={styles.text}>
-          <Text variant="headline">{t(`unconfirmed.${outcome}.title`)}</Text>
-          <Text variant="label">
-            {t(`unconfirmed.calls.${call.kind}`, { quantity, name: item_name ?? '' })}
-          </Text>
+        {!isCompact && <IconTile {...OUTCOME_STYLES[outcome]} />}
+        <LiveRegion message={`${title}. ${description}`} style={styles.text}>
+          <Text variant="headline">{title}</Text>
+          <Text variant="label">{description}</Text>
           <Text variant="caption" tone="secondary">
             {t(`unconfirmed.${outcome}.message`)}
           </Text>
-        </View>
+        </LiveRegion>
       </View>
       <ButtonRow>
         {outcome !== 'unknown' && (

@@ -11,7 +11,7 @@ import { findActiveTakes } from '@/domain/stock/stock-handlers';
 
 type PendingCount = PendingChange & { type: 'stock_counts.insert' };
 
-/** What the server refused of one take, and the device still holds. */
+/** The refused changes of one take that are still in the queue. */
 export type TakeRefusals = {
   /** Counts that arrived after the take was submitted. */
   lateCounts: PendingCount[];

@@ -1,4 +1,5 @@
 import type { Reader } from '@/db/database';
+import type { Page } from '@/db/rows';
 import { getCodeKey } from '@/domain/assets/normalise-code';
 import { listTokens } from '@/domain/assets/parse-search';
 import type { StockBalance, StockItem } from '@/domain/rows';
@@ -38,7 +39,7 @@ function buildSource({ searchText, storeId, isLowOnly }: StockItemFilter): [stri
 export function listStockItems(
   reader: Reader,
   filter: StockItemFilter,
-  { limit, offset }: { limit: number; offset: number },
+  { limit, offset }: Page,
 ): Promise<StockItemSummary[]> {
   const [source, parameters] = buildSource(filter);
   return reader.selectRows(

@@ -1,7 +1,6 @@
 import type { Reader } from '@/db/database';
+import type { Page } from '@/db/rows';
 import type { StockCount, StockItem, StockTake } from '@/domain/rows';
-
-type Page = { limit: number; offset: number };
 
 export type TakeSummary = StockTake & {
   location_name: string | null;

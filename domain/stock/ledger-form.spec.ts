@@ -1,6 +1,7 @@
 import {
   buildStockCall,
   findLedgerFormErrors,
+  selectDestinationId,
   selectSource,
   type LedgerForm,
 } from '@/domain/stock/ledger-form';
@@ -54,6 +55,24 @@ describe('findLedgerFormErrors', () => {
     expect(
       findLedgerFormErrors({ ...DISBURSEMENT, kind: 'receive', quantityText: '6' }).quantityError,
     ).toBeNull();
+  });
+});
+
+describe('selectDestinationId', () => {
+  it('keeps the chosen store', () => {
+    expect(selectDestinationId(['depot', 'annex', 'van'], 'depot', 'van')).toBe('van');
+  });
+
+  it('selects the only store other than the source', () => {
+    expect(selectDestinationId(['depot', 'annex'], 'depot', null)).toBe('annex');
+  });
+
+  it('selects nothing among several stores', () => {
+    expect(selectDestinationId(['depot', 'annex'], null, null)).toBeNull();
+  });
+
+  it('never selects the source', () => {
+    expect(selectDestinationId(['depot'], 'depot', 'depot')).toBeNull();
   });
 });
 

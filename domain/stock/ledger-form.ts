@@ -43,6 +43,17 @@ export function selectSource<Balance extends StockBalance>(
   return preferred[0] ?? stocked[0] ?? null;
 }
 
+/** `chosenId` unless it is the source, else the only other store. Null when the user must choose. */
+export function selectDestinationId(
+  storeIds: readonly string[],
+  sourceId: string | null,
+  chosenId: string | null,
+): string | null {
+  if (chosenId !== null && chosenId !== sourceId) return chosenId;
+  const [candidateId, otherCandidateId] = storeIds.filter((id) => id !== sourceId);
+  return otherCandidateId === undefined ? (candidateId ?? null) : null;
+}
+
 export function findLedgerFormErrors(form: LedgerForm): LedgerFormErrors {
   const { kind, itemId, destinationId } = form;
   const { quantity, error } = parseQuantity(form.quantityText);

@@ -2,14 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@/context/AccountContext';
-import { getCountDraftKey } from '@/db/stock/count-drafts';
 import { findNextUncountedLine, findTakeLine, type TakeLine } from '@/db/stock/stock-takes';
-import { parseQuantity, type QuantityError } from '@/domain/stock/quantity';
-import { buildCountInsert } from '@/domain/stock/stock-count';
+import { useCountSaver } from '@/hooks/stock/useCountSaver';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { Draft } from '@/hooks/useDraft';
-import { useQueueChanges } from '@/hooks/useQueueChanges';
-import { useToast } from '@/hooks/useToast';
 import { requestConfirmation } from '@/store/feedback-store';
 
 /** The item that is being counted, and what has been typed for it. */
@@ -18,7 +14,7 @@ export type CountEntry = { itemId: string; quantityText: string; isScanned: bool
 export type CountEntryState = {
   entry: CountEntry | null;
   line: TakeLine | null;
-  quantityError: QuantityError | null;
+  isSubmitted: boolean;
   isSaving: boolean;
   setQuantityText(text: string): void;
   /** Resolves to false when the user keeps a typed count that is not saved. */
@@ -26,14 +22,13 @@ export type CountEntryState = {
   /** Null closes the entry. Neither asks first. */
   selectItem(itemId: string | null, isScanned?: boolean): void;
   /** Resolves to whether the count was saved. An item picked from the list is followed by the next uncounted one. */
-  saveCount(): Promise<boolean>;
+  saveEntry(): Promise<boolean>;
 };
 
 export function useCountEntry(takeId: string, draft: Draft<CountEntry>): CountEntryState {
   const { t } = useTranslation(['stock', 'common']);
   const { database } = useAccount();
-  const { showSuccess } = useToast();
-  const { queueChanges, isSaving } = useQueueChanges();
+  const { saveCount, isSaving } = useCountSaver(takeId);
   const [entry, setEntry] = useState(draft.initialValue);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const itemId = entry?.itemId ?? null;
@@ -43,7 +38,6 @@ export function useCountEntry(takeId: string, draft: Draft<CountEntry>): CountEn
     { keepsPreviousData: true },
   );
   const line = lineQuery.data ?? null;
-  const { quantity, error } = parseQuantity(entry?.quantityText ?? '', { isZeroAllowed: true });
 
   function updateEntry(newEntry: CountEntry | null): void {
     setEntry(newEntry);
@@ -66,19 +60,12 @@ export function useCountEntry(takeId: string, draft: Draft<CountEntry>): CountEn
     });
   }
 
-  async function saveCount(): Promise<boolean> {
+  async function saveEntry(): Promise<boolean> {
     setIsSubmitted(true);
-    if (line === null || line.item_id !== entry?.itemId || quantity === null) return false;
-    const count = {
-      take_id: takeId,
-      item_id: line.item_id,
-      system_qty: line.quantity,
-      counted_qty: quantity,
-    };
-    const action = { changes: [buildCountInsert(count)], draftKey: getCountDraftKey(takeId) };
-    if (!(await queueChanges(action))) return false;
+    // `line` is the previous item's until the query for `entry.itemId` resolves.
+    if (line === null || line.item_id !== entry?.itemId) return false;
+    if (!(await saveCount(line, entry.quantityText))) return false;
 
-    showSuccess(t('count.saved', { name: line.name }));
     const nextLine = entry.isScanned
       ? null
       : await database.read((reader) => findNextUncountedLine(reader, takeId, line.name));
@@ -89,11 +76,11 @@ export function useCountEntry(takeId: string, draft: Draft<CountEntry>): CountEn
   return {
     entry,
     line,
-    quantityError: error === 'empty' && !isSubmitted ? null : error,
+    isSubmitted,
     isSaving,
     setQuantityText: (quantityText) => updateEntry(entry && { ...entry, quantityText }),
     confirmLeavingEntry,
     selectItem,
-    saveCount,
+    saveEntry,
   };
 }

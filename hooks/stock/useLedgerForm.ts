@@ -4,10 +4,12 @@ import { useAccount } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
 import { findRecipientName } from '@/db/stock/recipient-options';
 import type { StoreBalance } from '@/db/stock/stock-items';
+import { listStoreIds } from '@/db/stock/store-ids';
 import type { StockItem } from '@/domain/rows';
 import {
   buildStockCall,
   findLedgerFormErrors,
+  selectDestinationId,
   selectSource,
   type LedgerForm,
   type LedgerFormErrors,
@@ -70,6 +72,7 @@ export function useLedgerForm(options: LedgerFormOptions): LedgerFormState {
 
   const item = useRow('stock_items', values.itemId).data ?? null;
   const balances = useItemBalances(values.itemId).data ?? [];
+  const storeIds = useDatabaseQuery(['storeIds'], listStoreIds).data ?? [];
   const recipientQuery = useDatabaseQuery(['recipientName', values.recipientId], (reader) =>
     findRecipientName(reader, values.recipientId),
   );
@@ -84,7 +87,7 @@ export function useLedgerForm(options: LedgerFormOptions): LedgerFormState {
     callId,
     taskId,
     sourceId,
-    destinationId: values.destinationId === sourceId ? null : values.destinationId,
+    destinationId: kind === 'disburse' ? null : selectDestinationId(storeIds, sourceId, values.destinationId),
     recipientName: recipientQuery.data ?? null,
     available: source?.quantity ?? 0,
   };

@@ -7,6 +7,7 @@ import {
   openDisburseForm,
   openStockItem,
   openStockTakes,
+  openTake,
 } from './support/stock';
 
 test('a double tap whose response is lost disburses once, and the app says so after a restart', async ({
@@ -57,7 +58,7 @@ test('a disbursement elsewhere shows live, and a controller reverses it', async 
   await openStockItem(page, 'Shaft seal');
 
   await stock.disburse(2);
-  await page.getByRole('button', { name: 'To Priya Nair' }).click();
+  await page.getByRole('button', { name: 'Disbursed to Priya Nair' }).click();
   await page.getByRole('button', { name: 'Reverse this entry' }).click();
   await page.getByRole('button', { name: 'Confirm reversal' }).click();
 
@@ -98,6 +99,47 @@ test('a controller adds an item, receives it and transfers a part', async ({ api
   await expect(page.getByText('2.5 litres', { exact: true })).toBeVisible();
 });
 
+test('an item that is added from an unknown code is selected for counting', async ({ api, openDevice }) => {
+  await (await TestStock.create(api, 20)).openTake();
+  const device = await openDevice('controller');
+  const { page } = device;
+  await openTake(page, 'Depot store');
+  await page.getByRole('button', { name: 'Scan item' }).click();
+  await device.scan('S-404');
+
+  await page.getByRole('button', { name: 'Add item S-404' }).click();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await page.getByRole('textbox', { name: 'Name' }).fill('Gasket');
+  await page.getByRole('button', { name: 'Save item' }).click();
+
+  await expect(page.getByText('S-404 · each')).toBeVisible();
+});
+
+test('a scanned item is ready for its quantity', async ({ api, openDevice }) => {
+  await (await TestStock.create(api, 20, 'S-1044')).openTake();
+  const device = await openDevice('controller');
+  const { page } = device;
+  await openTake(page, 'Depot store');
+  await page.getByRole('button', { name: 'Scan item' }).click();
+
+  await device.scan('S-1044');
+
+  await expect(page.getByRole('textbox', { name: 'Counted quantity' })).toBeFocused();
+});
+
+test('a supervisor exports the variances from a take', async ({ api, openDevice }) => {
+  const stock = await TestStock.create(api, 20);
+  await stock.submitTake(await stock.countInNewTake(20, 17));
+  const { page } = await openDevice('supervisor');
+  await openTake(page, 'Depot store');
+  await page.getByRole('button', { name: 'Export variances' }).click();
+  const download = page.waitForEvent('download');
+
+  await page.getByRole('button', { name: 'Export and share' }).click();
+
+  expect((await download).suggestedFilename()).toMatch(/^Stock-take-variances-Depot-store-.*\.xlsx$/);
+});
+
 test('an approval that would go below zero names the item, and rejecting asks for its recount', async ({
   api,
   openDevice,
@@ -120,8 +162,7 @@ test('an approval that would go below zero names the item, and rejecting asks fo
 test('a controller cancels a take from its review', async ({ api, openDevice }) => {
   await (await TestStock.create(api, 20)).openTake();
   const { page } = await openDevice('controller');
-  await openStockTakes(page);
-  await page.getByRole('button', { name: /^Depot store.*Started/ }).click();
+  await openTake(page, 'Depot store');
   await page.getByRole('button', { name: 'Review and submit' }).click();
 
   await page.getByRole('button', { name: 'More actions' }).click();

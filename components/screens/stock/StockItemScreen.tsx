@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ItemOverview } from '@/components/stock/ItemOverview';
+import { ItemPrimaryButton } from '@/components/stock/ItemPrimaryButton';
 import { LedgerEntrySheet } from '@/components/stock/LedgerEntrySheet';
 import { LedgerRow } from '@/components/stock/LedgerRow';
-import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryState } from '@/components/ui/QueryState';
 import { ScreenList } from '@/components/ui/ScreenList';
@@ -44,15 +44,7 @@ export function StockItemScreen({ itemId, isInPane = false }: StockItemScreenPro
           />
         )
       }
-      footer={
-        isFound && (
-          <Button
-            icon="arrow-up"
-            label={t('form.disburse.title')}
-            onPress={() => router.push({ pathname: '/disburse', params: { itemId } })}
-          />
-        )
-      }
+      footer={isFound && <ItemPrimaryButton itemId={itemId} />}
     >
       <QueryState query={itemQuery} notFoundTitle={t('item.notFound')}>
         {(item) => (

@@ -27,6 +27,7 @@ export function StockScreen(): ReactElement {
   const { formatNumber } = useFormat();
   const isTablet = useIsTablet();
   const canManage = usePermission('manageStock');
+  const canImport = usePermission('manageOrganisation');
   const [filter, setFilter] = useState(NO_ITEM_FILTER);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const query = useStockItems(filter);
@@ -54,6 +55,9 @@ export function StockScreen(): ReactElement {
             title={t('list.emptyTitle')}
             message={t(canManage ? 'list.emptyMessage' : 'list.emptyMessageForOfficer')}
             action={canManage ? addAction : undefined}
+            secondaryAction={
+              canImport ? { label: t('list.import'), onPress: () => router.push('/import') } : undefined
+            }
           />
         </ScreenScrollView>
       </TabScreen>

@@ -36,16 +36,18 @@ export function StockTakesScreen(): ReactElement {
   const query = useTakes(listName === 'active');
 
   /** Opens the store's current take when it has one. */
-  const start = useAction(async (location_id: string) => {
+  const takeStart = useAction(async (location_id: string) => {
     const [activeTake] = await account.database.read((reader) =>
       findActiveTakes(createRowReader(reader), location_id),
     );
     const takeId = activeTake?.id ?? createUuid();
-    if (activeTake) showInfo(t('errors:take_already_open'));
-    else
+    if (activeTake) {
+      showInfo(t('errors:take_already_open'));
+    } else {
       await account.queueChanges({
         changes: [{ type: 'stock_takes.insert', record_id: takeId, payload: { location_id } }],
       });
+    }
     router.push(`/take/${takeId}`);
   });
 
@@ -65,7 +67,7 @@ export function StockTakesScreen(): ReactElement {
           <Button
             icon="add"
             label={t('takes.start')}
-            isLoading={start.isPending}
+            isLoading={takeStart.isPending}
             onPress={() => setIsPickerOpen(true)}
           />
         )
@@ -100,7 +102,7 @@ export function StockTakesScreen(): ReactElement {
         isOpen={isPickerOpen}
         title={t('takes.chooseStore')}
         isStoresOnly
-        onSelect={start.run}
+        onSelect={takeStart.run}
         onClose={() => setIsPickerOpen(false)}
       />
     </StackScreen>

@@ -1,11 +1,15 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
+import { LedgerFormScreen } from '@/components/screens/stock/LedgerFormScreen';
 import { StockItemFormScreen } from '@/components/screens/stock/StockItemFormScreen';
+import { StockItemScreen } from '@/components/screens/stock/StockItemScreen';
 import { StockTakeScreen } from '@/components/screens/stock/StockTakeScreen';
 import { findRow, findRows, upsertRows } from '@/db/rows';
 import { listPendingChanges } from '@/db/sync/pending-changes';
 import type { Account } from '@/services/account/open-account';
 import { renderScreen } from '@/tests/support/render-screen';
+import { scanCode } from '@/tests/support/screen-services';
 
 const TAKE_ID = '5f0c1f0e-7c0b-4a57-9d53-0d0e6f1a2b3c';
 
@@ -18,6 +22,7 @@ function storeOpenTake({ database, userId }: Account): Promise<void> {
     await upsertRows(transaction, 'stock_items', [
       { ...item, id: 'gasket', code: 'S-1', code_key: 's-1', name: 'Gasket' },
       { ...item, id: 'seal', code: 'S-2', code_key: 's-2', name: 'Shaft seal' },
+      { ...item, id: 'toner', code: 'S-3', code_key: 's-3', name: 'Toner' },
     ]);
     await upsertRows(
       transaction,
@@ -60,6 +65,12 @@ describe('counting', () => {
     expect(await screen.findByText(reason)).toBeOnTheScreen();
   });
 
+  it('announces the variance of the typed count', async () => {
+    await typeGasketCount('17');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Variance −3');
+  });
+
   it('saves a count of zero and continues with the next uncounted item', async () => {
     const { database } = await typeGasketCount('0');
 
@@ -85,6 +96,54 @@ describe('counting', () => {
     await screen.findByText('0 of 2 items counted');
 
     expect(screen.queryByRole('button', { name: /scan|submit/i })).toBeNull();
+  });
+});
+
+it('counts a line from the review of an open take', async () => {
+  const { account } = await renderScreen(<StockTakeScreen takeId={TAKE_ID} isReview />, {
+    arrange: storeOpenTake,
+  });
+  fireEvent.press(await screen.findByRole('radio', { name: 'Uncounted 2' }));
+
+  await pressButton(/^Gasket/);
+  fireEvent.changeText(await screen.findByLabelText('Counted quantity'), '17');
+  await pressButton('Save count');
+
+  await screen.findByText('1 of 2 items counted');
+  expect(await account.database.read((reader) => findRows(reader, 'stock_counts', {}))).toMatchObject([
+    { item_id: 'gasket', counted_qty: 17 },
+  ]);
+});
+
+it('preselects the only store for a receipt', async () => {
+  await renderScreen(<LedgerFormScreen kind="receive" itemId="seal" />, { arrange: storeOpenTake });
+
+  expect(await screen.findByRole('button', { name: 'To store: Depot store' })).toBeOnTheScreen();
+});
+
+it('does not offer an officer to add the item of an unknown code', async () => {
+  await renderScreen(<LedgerFormScreen kind="disburse" />, { role: 'officer', arrange: storeOpenTake });
+  await pressButton('Scan item');
+
+  await scanCode('S-404');
+
+  await screen.findByText('No stock item has the code S-404');
+  expect(screen.queryByRole('button', { name: 'Add item S-404' })).toBeNull();
+});
+
+describe('an item that no store has', () => {
+  it('offers a controller Receive instead of Disburse', async () => {
+    await renderScreen(<StockItemScreen itemId="toner" />, { role: 'controller', arrange: storeOpenTake });
+
+    await screen.findByRole('button', { name: 'Receive' });
+
+    expect(screen.queryByRole('button', { name: /Disburse|Transfer/ })).toBeNull();
+  });
+
+  it('tells an officer why it cannot be disbursed', async () => {
+    await renderScreen(<StockItemScreen itemId="toner" />, { role: 'officer', arrange: storeOpenTake });
+
+    expect(await screen.findByRole('button', { name: 'Out of stock' })).toBeDisabled();
   });
 });
 

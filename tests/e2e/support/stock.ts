@@ -32,6 +32,11 @@ export async function openStockTakes(page: Page): Promise<void> {
     .click();
 }
 
+export async function openTake(page: Page, storeName: string): Promise<void> {
+  await openStockTakes(page);
+  await page.getByRole('button', { name: new RegExp(`^${storeName}.*Started`) }).click();
+}
+
 /** Lets each disbursement reach the server, and drops its response. */
 export async function loseDisbursementResponses(page: Page): Promise<void> {
   await page.route('**/stock/disburse', async (route) => {
