@@ -33,7 +33,7 @@ const REASON_LABEL_KEYS = {
 
 /** The details of a transaction, and its reversal. It opens when it mounts. */
 export function LedgerEntrySheet({ entry, onClosed }: LedgerEntrySheetProps): ReactElement {
-  const { t } = useTranslation('stock');
+  const { t } = useTranslation(['stock', 'common']);
   const account = useAccount();
   const format = useFormat();
   const toast = useToast();
@@ -75,12 +75,21 @@ export function LedgerEntrySheet({ entry, onClosed }: LedgerEntrySheetProps): Re
         onPress={() => setReason('')}
       />
     ) : (
-      <OnlineButton
-        variant="danger"
-        label={t('ledger.confirmReverse')}
-        isLoading={reversal.isPending}
-        onPress={reversal.run}
-      />
+      // Cancel takes the first button's position, so that a double tap cannot confirm.
+      <>
+        <OnlineButton
+          variant="danger"
+          label={t('ledger.confirmReverse')}
+          isLoading={reversal.isPending}
+          onPress={reversal.run}
+        />
+        <Button
+          variant="secondary"
+          label={t('common:actions.cancel')}
+          isDisabled={reversal.isPending}
+          onPress={() => setReason(null)}
+        />
+      </>
     );
 
   return (

@@ -18,8 +18,10 @@ export function TakeDecisionButtons({ takeId, decision }: TakeDecisionButtonsPro
   const { t } = useTranslation('stock');
   const { approval, rejection, recountItems } = decision;
   const isOnline = useIsOnline();
+  // True from the server's answer until the pull that brings the take's new status.
+  const [isDecided, setIsDecided] = useState(false);
   // The server must have this device's counts and submission before it decides on them.
-  const isDisabled = useRecordSyncState(takeId) === 'waiting';
+  const isDisabled = useRecordSyncState(takeId) === 'waiting' || isDecided;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [reason, setReason] = useState('');
   const [isReasonMissing, setIsReasonMissing] = useState(false);
@@ -34,7 +36,14 @@ export function TakeDecisionButtons({ takeId, decision }: TakeDecisionButtonsPro
 
   async function rejectTake(): Promise<void> {
     if (reason.trim() === '') setIsReasonMissing(true);
-    else if (await rejection.run(reason.trim())) setIsSheetOpen(false);
+    else if (await rejection.run(reason.trim())) {
+      setIsDecided(true);
+      setIsSheetOpen(false);
+    }
+  }
+
+  async function approveTake(): Promise<void> {
+    if (await approval.run()) setIsDecided(true);
   }
 
   return (
@@ -51,7 +60,7 @@ export function TakeDecisionButtons({ takeId, decision }: TakeDecisionButtonsPro
           label={t('review.approve')}
           isDisabled={isDisabled}
           isLoading={approval.isPending}
-          onPress={approval.run}
+          onPress={approveTake}
         />
       </ButtonRow>
       <Sheet

@@ -38,7 +38,8 @@ export function TakeReview({ take }: { readonly take: TakeSummary }): ReactEleme
   }
 
   function renderFooter(): ReactNode {
-    if (canDecide) return <TakeDecisionButtons takeId={take.id} decision={decision} />;
+    if (canDecide)
+      return <TakeDecisionButtons key={take.submitted_at} takeId={take.id} decision={decision} />;
     if (!canSubmit) return null;
     const isBlocked = take.counted_count === 0 || lateCounts.length > 0 || isDuplicate;
     return (

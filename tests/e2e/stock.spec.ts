@@ -66,6 +66,19 @@ test('a disbursement elsewhere shows live, and a controller reverses it', async 
   expect(await stock.pullBalance()).toBe(5);
 });
 
+test('a double tap does not confirm a reversal', async ({ api, openDevice }) => {
+  const stock = await TestStock.create(api, 5);
+  await stock.disburse(2);
+  const { page } = await openDevice('controller');
+  await openStockItem(page, 'Shaft seal');
+  await page.getByRole('button', { name: 'Disbursed to Priya Nair' }).click();
+
+  await page.getByRole('button', { name: 'Reverse this entry' }).dblclick();
+
+  await expect(page.getByRole('button', { name: 'Reverse this entry' })).toBeVisible();
+  expect(await stock.pullBalance()).toBe(3);
+});
+
 test('a controller adds an item, receives it and transfers a part', async ({ api, openDevice }) => {
   await api.insertRow('locations', { name: 'Depot store', kind: 'store' });
   await api.insertRow('locations', { name: 'Annex store', kind: 'store' });
@@ -157,6 +170,21 @@ test('an approval that would go below zero names the item, and rejecting asks fo
 
   await expect(page.getByText('Sent back by a supervisor')).toBeVisible();
   await expect(page.getByText('Please count again: Shaft seal')).toBeVisible();
+});
+
+test('an approved take cannot be rejected while its new status is being pulled', async ({
+  api,
+  openDevice,
+}) => {
+  const stock = await TestStock.create(api, 20);
+  await stock.submitTake(await stock.countInNewTake(20, 17));
+  const { page } = await openDevice('supervisor');
+  await openTake(page, 'Depot store');
+  await page.route('**/sync?*', (route) => route.abort());
+
+  await page.getByRole('button', { name: 'Approve' }).click();
+
+  await expect(page.getByRole('button', { name: 'Reject' })).toBeDisabled();
 });
 
 test('a controller cancels a take from its review', async ({ api, openDevice }) => {
