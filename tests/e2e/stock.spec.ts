@@ -180,7 +180,8 @@ test('an approved take cannot be rejected while its new status is being pulled',
   await stock.submitTake(await stock.countInNewTake(20, 17));
   const { page } = await openDevice('supervisor');
   await openTake(page, 'Depot store');
-  await page.route('**/sync?*', (route) => route.abort());
+  // Each pull stays pending, so the device is online and keeps the old status.
+  await page.route('**/sync?*', () => undefined);
 
   await page.getByRole('button', { name: 'Approve' }).click();
 
