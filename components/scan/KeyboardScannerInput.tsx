@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
 import { useCodeInput } from '@/hooks/scan/useCodeInput';
+import { useAutoFocus } from '@/hooks/useAutoFocus';
 
 type KeyboardScannerInputProps = { readonly onSubmit: (code: string) => void };
 
@@ -11,11 +12,14 @@ type KeyboardScannerInputProps = { readonly onSubmit: (code: string) => void };
  * focused does not open the soft keyboard when `showSoftInputOnFocus` changes.
  */
 export function KeyboardScannerInput({ onSubmit }: KeyboardScannerInputProps): ReactElement {
+  const inputProps = useCodeInput(onSubmit);
+  const hasNativeAutoFocus = useAutoFocus(inputProps.ref, true);
+
   return (
     <TextInput
-      {...useCodeInput(onSubmit)}
+      {...inputProps}
       testID="keyboard-scanner-input"
-      autoFocus
+      autoFocus={hasNativeAutoFocus}
       showSoftInputOnFocus={false}
       disableKeyboardShortcuts
       autoCapitalize="none"
@@ -30,5 +34,5 @@ export function KeyboardScannerInput({ onSubmit }: KeyboardScannerInputProps): R
 
 const styles = StyleSheet.create({
   // Android does not focus a view of size 0.
-  input: { position: 'absolute', width: 1, height: 1, opacity: 0, pointerEvents: 'none' },
+  input: { position: 'absolute', width: 1, height: 1, opacity: 0 },
 });

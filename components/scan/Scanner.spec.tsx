@@ -1,8 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, ScrollView } from 'react-native';
 
 import { Scanner } from '@/components/scan/Scanner';
+import { Text } from '@/components/ui/Text';
 import { RuleError } from '@/domain/changes/rule-error';
 import type { ScanFeedback, ScanOutcome } from '@/hooks/scan/useScanner';
 import type { PermissionStatus } from '@/services/services';
@@ -88,6 +89,17 @@ it('listens for a keyboard scanner without opening the soft keyboard', async () 
     autoFocus: true,
     showSoftInputOnFocus: false,
   });
+});
+
+it('does not let a tap on the panel blur the input of a keyboard scanner', async () => {
+  await renderScreen(
+    <Scanner title="Scan" onScan={jest.fn()}>
+      <Text>Results</Text>
+    </Scanner>,
+  );
+  await screen.findByTestId('barcode-camera');
+
+  expect(screen.UNSAFE_getByType(ScrollView).props.keyboardShouldPersistTaps).toBe('always');
 });
 
 it('stops the camera in the background', async () => {

@@ -13,6 +13,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { RADII, SIZES, SPACING } from '@/constants/layout';
 import { DARK_THEME } from '@/constants/theme';
+import { MAX_TITLE_FONT_SCALE } from '@/constants/typography';
 import { isCameraRefused } from '@/hooks/scan/useCameraAccess';
 import { useScanner, type ScanHandler } from '@/hooks/scan/useScanner';
 import { useHasOverlay } from '@/hooks/useOverlayPresence';
@@ -55,6 +56,7 @@ export function Scanner({
   const [isEntryOpen, setIsEntryOpen] = useState(false);
   const panelRef = useRef<ScrollView>(null);
   const isRefused = isCameraRefused(scanner.access);
+  const isEntryShown = isEntryOpen || isRefused;
   const isLandscape = width > height;
   const hasPanel = Boolean(children) || Boolean(footer);
   const cameraPadding = {
@@ -88,7 +90,7 @@ export function Scanner({
               tone="white"
               isCentered
               numberOfLines={2}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
               style={styles.title}
             >
               {title}
@@ -105,7 +107,7 @@ export function Scanner({
               {!isRefused && <TorchButton scanner={scanner} />}
             </View>
           </View>
-          {(isEntryOpen || isRefused) && (
+          {isEntryShown && (
             <View style={styles.entry}>
               <CodeEntry
                 placeholder={t('entry.placeholder')}
@@ -126,7 +128,8 @@ export function Scanner({
         >
           <ScrollView
             ref={panelRef}
-            keyboardShouldPersistTaps="handled"
+            // With "handled", a tap beside a control would blur `KeyboardScannerInput`.
+            keyboardShouldPersistTaps={isEntryShown ? 'handled' : 'always'}
             contentContainerStyle={styles.panelContent}
           >
             {children}

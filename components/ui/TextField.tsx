@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
@@ -9,6 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text, type TextTone } from '@/components/ui/Text';
 import { SIZES, SPACING } from '@/constants/layout';
 import { FONTS, MAX_FONT_SCALE } from '@/constants/typography';
+import { useAutoFocus } from '@/hooks/useAutoFocus';
 import { useTheme } from '@/hooks/useTheme';
 
 export type FieldAction = {
@@ -33,6 +34,7 @@ export type TextFieldProps = FieldProps &
 const VERBATIM_INPUT_PROPS = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false } as const;
 
 export function TextField({
+  ref,
   label,
   isLabelHidden,
   isRequired,
@@ -45,6 +47,7 @@ export function TextField({
   action,
   isMono = false,
   isPassword = false,
+  autoFocus = false,
   onFocus,
   onBlur,
   ...inputProps
@@ -53,12 +56,17 @@ export function TextField({
   const theme = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  const hasNativeAutoFocus = useAutoFocus(inputRef, autoFocus);
+  useImperativeHandle(ref, () => inputRef.current as TextInput, []);
 
   return (
     <Field {...{ label, isLabelHidden, isRequired, error, warning, hint, style }}>
       <View style={[getInputBoxStyle(theme, Boolean(error), isFocused), icon && styles.boxWithIcon]}>
         {icon && <Icon name={icon} size={18} tone="secondary" />}
         <TextInput
+          ref={inputRef}
+          autoFocus={hasNativeAutoFocus}
           aria-label={label}
           accessibilityHint={error ?? undefined}
           maxFontSizeMultiplier={MAX_FONT_SCALE}

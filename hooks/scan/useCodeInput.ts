@@ -1,4 +1,4 @@
-import { useRef, type RefObject } from 'react';
+import { useLayoutEffect, useRef, useState, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 
 type CodeInputProps = {
@@ -15,6 +15,13 @@ type CodeInputProps = {
 export function useCodeInput(onSubmit: (code: string) => void): CodeInputProps {
   const inputRef = useRef<TextInput>(null);
   const textRef = useRef('');
+  const [submitCount, setSubmitCount] = useState(0);
+
+  // The native input ignores a `clear` that comes before the render of its last change. A scanner's last character and
+  // its Enter often arrive in one frame, and the next code would then be appended to this one.
+  useLayoutEffect(() => {
+    if (submitCount > 0) inputRef.current?.clear();
+  }, [submitCount]);
 
   return {
     ref: inputRef,
@@ -25,7 +32,7 @@ export function useCodeInput(onSubmit: (code: string) => void): CodeInputProps {
     onSubmitEditing() {
       const text = textRef.current;
       textRef.current = '';
-      inputRef.current?.clear();
+      setSubmitCount((count) => count + 1);
       onSubmit(text);
     },
   };
