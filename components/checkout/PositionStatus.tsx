@@ -38,15 +38,26 @@ export function PositionStatus({ fix }: { readonly fix: PositionFix }): ReactEle
   }
 
   const { message, tone } = describeFix();
+  const status = (
+    <>
+      <Icon name={fix.status === 'found' ? 'location' : 'location-outline'} size={15} tone={tone} />
+      <Text variant="caption" tone="secondary" style={styles.message}>
+        {message}
+      </Text>
+    </>
+  );
+  // The accuracy of a watched position changes with every fix, so only the absence of a position is announced.
+  const hasFailed = fix.status !== 'pending' && fix.status !== 'found';
 
   return (
     <View style={!isCompact && styles.row}>
-      <LiveRegion message={message} style={styles.row}>
-        <Icon name={fix.status === 'found' ? 'location' : 'location-outline'} size={15} tone={tone} />
-        <Text variant="caption" tone="secondary" style={styles.message}>
-          {message}
-        </Text>
-      </LiveRegion>
+      {hasFailed ? (
+        <LiveRegion message={message} style={styles.row}>
+          {status}
+        </LiveRegion>
+      ) : (
+        <View style={styles.row}>{status}</View>
+      )}
       {tone === 'warning' && (
         <Button {...getAction()} variant="text" size="small" style={!isCompact && styles.action} />
       )}
