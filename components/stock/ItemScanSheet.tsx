@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { useAccount } from '@/context/AccountContext';
 import { lookUpCode } from '@/db/scan/look-up-code';
 import type { StockItem } from '@/domain/rows';
+import { isCodeTooLong, parseLocationLabel } from '@/domain/scan/match-code';
 import type { ScanFeedback } from '@/hooks/scan/useScanner';
 import { useAction } from '@/hooks/useAction';
 import { usePermission } from '@/hooks/useProfile';
@@ -27,7 +28,7 @@ export function ItemScanSheet({ isOpen, onSelect, onClose, onClosed }: ItemScanS
   const { database } = useAccount();
   const canManage = usePermission('manageStock');
   const isFocused = useIsFocused();
-  const [unknownCode, setUnknownCode] = useState<string | null>(null);
+  const [addableCode, setAddableCode] = useState<string | null>(null);
   const itemFormCodeRef = useRef<string | null>(null);
 
   async function findItems(code: string): Promise<StockItem[]> {
@@ -37,7 +38,8 @@ export function ItemScanSheet({ isOpen, onSelect, onClose, onClosed }: ItemScanS
 
   async function handleScan(code: string): Promise<ScanFeedback> {
     const [item, otherItem] = await findItems(code);
-    setUnknownCode(item === undefined ? code : null);
+    const isAddable = item === undefined && parseLocationLabel(code) === null && !isCodeTooLong(code);
+    setAddableCode(isAddable ? code : null);
     if (item === undefined) return { outcome: 'unknown', message: t('scan.unknown', { code }) };
     if (otherItem !== undefined) return { outcome: 'unknown', message: t('scan.ambiguous', { code }) };
     onSelect(item.id);
@@ -68,18 +70,18 @@ export function ItemScanSheet({ isOpen, onSelect, onClose, onClosed }: ItemScanS
       title={t('scan.title')}
       footer={
         canManage &&
-        unknownCode !== null && (
+        addableCode !== null && (
           <Button
             icon="add"
-            label={t('scan.add', { code: unknownCode })}
-            onPress={() => openItemForm(unknownCode)}
+            label={t('scan.add', { code: addableCode })}
+            onPress={() => openItemForm(addableCode)}
           />
         )
       }
       onScan={handleScan}
       onClose={onClose}
       onClosed={() => {
-        setUnknownCode(null);
+        setAddableCode(null);
         onClosed?.();
       }}
     />

@@ -131,6 +131,16 @@ it('does not offer an officer to add the item of an unknown code', async () => {
   expect(screen.queryByRole('button', { name: 'Add item S-404' })).toBeNull();
 });
 
+it('does not offer to add an item for the label of a room', async () => {
+  await renderScreen(<LedgerFormScreen kind="receive" />, { role: 'controller', arrange: storeOpenTake });
+  await pressButton('Scan item');
+
+  await scanCode('tagstead:location:0b8f6c1e-3d52-4c1a-9f47-2a6e5d7c8b90');
+
+  await screen.findByText(/^No stock item has the code/);
+  expect(screen.queryByRole('button', { name: /^Add item/ })).toBeNull();
+});
+
 describe('an item that no store has', () => {
   it('offers a controller Receive instead of Disburse', async () => {
     await renderScreen(<StockItemScreen itemId="toner" />, { role: 'controller', arrange: storeOpenTake });
