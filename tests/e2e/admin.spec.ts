@@ -61,6 +61,39 @@ test('a duplicate that was just added can be merged', async ({ openDevice, api }
   );
 });
 
+test('an invitation to a mistyped address is replaced by a new one and a merge', async ({
+  openDevice,
+  organisation,
+  api,
+}) => {
+  const email = `lea.${organisation.logins.officer.email}`;
+  const mistypedEmail = `x${email}`;
+  for (const invitedEmail of [mistypedEmail, email]) {
+    await api.client.POST('/users', {
+      body: { display_name: 'Léa Moreau', email: invitedEmail, role: 'officer', language: 'en' },
+    });
+  }
+  const mistypedProfile = (await api.pullRows('user_profiles')).find(
+    (profile) => profile.email === mistypedEmail,
+  );
+  const device = await openDevice('supervisor');
+  const { page } = device;
+  await device.restart(`/manage/people/${mistypedProfile?.id}`);
+
+  await page.getByRole('button', { name: 'Merge into another' }).click();
+  await page.getByRole('button', { name: new RegExp(email) }).waitFor();
+  await page.getByRole('button', { name: 'Merge', exact: true }).click();
+  await page.getByRole('button', { name: 'Merge them' }).click();
+
+  await expect
+    .poll(async () =>
+      (await api.pullRows('user_profiles')).filter(
+        ({ display_name, active }) => active && display_name === 'Léa Moreau',
+      ),
+    )
+    .toMatchObject([{ email }]);
+});
+
 test('a tablet shows a person beside the list', async ({ openDevice, api }) => {
   await api.insertRow('user_profiles', { display_name: 'Zoé Martin' });
   const device = await openDevice('supervisor');
