@@ -5,6 +5,7 @@ import { AssetStatusPill } from '@/components/assets/AssetStatusPill';
 import { SyncStatePill } from '@/components/sync/SyncStatePill';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
+import { MAX_TITLE_FONT_SCALE } from '@/constants/typography';
 import type { Asset } from '@/domain/rows';
 
 export function AssetHeading({ asset }: { readonly asset: Asset }): ReactElement {
@@ -17,7 +18,7 @@ export function AssetHeading({ asset }: { readonly asset: Asset }): ReactElement
         <AssetStatusPill asset={asset} />
         <SyncStatePill recordId={asset.id} />
       </View>
-      <Text role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+      <Text role="heading" variant="title" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
         {asset.description}
       </Text>
     </View>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DisposeSheet } from '@/components/assets/DisposeSheet';
+import { ExtendSheet } from '@/components/checkout/ExtendSheet';
 import { PhotoSourceSheet } from '@/components/photos/PhotoSourceSheet';
 import { LabelSheet } from '@/components/transfer/LabelSheet';
 import { ActionSheet } from '@/components/ui/ActionSheet';
@@ -15,7 +16,7 @@ import { useAssetDeletion } from '@/hooks/assets/useAssetDeletion';
 import { useAssetPhotos } from '@/hooks/assets/useAssetPhotos';
 import { usePermission } from '@/hooks/useProfile';
 
-export type AssetSheetName = 'menu' | 'photo' | 'verify' | 'label' | 'dispose';
+export type AssetSheetName = 'menu' | 'photo' | 'verify' | 'extend' | 'label' | 'dispose';
 
 type AssetSheetsProps = {
   readonly asset: AssetSummary;
@@ -23,7 +24,7 @@ type AssetSheetsProps = {
   readonly onOpenSheet: (name: AssetSheetName | null) => void;
 };
 
-/** The menu of Asset detail and the sheets that it opens. */
+/** The sheets of Asset detail. They are outside its two layouts, so that rotation keeps their input. */
 export function AssetSheets({ asset, openSheet, onOpenSheet }: AssetSheetsProps): ReactElement {
   const { t } = useTranslation(['assets', 'photos', 'transfer', 'common']);
   const canRetire = usePermission('retireAssets');
@@ -94,6 +95,7 @@ export function AssetSheets({ asset, openSheet, onOpenSheet }: AssetSheetsProps)
         onAdd={(newPhotos) => void addPhotos(newPhotos)}
       />
       <VerifyAssetSheet {...getSheetProps('verify')} asset={asset} />
+      <ExtendSheet {...getSheetProps('extend')} asset={asset} />
       <LabelSheet
         {...getSheetProps('label')}
         subtitle={asset.code}

@@ -106,7 +106,7 @@ export function NarrowAssetDetail({
         />
         <View style={[styles.sheet, { backgroundColor: colors.background }]}>
           <AssetHeading asset={asset} />
-          <AssetOverview asset={asset} onVerify={() => onOpenSheet('verify')} />
+          <AssetOverview asset={asset} onOpenSheet={onOpenSheet} />
           <Segmented
             label={t('detail.sections')}
             options={SECTIONS.map((value) => ({ value, label: t(`detail.${value}`) }))}

@@ -69,7 +69,7 @@ export function WideAssetDetail({
           onOpenPhoto={onOpenPhoto}
           onAddPhoto={() => onOpenSheet('photo')}
         />
-        <AssetOverview asset={asset} onVerify={() => onOpenSheet('verify')} />
+        <AssetOverview asset={asset} onOpenSheet={onOpenSheet} />
         <View style={styles.columns}>
           <View style={styles.column}>
             <SectionHeader title={t('detail.history')} />

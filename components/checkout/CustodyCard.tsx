@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { ExtendSheet } from '@/components/checkout/ExtendSheet';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -17,17 +16,18 @@ import type { Asset } from '@/domain/rows';
 import { useDueStatus } from '@/hooks/checkout/useDueStatus';
 import { useRow } from '@/hooks/useRow';
 
+type CustodyCardProps = { readonly asset: Asset; readonly onExtend: () => void };
+
 /** At the default text size. With less room the button moves below the holder. */
 const MIN_HOLDER_WIDTH = 190;
 
 /** Who has the asset and until when. Renders nothing unless it is checked out. */
-export function CustodyCard({ asset }: { readonly asset: Asset }): ReactElement | null {
+export function CustodyCard({ asset, onExtend }: CustodyCardProps): ReactElement | null {
   const { t } = useTranslation('checkout');
   const holder = useRow('user_profiles', asset.holder_user_id).data;
   const location = useRow('locations', asset.location_id).data;
   const dueStatus = useDueStatus(asset.due_at);
   const { fontScale } = useWindowDimensions();
-  const [isExtending, setIsExtending] = useState(false);
   if (!hasOpenCheckOut(asset)) return null;
 
   const isWithPerson = asset.holder_user_id !== null;
@@ -35,35 +35,32 @@ export function CustodyCard({ asset }: { readonly asset: Asset }): ReactElement 
   const holderPath = isWithPerson ? `/person/${asset.holder_user_id}` : `/location/${asset.location_id}`;
 
   return (
-    <>
-      <Card style={styles.card}>
-        <Touchable
-          onPress={() => router.push(holderPath)}
-          style={[styles.holder, { flexBasis: MIN_HOLDER_WIDTH * fontScale }]}
-        >
-          {isWithPerson ? <Avatar name={name} size={44} /> : <IconTile icon="location-outline" tone="info" />}
-          <View style={styles.text}>
-            <Text variant="headline">
-              {t(isWithPerson ? 'custody.withPerson' : 'custody.atLocation', { name })}
-            </Text>
-            <Text variant="caption" tone={dueStatus.tone === 'neutral' ? 'secondary' : dueStatus.tone}>
-              {dueStatus.label}
-            </Text>
-            {holder?.active === false && <Pill label={t('person.deactivated')} />}
-          </View>
-        </Touchable>
-        {asset.deleted_at === null && (
-          <Button
-            variant="secondary"
-            size="small"
-            label={t(asset.due_at === null ? 'extend.set' : 'extend.action')}
-            onPress={() => setIsExtending(true)}
-            style={styles.button}
-          />
-        )}
-      </Card>
-      <ExtendSheet asset={asset} isOpen={isExtending} onClose={() => setIsExtending(false)} />
-    </>
+    <Card style={styles.card}>
+      <Touchable
+        onPress={() => router.push(holderPath)}
+        style={[styles.holder, { flexBasis: MIN_HOLDER_WIDTH * fontScale }]}
+      >
+        {isWithPerson ? <Avatar name={name} size={44} /> : <IconTile icon="location-outline" tone="info" />}
+        <View style={styles.text}>
+          <Text variant="headline">
+            {t(isWithPerson ? 'custody.withPerson' : 'custody.atLocation', { name })}
+          </Text>
+          <Text variant="caption" tone={dueStatus.tone === 'neutral' ? 'secondary' : dueStatus.tone}>
+            {dueStatus.label}
+          </Text>
+          {holder?.active === false && <Pill label={t('person.deactivated')} />}
+        </View>
+      </Touchable>
+      {asset.deleted_at === null && (
+        <Button
+          variant="secondary"
+          size="small"
+          label={t(asset.due_at === null ? 'extend.set' : 'extend.action')}
+          onPress={onExtend}
+          style={styles.button}
+        />
+      )}
+    </Card>
   );
 }
 

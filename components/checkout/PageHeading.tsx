@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
+import { MAX_TITLE_FONT_SCALE } from '@/constants/typography';
 
 type PageHeadingProps = {
   readonly picture: ReactNode;
@@ -27,7 +28,7 @@ export function PageHeading({
       <View style={styles.row}>
         {picture}
         <View style={styles.text}>
-          <Text role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+          <Text role="heading" variant="title" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
             {title}
           </Text>
           {subtitle !== '' && (

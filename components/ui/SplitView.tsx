@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState, type EmptyStateProps } from '@/components/ui/EmptyState';
 import { SIZES } from '@/constants/layout';
 import { useIsTablet } from '@/hooks/useIsTablet';
+import { useHasOverlay } from '@/hooks/useOverlayPresence';
 import { useTheme } from '@/hooks/useTheme';
 
 type SplitViewProps = {
@@ -13,15 +14,25 @@ type SplitViewProps = {
   readonly placeholder: EmptyStateProps;
 };
 
+/** Follows the window's width, except that an open sheet keeps the detail pane: unmounting it would lose typed text. */
+function useIsSplit(): boolean {
+  const isTablet = useIsTablet();
+  const hasOverlay = useHasOverlay();
+  const [wasSplit, setWasSplit] = useState(isTablet);
+  const isSplit = isTablet || (wasSplit && hasOverlay);
+  if (isSplit !== wasSplit) setWasSplit(isSplit);
+  return isSplit;
+}
+
 export function SplitView({ list, detail, placeholder }: SplitViewProps): ReactElement {
   const { colors } = useTheme();
-  const isTablet = useIsTablet();
+  const isSplit = useIsSplit();
 
   // `list` keeps its position in the tree, so that rotation preserves its state.
   return (
     <View style={styles.container}>
-      <View style={isTablet ? [styles.listPane, { borderColor: colors.border }] : styles.pane}>{list}</View>
-      {isTablet && <View style={styles.pane}>{detail || <EmptyState {...placeholder} />}</View>}
+      <View style={isSplit ? [styles.listPane, { borderColor: colors.border }] : styles.pane}>{list}</View>
+      {isSplit && <View style={styles.pane}>{detail || <EmptyState {...placeholder} />}</View>}
     </View>
   );
 }

@@ -33,7 +33,7 @@ export function PeopleScreen(): ReactElement {
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const isTablet = useIsTablet();
   const people = searchItems(query.data?.filter(FILTERS[filterName]) ?? [], searchText.trim());
-  const detailId = isTablet ? (selectedId ?? people[0]?.id) : undefined;
+  const detailId = selectedId ?? people[0]?.id;
   const filterOptions = FILTER_NAMES.map((value) => ({ value, label: t(`people.filters.${value}`) }));
 
   function renderRow({ id, display_name, staff_number, email, role, active }: Person): ReactElement {
@@ -45,7 +45,7 @@ export function PeopleScreen(): ReactElement {
         badge={<SyncStatePill recordId={id} />}
         leading={<Avatar name={display_name} tone={active ? undefined : 'neutral'} />}
         hasChevron={!isTablet}
-        isSelected={id === detailId}
+        isSelected={isTablet && id === detailId}
         onPress={() => (isTablet ? setSelectedId(id) : router.push(`/manage/people/${id}`))}
       />
     );

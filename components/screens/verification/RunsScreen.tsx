@@ -55,7 +55,7 @@ export function RunsScreen(): ReactElement {
   const query = usePagedDatabaseQuery<RunWithProgress>(['runs', status, userId], (reader, page) =>
     listRuns(reader, status, userId, page),
   );
-  const selectedRunId = isTablet ? (chosenRunId ?? query.data?.[0]?.id) : undefined;
+  const selectedRunId = chosenRunId ?? query.data?.[0]?.id;
 
   function getStatusLabel(labelledStatus: RunStatus): string {
     const runCount = runCounts?.[labelledStatus] ?? 0;
@@ -98,7 +98,7 @@ export function RunsScreen(): ReactElement {
                 <View style={styles.entry}>
                   <RunCard
                     run={run}
-                    isSelected={run.id === selectedRunId}
+                    isSelected={isTablet && run.id === selectedRunId}
                     onPress={() => (isTablet ? setChosenRunId(run.id) : router.push(`/run/${run.id}`))}
                   />
                 </View>
