@@ -82,6 +82,7 @@ export class OrganisationStore implements RowReader {
       if (!originalEntries.has(key)) originalEntries.set(key, previous);
       const isEdit =
         previous && !dequal(pickEditableValues(table, previous.row), pickEditableValues(table, row));
+      const assigneeIds = table === 'tasks' ? [(row as Row<'tasks'>).assignee_id] : [];
       this.revision += 1;
       this.entries.set(key, {
         table,
@@ -89,7 +90,7 @@ export class OrganisationStore implements RowReader {
         revision: this.revision,
         isDeleted,
         editedBy: previous && !isEdit ? previous.editedBy : editedBy,
-        assigneeIds: [...(previous?.assigneeIds ?? []), ...('title' in row ? [row.assignee_id] : [])],
+        assigneeIds: [...(previous?.assigneeIds ?? []), ...assigneeIds],
       });
     };
     return {
@@ -97,8 +98,9 @@ export class OrganisationStore implements RowReader {
       findRows: (table, filter) => this.findRows(table, filter),
       putRows: async (table, rows) => {
         for (const row of rows) {
-          const isKept = TABLE_STREAMS[table] === 'history' && (await this.findRow(table, row.id)) !== null;
-          if (!isKept) putEntry(table, row, false);
+          const isImmutable =
+            TABLE_STREAMS[table] === 'history' && (await this.findRow(table, row.id)) !== null;
+          if (!isImmutable) putEntry(table, row, false);
         }
       },
       deleteRows: async (table, ids) => {

@@ -17,7 +17,7 @@ const failRequest = (): Promise<never> => Promise.reject(new TypeError('Network 
 /** Drops, delays and repeats about a fifth of the requests, and expires the access token now and then. */
 export function createNetworkFaults(random: Random): NetworkFaults {
   const lateRequests = new Set<Promise<unknown>>();
-  const wait = (): Promise<void> => delay(random.nextInteger(MAX_DELAY_MS));
+  const waitForRandomDelay = (): Promise<void> => delay(random.nextInteger(MAX_DELAY_MS));
 
   const faults: RequestInterceptor[] = [
     function dropRequest() {
@@ -29,7 +29,7 @@ export function createNetworkFaults(random: Random): NetworkFaults {
     },
     async function delayResponse(_request, send) {
       const response = await send();
-      await wait();
+      await waitForRandomDelay();
       return response;
     },
     async function repeatRequest(_request, send) {
@@ -38,7 +38,7 @@ export function createNetworkFaults(random: Random): NetworkFaults {
       return second;
     },
     function deliverAfterTimeout({ url, init }) {
-      const lateRequest = wait()
+      const lateRequest = waitForRandomDelay()
         .then(() => fetch(url, { ...init, signal: null }))
         .then((response) => response.arrayBuffer())
         .catch(() => undefined)

@@ -12,7 +12,7 @@ function listResolutions({ state, type, problem }: PendingChange): Resolution[] 
   return [{ kind: 'retry' }, { kind: 'discard' }, { kind: 'discard' }];
 }
 
-/** Decides on each refused change as a user might, or discards them all when `isDiscarding`. */
+/** Decides on each refused change at random, or discards them all when `isDiscarding`. */
 export async function resolveRefusals(device: SimulatedDevice, isDiscarding = false): Promise<void> {
   const changes = await device.app.listPendingChanges();
   const change = changes.find(isRefusedChange);

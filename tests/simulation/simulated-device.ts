@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import type Sqlite from 'better-sqlite3';
+
 import type { Resolution } from '@/db/sync/resolve-changes';
 import type { Role, Row, TableName } from '@/domain/rows';
 import type { UserAction } from '@/services/account/open-account';
@@ -102,10 +104,10 @@ export class SimulatedDevice {
     await this.restart();
   }
 
-  private getDatabase() {
-    return [...this.storage.databases.values()][0] as NonNullable<
-      ReturnType<typeof this.storage.databases.get>
-    >;
+  private getDatabase(): Sqlite.Database {
+    const [database] = this.storage.databases.values();
+    if (database === undefined) throw new Error('The device has not opened its database');
+    return database;
   }
 
   private listQueuedIds(): string[] {
@@ -120,13 +122,13 @@ export class SimulatedDevice {
 
   /** A kill lands before or after the effect of a step. */
   private async runStep<Result>(step: () => Promise<Result>): Promise<Result> {
-    const passBoundary = (): void => {
+    const decrementKillCounter = (): void => {
       this.stepsUntilKill -= 1;
       if (this.isKilled) throw new Error('The app was killed');
     };
-    passBoundary();
+    decrementKillCounter();
     const result = await step();
-    passBoundary();
+    decrementKillCounter();
     return result;
   }
 

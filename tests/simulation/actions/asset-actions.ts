@@ -1,3 +1,4 @@
+import { runAssetIndexStep } from '@/db/assets/asset-index';
 import type { Asset, Schemas } from '@/domain/rows';
 import { buildAssetInsert, buildAssetUpdate, buildMovementInsert } from '@/tests/support/build-changes';
 
@@ -25,6 +26,8 @@ async function buildMovementValues(
 }
 
 export const ASSET_ACTIONS: readonly SimulatedAction[] = [
+  // A TestDevice has no background indexer.
+  { weight: 8, perform: ({ app }) => app.account.database.write(runAssetIndexStep) },
   defineChangeAction(
     10,
     async (device) => {

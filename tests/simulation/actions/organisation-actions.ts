@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { TableName } from '@/domain/rows';
 import { buildCategoryInsert, buildLocationInsert, buildPersonInsert } from '@/tests/support/build-changes';
 
+import type { SimulatedDevice } from '../simulated-device';
 import { createName, defineChangeAction, type SimulatedAction } from './action';
 
 const NAMED_TABLES = [
@@ -13,7 +14,18 @@ const NAMED_TABLES = [
   'cost_centres',
 ] satisfies TableName[];
 
+async function mergeRecords(device: SimulatedDevice): Promise<unknown> {
+  const table = device.random.pickItem(['locations', 'categories'] as const);
+  const source = await device.pickRow(table, 'merged_into_id IS NULL');
+  const target = await device.pickRow(table, 'merged_into_id IS NULL');
+  if (source === undefined || target === undefined) return undefined;
+  return device.app.account.api.POST('/merge', {
+    body: { table, source_id: source.id, target_id: target.id },
+  });
+}
+
 export const ORGANISATION_ACTIONS: readonly SimulatedAction[] = [
+  { weight: 1, perform: mergeRecords },
   defineChangeAction(2, async ({ random }) =>
     random.pickItem([
       buildCategoryInsert(createName()),

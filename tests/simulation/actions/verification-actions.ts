@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { getItemId } from '@/domain/verification/verification-item';
+import { buildMovementInsert } from '@/tests/support/build-changes';
 
 import { ACTIVE_ASSET, CONDITIONS, createName, defineChangeAction, type SimulatedAction } from './action';
 
@@ -35,6 +36,13 @@ export const VERIFICATION_ACTIONS: readonly SimulatedAction[] = [
     },
     'verification',
   ),
+  // "Move here", which an undo of the scan reverses.
+  defineChangeAction(2, async (device) => {
+    const item = await device.pickRow('verification_items', 'found_location_id != registered_location_id');
+    if (!item?.found_location_id) return undefined;
+    const asset = await device.pickRow('assets', `id = '${item.asset_id}'`);
+    return asset && buildMovementInsert(asset, { kind: 'move', to_location_id: item.found_location_id });
+  }),
   defineChangeAction(2, async (device) => {
     const item = await device.pickRow('verification_items', 'at IS NOT NULL');
     return item && { type: 'verification_items.delete', record_id: item.id, payload: {} };
