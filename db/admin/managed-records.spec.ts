@@ -1,6 +1,7 @@
 import { listManagedLocations } from '@/db/admin/managed-records';
 import { resetAssetIndex } from '@/db/assets/asset-index';
 import { upsertRows } from '@/db/rows';
+import { resetServerState } from '@/db/sync/store-page';
 import type { Asset } from '@/domain/rows';
 import type { Account } from '@/services/account/open-account';
 import { buildAssetRow } from '@/tests/support/build-asset-row';
@@ -54,6 +55,14 @@ describe.each([
     await storeAsset({ location_id: yard.record_id });
     await account.queueChanges({ changes: [yard] });
     expect(await getCountsByName()).toEqual({ Depot: 0, Library: 0, Yard: 1 });
+  });
+
+  it('omit the assets that a new download has not delivered again', async () => {
+    await account.database.write((transaction) =>
+      resetServerState(transaction, account.api.getSession().profile),
+    );
+    await account.database.write(completeAssetIndex);
+    expect(await getCountsByName()).toEqual({ Depot: 0, Library: 0 });
   });
 
   it('are the same after the index is rebuilt', async () => {
