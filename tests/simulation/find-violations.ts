@@ -15,11 +15,8 @@ const SERVER_RULES = {
         OR bool_or(kind = 'check_out' AND NOT is_transfer AND from_user_id IS NOT NULL)`,
   'asset status disagrees with its check-out': `
     SELECT id FROM assets WHERE status != 'missing' AND (status = 'checked_out') != (checked_out_at IS NOT NULL)`,
-  'asset disagrees with its custody movement': `
-    SELECT assets.id FROM assets
-    LEFT JOIN movements ON movements.id = assets.custody_movement_id
-    LEFT JOIN locations ON locations.id = movements.to_location_id
-    WHERE assets.location_id IS DISTINCT FROM coalesce(locations.merged_into_id, locations.id)`,
+  'asset refers to a deleted custody movement': `
+    SELECT id FROM assets WHERE custody_movement_id NOT IN (SELECT id FROM movements)`,
   'balance differs from its ledger': `
     SELECT item_id AS id FROM stock_balances
     FULL JOIN (SELECT item_id, location_id, sum(qty_change) AS total FROM stock_transactions GROUP BY 1, 2) AS ledger

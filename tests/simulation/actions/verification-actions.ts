@@ -1,9 +1,23 @@
 import { randomUUID } from 'node:crypto';
 
+import { buildUndoChange } from '@/domain/verification/build-scan-change';
 import { getItemId } from '@/domain/verification/verification-item';
 import { buildMovementInsert } from '@/tests/support/build-changes';
 
+import type { SimulatedDevice } from '../simulated-device';
 import { ACTIVE_ASSET, CONDITIONS, createName, defineChangeAction, type SimulatedAction } from './action';
+
+/** "Move here", and half of the time an undo of the scan, which reverses it. */
+async function moveToFoundRoom(device: SimulatedDevice): Promise<void> {
+  const item = await device.pickRow('verification_items', 'found_location_id != registered_location_id');
+  if (!item?.found_location_id) return;
+  const asset = await device.pickRow('assets', `id = '${item.asset_id}'`);
+  if (asset === undefined) return;
+  const move = buildMovementInsert(asset, { kind: 'move', to_location_id: item.found_location_id });
+  await device.saveAction({ changes: [move] });
+  if (device.random.nextBoolean(0.5))
+    await device.saveAction({ changes: [buildUndoChange(item.run_id, asset.id)] });
+}
 
 export const VERIFICATION_ACTIONS: readonly SimulatedAction[] = [
   defineChangeAction(1, async (device) => {
@@ -36,13 +50,7 @@ export const VERIFICATION_ACTIONS: readonly SimulatedAction[] = [
     },
     'verification',
   ),
-  // "Move here", which an undo of the scan reverses.
-  defineChangeAction(2, async (device) => {
-    const item = await device.pickRow('verification_items', 'found_location_id != registered_location_id');
-    if (!item?.found_location_id) return undefined;
-    const asset = await device.pickRow('assets', `id = '${item.asset_id}'`);
-    return asset && buildMovementInsert(asset, { kind: 'move', to_location_id: item.found_location_id });
-  }),
+  { weight: 3, perform: moveToFoundRoom },
   defineChangeAction(2, async (device) => {
     const item = await device.pickRow('verification_items', 'at IS NOT NULL');
     return item && { type: 'verification_items.delete', record_id: item.id, payload: {} };
