@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 export type Unsubscribe = () => void;
@@ -83,11 +83,24 @@ export type ScannerService = {
   BarcodeCamera: ComponentType<BarcodeCameraProps>;
 };
 
-/** `uris` are temporary, upright JPEG files of at most 1600 px on the long edge; empty when the user cancels. */
-export type PhotoPickResult = { status: 'picked'; uris: string[] } | { status: 'denied' | 'blocked' };
+export type PhotoCameraHandle = { capturePhoto(): Promise<string> };
 
+export type PhotoCameraProps = {
+  readonly ref: Ref<PhotoCameraHandle>;
+  readonly isTorchOn: boolean;
+  /** `capturePhoto` rejects before this call. */
+  readonly onReady: () => void;
+  readonly onError: () => void;
+  readonly style?: StyleProp<ViewStyle>;
+};
+
+/** `uris` is empty when the user cancels. `isTruncated` is true when they chose more than `maxCount`. */
+export type PhotoPickResult = { uris: string[]; isTruncated: boolean };
+
+/** Each photo is the URI of a temporary, upright JPEG file of at most 1600 px on the long edge. */
 export type PhotoPickerService = {
-  takePhoto(): Promise<PhotoPickResult>;
+  /** Needs the permission of `ScannerService`. The camera runs while this component is mounted. */
+  PhotoCamera: ComponentType<PhotoCameraProps>;
   pickPhotos(maxCount: number): Promise<PhotoPickResult>;
 };
 

@@ -1,7 +1,4 @@
 import { create } from 'zustand';
 
-/**
- * True from opening the system's camera or gallery until its photos are stored. iOS reports no change of app state
- * for either.
- */
+/** True from opening the gallery until its photos are stored. iOS reports no change of app state for it. */
 export const useIsPhotoPickerOpen = create<boolean>(() => false);

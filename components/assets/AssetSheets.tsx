@@ -92,7 +92,7 @@ export function AssetSheets({ asset, openSheet, onOpenSheet }: AssetSheetsProps)
       <PhotoSourceSheet
         {...getSheetProps('photo')}
         remainingCount={LIMITS.photoCount - photos.length}
-        onAdd={(newPhotos) => void addPhotos(newPhotos)}
+        onAdd={addPhotos}
       />
       <VerifyAssetSheet {...getSheetProps('verify')} asset={asset} />
       <ExtendSheet {...getSheetProps('extend')} asset={asset} />

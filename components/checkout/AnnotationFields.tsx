@@ -50,8 +50,8 @@ export function AnnotationFields({ editor, recipientName }: AnnotationFieldsProp
       </ButtonRow>
       <PhotoSourceSheet
         isOpen={isPhotoSheetOpen}
-        remainingCount={LIMITS.photoCount}
-        onAdd={(photos) => setDetails({ photos })}
+        remainingCount={LIMITS.photoCount - draft.photos.length}
+        onAdd={(photos) => setDetails({ photos: [...draft.photos, ...photos] })}
         onClose={() => setIsPhotoSheetOpen(false)}
       />
     </>

@@ -9,14 +9,14 @@ import { Touchable } from '@/components/ui/Touchable';
 import { RADII } from '@/constants/layout';
 import { MAX_CONSTRAINED_FONT_SCALE } from '@/constants/typography';
 import { LIMITS } from '@/domain/limits';
-import type { DraftPhoto } from '@/domain/photos/draft-photo';
+import type { PhotoTarget } from '@/hooks/photos/usePhotoImport';
 import { usePhotoTileSize } from '@/hooks/photos/usePhotoTileSize';
 import { useTheme } from '@/hooks/useTheme';
 
 type AddPhotoTileProps = {
   /** How many photos the record already has. The tile is hidden at the limit. */
   readonly photoCount: number;
-  readonly onAdd: (photos: DraftPhoto[]) => void;
+  readonly onAdd: PhotoTarget['onAdd'];
 };
 
 export function AddPhotoTile({ photoCount, onAdd }: AddPhotoTileProps): ReactElement {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useState, type ReactElement } from 'react';
 
 import { PhotoField } from '@/components/photos/PhotoField';
@@ -6,6 +6,7 @@ import type { DraftPhoto } from '@/domain/photos/draft-photo';
 import type { PhotoPickResult } from '@/services/services';
 import { pressControl } from '@/tests/support/asset-screens';
 import { renderScreen } from '@/tests/support/render-screen';
+import { createScreenServices, PHOTO_URI, PhotoCamera } from '@/tests/support/screen-services';
 
 function PhotoForm(): ReactElement {
   const [photos, setPhotos] = useState<DraftPhoto[]>([]);
@@ -14,18 +15,24 @@ function PhotoForm(): ReactElement {
 }
 
 function buildSelection(photoCount: number): PhotoPickResult {
-  return { status: 'picked', uris: Array.from({ length: photoCount }, () => 'data:image/jpeg;base64,/9j/') };
+  return { uris: Array.from({ length: photoCount }, () => PHOTO_URI), isTruncated: false };
 }
 
 async function chooseFromGallery(result: PhotoPickResult | Promise<PhotoPickResult>): Promise<void> {
-  const pick = async (): Promise<PhotoPickResult> => result;
-  await renderScreen(<PhotoForm />, { services: { photoPicker: { takePhoto: pick, pickPhotos: pick } } });
+  const pickPhotos = async (): Promise<PhotoPickResult> => result;
+  await renderScreen(<PhotoForm />, { services: { photoPicker: { PhotoCamera, pickPhotos } } });
   fireEvent.press(screen.getByRole('button', { name: 'Add photo' }));
   fireEvent.press(await screen.findByText('Choose from gallery'));
 }
 
+async function openCamera(): Promise<void> {
+  await pressControl('Add photo');
+  await pressControl('Take a photo');
+  await waitFor(() => expect(screen.getByLabelText('Take photo')).toBeEnabled());
+}
+
 it('takes the first 10 photos of a larger selection', async () => {
-  await chooseFromGallery(buildSelection(12));
+  await chooseFromGallery({ ...buildSelection(10), isTruncated: true });
 
   expect(await screen.findByLabelText('Photo 10 of 10')).toBeOnTheScreen();
   expect(screen.getByText('There was room for only 10 more photos.')).toBeOnTheScreen();
@@ -61,8 +68,37 @@ it('sets the cover from the viewer', async () => {
   expect(await screen.findByLabelText('Photo 2 of 2, Cover')).toBeOnTheScreen();
 });
 
-it('links to the settings when access is blocked', async () => {
-  await chooseFromGallery({ status: 'blocked' });
+it('adds each photo from the camera as it is taken', async () => {
+  await renderScreen(<PhotoForm />);
+  await openCamera();
+
+  await pressControl('Take photo');
+  await screen.findByText('1 photo added');
+  await pressControl('Take photo');
+  await screen.findByText('2 photos added');
+
+  expect(screen.getByLabelText('Photo 2 of 2', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+it('closes the camera at the photo limit', async () => {
+  await chooseFromGallery(buildSelection(9));
+  await screen.findByLabelText('Photo 9 of 9');
+  await openCamera();
+
+  await pressControl('Take photo');
+
+  await waitFor(() => expect(screen.queryByLabelText('Take photo')).toBeNull());
+  expect(screen.getByLabelText('Photo 10 of 10')).toBeOnTheScreen();
+});
+
+it('links to the settings when the camera is blocked', async () => {
+  const { scanner } = createScreenServices();
+  await renderScreen(<PhotoForm />, {
+    services: { scanner: { ...scanner, requestPermission: async () => 'blocked' } },
+  });
+
+  await pressControl('Add photo');
+  await pressControl('Take a photo');
 
   expect(await screen.findByText('Open settings')).toBeOnTheScreen();
 });

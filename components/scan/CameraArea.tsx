@@ -1,18 +1,16 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { CameraPermissionNotice } from '@/components/scan/CameraPermissionNotice';
 import { TONE_ICONS } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { RADII, SPACING } from '@/constants/layout';
 import { DARK_THEME, FIXED_COLORS, type Tone } from '@/constants/theme';
-import { ColorSchemeContext } from '@/context/ColorSchemeContext';
 import { useServices } from '@/context/ServicesContext';
-import { isCameraRefused, type CameraAccess } from '@/hooks/scan/useCameraAccess';
+import { isCameraRefused } from '@/hooks/scan/useCameraAccess';
 import type { ScannerState, ScanOutcome } from '@/hooks/scan/useScanner';
 
 type CameraAreaProps = {
@@ -31,36 +29,9 @@ const OUTCOME_TONES: Record<ScanOutcome, Tone> = {
   unknown: 'danger',
 };
 
-function PermissionNotice({ access }: { readonly access: CameraAccess }): ReactElement {
-  const { t } = useTranslation(['scan', 'common']);
-  return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.notice}>
-      <ColorSchemeContext value="dark">
-        <Icon name="videocam-off-outline" size={32} tone="secondary" />
-        <Text role="heading" variant="heading" isCentered>
-          {t('permission.title')}
-        </Text>
-        <Text tone="secondary" isCentered>
-          {t('permission.message')}
-        </Text>
-        <View style={styles.noticeActions}>
-          {access.permission === 'denied' && (
-            <Button size="small" label={t('permission.allow')} onPress={access.requestPermission} />
-          )}
-          <Button
-            size="small"
-            variant={access.permission === 'denied' ? 'secondary' : 'primary'}
-            label={t('common:actions.openSettings')}
-            onPress={access.openSettings}
-          />
-        </View>
-      </ColorSchemeContext>
-    </ScrollView>
-  );
-}
-
 /** The camera picture with its viewfinder and the result of the last scan. */
 export function CameraArea({ scanner, hint, style, children }: CameraAreaProps): ReactElement {
+  const { t } = useTranslation('scan');
   const { BarcodeCamera } = useServices().scanner;
   const { access, feedback } = scanner;
   const isRefused = isCameraRefused(access);
@@ -82,7 +53,7 @@ export function CameraArea({ scanner, hint, style, children }: CameraAreaProps):
         style={styles.topScrim}
       />
       {children}
-      {isRefused && <PermissionNotice access={access} />}
+      {isRefused && <CameraPermissionNotice access={access} message={t('permission.message')} />}
       <View style={[styles.centre, !isRefused && styles.fill]}>
         {!isRefused && <View style={styles.viewfinder} />}
         <View style={styles.caption}>
@@ -125,19 +96,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADII.tile,
     backgroundColor: FIXED_COLORS.scrim,
-  },
-  notice: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.sm,
-    padding: SPACING.page,
-  },
-  noticeActions: {
-    marginTop: SPACING.sm,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    gap: SPACING.sm,
   },
 });

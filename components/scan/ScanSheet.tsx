@@ -31,7 +31,9 @@ function SheetScanner({ onScan }: { readonly onScan: ScanHandler }): ReactElemen
       <CodeEntry placeholder={t('entry.sheetPlaceholder')} onSubmit={scanner.submitTypedCode} />
       <CameraArea scanner={scanner} hint={t('hint')} style={[styles.camera, { height }]}>
         <View style={styles.torch}>
-          {!isCameraRefused(scanner.access) && <TorchButton scanner={scanner} />}
+          {!isCameraRefused(scanner.access) && (
+            <TorchButton isOn={scanner.isTorchOn} onPress={scanner.toggleTorch} />
+          )}
         </View>
       </CameraArea>
     </>

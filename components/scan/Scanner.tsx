@@ -104,7 +104,7 @@ export function Scanner({
                   onPress={() => setIsEntryOpen(!isEntryOpen)}
                 />
               )}
-              {!isRefused && <TorchButton scanner={scanner} />}
+              {!isRefused && <TorchButton isOn={scanner.isTorchOn} onPress={scanner.toggleTorch} />}
             </View>
           </View>
           {isEntryShown && (

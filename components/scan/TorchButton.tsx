@@ -3,17 +3,18 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { ColorSchemeContext } from '@/context/ColorSchemeContext';
-import type { ScannerState } from '@/hooks/scan/useScanner';
 
-export function TorchButton({ scanner }: { readonly scanner: ScannerState }): ReactElement {
+type TorchButtonProps = { readonly isOn: boolean; readonly onPress: () => void };
+
+export function TorchButton({ isOn, onPress }: TorchButtonProps): ReactElement {
   const { t } = useTranslation('scan');
   return (
     <ColorSchemeContext value="dark">
       <IconButton
         icon="flashlight"
-        variant={scanner.isTorchOn ? 'primary' : 'scrim'}
-        label={t(scanner.isTorchOn ? 'torch.turnOff' : 'torch.turnOn')}
-        onPress={scanner.toggleTorch}
+        variant={isOn ? 'primary' : 'scrim'}
+        label={t(isOn ? 'torch.turnOff' : 'torch.turnOn')}
+        onPress={onPress}
       />
     </ColorSchemeContext>
   );

@@ -8,10 +8,10 @@ import {
   insertReferences,
   openAsset,
   openAssetsTab,
-  takePhoto,
   tapButton,
 } from './support/assets';
 import { expect, test } from './support/fixtures';
+import { takePhotos } from './support/photos';
 
 async function scanWithKeyboard(page: Page, code: string): Promise<void> {
   await expect(page.getByTestId('keyboard-scanner-input')).toBeFocused();
@@ -48,7 +48,7 @@ test('a photo taken offline survives a cleared cache and restarts, as a draft an
   const { page } = device;
   await device.setOffline(true);
   await tapButton(page, 'Register');
-  await takePhoto(page);
+  await takePhotos(page);
   await fillAssetForm(page, 'A-0001', 'Dell Latitude');
   await page.getByRole('button', { name: 'Location: Room 1' }).click({ trial: true });
 

@@ -4,6 +4,7 @@ import type { Device } from './support/device';
 import { drawSignature } from './support/draw-signature';
 import { expect, test } from './support/fixtures';
 import { checkOutRadios, registerRadios, type Radio } from './support/radios';
+import { takePhotos } from './support/photos';
 
 function scanRadios(device: Device, radios: readonly Radio[]): Promise<void> {
   return device.scan(...radios.map(({ code }) => code));
@@ -120,8 +121,7 @@ test('the note, photo and signature of an offline batch reach a supervisor’s h
   await page.getByRole('button', { name: 'Continue with 2 assets' }).click();
   await page.getByRole('radio', { name: 'Me', exact: true }).click();
   await page.getByLabel('Note').fill('Roads crew');
-  await page.getByRole('button', { name: 'Add photo' }).click();
-  await page.getByRole('button', { name: 'Take a photo' }).click();
+  await takePhotos(page);
   await page.getByRole('button', { name: 'Photo 1 of 1', exact: true }).waitFor();
   await drawSignature(page);
   await page.getByRole('button', { name: 'Use signature' }).click();

@@ -1,7 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { insertLaptop, openAsset, takePhoto, tapButton } from './support/assets';
+import { insertLaptop, openAsset, tapButton } from './support/assets';
 import { expect, test } from './support/fixtures';
+import { takePhotos } from './support/photos';
 
 const CENTRE = { x: 195, y: 420 };
 const SCREEN_WIDTH = 390;
@@ -87,7 +88,7 @@ test('the viewer stays open when the asset’s layout changes', async ({ api, op
   await insertLaptop(api);
   const { page } = await openDevice('officer');
   await openAsset(page, 'A-0001');
-  await takePhoto(page);
+  await takePhotos(page);
   await tapButton(page, 'Photo 1 of 1');
 
   await page.setViewportSize({ width: 1180, height: 820 });

@@ -22,8 +22,7 @@ test('a stored photo survives a restart and the eviction of the cache', async ({
   const device = await openDevice('signed-out');
   await device.page.evaluate(async () => {
     const { photoPicker, documentFiles, cacheFiles } = window.preview.services;
-    const result = await photoPicker.takePhoto();
-    for (const uri of result.status === 'picked' ? result.uris : []) {
+    for (const uri of (await photoPicker.pickPhotos(1)).uris) {
       await documentFiles.importFile(uri, 'photos/a.jpg');
       await cacheFiles.importFile(uri, 'photos/b.jpg');
     }
@@ -54,8 +53,8 @@ test('a large photo from a file is resized to 1600 px', async ({ openDevice }) =
   );
 
   const height = await page.evaluate(async () => {
-    const result = await window.preview.services.photoPicker.pickPhotos(1);
-    const response = await fetch(result.status === 'picked' ? String(result.uris[0]) : '');
+    const { uris } = await window.preview.services.photoPicker.pickPhotos(1);
+    const response = await fetch(String(uris[0]));
     return (await createImageBitmap(await response.blob())).height;
   });
 

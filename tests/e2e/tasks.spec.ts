@@ -4,7 +4,8 @@ import { TestStock } from '@/tests/support/test-stock';
 
 import { drawSignature } from './support/draw-signature';
 import { expect, test } from './support/fixtures';
-import { addPhoto, openTask, openTasksTab, setTaskStatus, writeNoteWithPhoto } from './support/tasks';
+import { openTask, openTasksTab, setTaskStatus, writeNoteWithPhoto } from './support/tasks';
+import { takePhotos } from './support/photos';
 
 const TITLE = 'Service the borehole pump';
 
@@ -57,7 +58,7 @@ test('a service job runs from assignment to sign-off', async ({ api, openDevice 
     await officer.setOffline(true);
     await setTaskStatus(page, 'Done');
     await page.getByRole('textbox', { name: 'Work done' }).fill('Replaced the shaft seal.');
-    await addPhoto(page, 'Take a photo');
+    await takePhotos(page);
     await page.getByRole('textbox', { name: 'Signed off by' }).fill('Ada Obi');
     await drawSignature(page);
     await page.getByRole('button', { name: 'Use signature' }).click();

@@ -1,11 +1,19 @@
 import { act } from '@testing-library/react-native';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useImperativeHandle } from 'react';
 import { View } from 'react-native';
 
-import type { BarcodeCameraProps, DatePickerProps, Position, Services } from '@/services/services';
+import type {
+  BarcodeCameraProps,
+  DatePickerProps,
+  PhotoCameraProps,
+  Position,
+  Services,
+} from '@/services/services';
 import { createNodeServices, type NodeServices } from '@/tests/support/node-services';
 
 export type ScreenServices = Services & NodeServices;
+
+export const PHOTO_URI = 'data:image/jpeg;base64,/9j/';
 
 const runningCameras = new Set<BarcodeCameraProps['onCodeRead']>();
 
@@ -21,6 +29,12 @@ function BarcodeCamera({ onCodeRead }: BarcodeCameraProps): ReactElement {
     return () => void runningCameras.delete(onCodeRead);
   }, [onCodeRead]);
   return <View testID="barcode-camera" />;
+}
+
+export function PhotoCamera({ ref, onReady }: PhotoCameraProps): ReactElement {
+  useImperativeHandle(ref, () => ({ capturePhoto: async () => PHOTO_URI }));
+  useEffect(() => onReady(), [onReady]);
+  return <View />;
 }
 
 /** Select a day with `fireEvent(screen.getByTestId('date-picker'), 'select', day)`, then press Done. */
@@ -49,10 +63,7 @@ export function createScreenServices(overrides: Partial<ScreenServices> = {}): S
       },
     },
     scanner: { requestPermission: async () => 'granted', BarcodeCamera },
-    photoPicker: {
-      takePhoto: async () => ({ status: 'picked', uris: [] }),
-      pickPhotos: async () => ({ status: 'picked', uris: [] }),
-    },
+    photoPicker: { PhotoCamera, pickPhotos: async () => ({ uris: [], isTruncated: false }) },
     datePicker: { presentation: 'inline', DatePicker },
     documents: { pickDocument: async () => null, shareFile: jest.fn(async () => undefined) },
     shareText: jest.fn(async () => undefined),

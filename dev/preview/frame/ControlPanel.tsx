@@ -59,7 +59,7 @@ export function ControlPanel({ getAppWindow }: ControlPanelProps): ReactElement 
         {scanMessage && <p role="status">{scanMessage}</p>}
         <SettingSelect label="Camera access" name="cameraPermission" options={PERMISSION_OPTIONS} />
         <SettingSelect
-          label="Photos"
+          label="Gallery photos"
           name="photoSource"
           options={{ Generated: 'generated', 'From a file': 'file' }}
         />

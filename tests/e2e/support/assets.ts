@@ -51,8 +51,3 @@ export async function fillAssetForm(page: Page, code: string, description: strin
   await chooseOption(page, 'Category', 'Laptop');
   await chooseOption(page, 'Location', 'Room 1');
 }
-
-export async function takePhoto(page: Page): Promise<void> {
-  await tapButton(page, 'Add photo');
-  await tapButton(page, 'Take a photo');
-}

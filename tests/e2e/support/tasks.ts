@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { takePhotos } from './photos';
 
 export async function openTasksTab(page: Page, statusLabel?: string): Promise<void> {
   await page.getByRole('tab', { name: 'Tasks' }).click();
@@ -18,13 +19,7 @@ export async function setTaskStatus(page: Page, statusLabel: string): Promise<vo
     .click();
 }
 
-export async function addPhoto(page: Page, source: 'Take a photo' | 'Choose from gallery'): Promise<void> {
-  await page.getByRole('button', { name: 'Add photo' }).click();
-  await page.getByRole('button', { name: source }).click();
-  await page.getByRole('button', { name: 'Remove: Photo 1' }).waitFor();
-}
-
 export async function writeNoteWithPhoto(page: Page, text: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Add a note' }).fill(text);
-  await addPhoto(page, 'Take a photo');
+  await takePhotos(page);
 }

@@ -6,11 +6,11 @@ import {
   insertReferences,
   openAsset,
   openAssetsTab,
-  takePhoto,
   tapButton,
 } from '@/tests/e2e/support/assets';
 
 import type { Scene, SceneContext } from '../scene';
+import { openCamera, takePhotos } from '@/tests/e2e/support/photos';
 
 const OWN_DEVICE = { hasOwnDevice: true } as const;
 const SUPERVISOR = { role: 'supervisor' } as const;
@@ -50,7 +50,7 @@ async function openRegisterForm({ page }: SceneContext): Promise<void> {
 async function leaveDraft(context: SceneContext): Promise<void> {
   const { page } = context;
   await openRegisterForm(context);
-  await takePhoto(page);
+  await takePhotos(page);
   await page.getByRole('textbox', { name: 'Description' }).fill('Lenovo ThinkPad T14');
   await chooseOption(page, 'Category', 'Laptop');
   await page.getByRole('button', { name: 'Category: Laptop' }).click({ trial: true });
@@ -182,7 +182,7 @@ export const scenes = [
     async (context) => {
       const { page } = context;
       await openRegisterForm(context);
-      await takePhoto(page);
+      await takePhotos(page);
       await page.getByRole('textbox', { name: 'Description' }).fill('Lenovo ThinkPad T14');
       await chooseOption(page, 'Category', 'Laptop');
       await chooseOption(page, 'Location', 'Room 12');
@@ -231,13 +231,30 @@ export const scenes = [
     await context.page.getByText('Take a photo').waitFor();
   }),
   createScene(
+    'photo-camera',
+    async (context) => {
+      await openRegisterForm(context);
+      await openCamera(context.page);
+      await tapButton(context.page, 'Take photo');
+      await context.page.getByText('1 photo added').waitFor();
+    },
+    OWN_DEVICE,
+  ),
+  createScene('photo-camera-denied', async (context) => {
+    await context.device.setPermission('camera', 'denied');
+    await openRegisterForm(context);
+    await openCamera(context.page);
+    await context.page.getByText('Camera access is off').waitFor();
+  }),
+  createScene(
     'photo-progress',
     async (context) => {
       const { page, device } = context;
       await device.updateSettings({ photoSource: 'file' });
       await openRegisterForm(context);
       // An intercepted file chooser stays pending.
-      await Promise.all([page.waitForEvent('filechooser'), takePhoto(page)]);
+      await tapButton(page, 'Add photo');
+      await Promise.all([page.waitForEvent('filechooser'), tapButton(page, 'Choose from gallery')]);
       await page.getByText('Adding photos').waitFor();
     },
     OWN_DEVICE,

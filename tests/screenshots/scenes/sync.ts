@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import {
   causeCustodyConflict,
   causeDuplicateCode,
@@ -11,12 +9,7 @@ import {
 import { openSettings } from '@/tests/e2e/support/settings';
 
 import type { Scene } from '../scene';
-
-async function addPhoto(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Add photo' }).first().click();
-  await page.getByRole('button', { name: 'Take a photo' }).click();
-  await page.getByRole('status').waitFor();
-}
+import { takePhotos } from '@/tests/e2e/support/photos';
 
 export const scenes = [
   { name: 'synced', role: 'supervisor', steps: ({ page }) => openSettings(page) },
@@ -26,7 +19,7 @@ export const scenes = [
     organisation: 'empty',
     steps: async ({ page, device, api }) => {
       const asset = await prepareOfflineAsset({ device, api });
-      await addPhoto(page);
+      await takePhotos(page);
       await editCondition(device, asset, 'Poor');
       await checkOutToSelf(device, asset);
       await device.restart('/settings');
@@ -52,7 +45,7 @@ export const scenes = [
     organisation: 'empty',
     steps: async ({ page, device, api }) => {
       await prepareOfflineAsset({ device, api });
-      await addPhoto(page);
+      await takePhotos(page);
       await page.route('**/photos', (route) =>
         route.fulfill({
           status: 422,

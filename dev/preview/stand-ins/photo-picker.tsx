@@ -1,5 +1,8 @@
+import { type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
+import { Image, type ImageStyle, type StyleProp } from 'react-native';
+
 import { photoPickerService } from '@/services/device/photo-picker-service';
-import type { PhotoPickerService, PhotoPickResult } from '@/services/services';
+import type { PhotoCameraProps, PhotoPickerService, PhotoPickResult } from '@/services/services';
 
 import { getSettings } from '../settings-store';
 
@@ -40,15 +43,25 @@ async function pickPhotos(maxCount: number): Promise<PhotoPickResult> {
   const { photoSource, galleryPhotoCount } = getSettings();
   if (photoSource === 'file') return photoPickerService.pickPhotos(maxCount);
   return {
-    status: 'picked',
     uris: Array.from({ length: Math.min(maxCount, galleryPhotoCount) }, generatePhoto),
+    isTruncated: galleryPhotoCount > maxCount,
   };
 }
 
-export const photoPickerStandIn: PhotoPickerService = {
-  async takePhoto() {
-    const { cameraPermission } = getSettings();
-    return cameraPermission === 'granted' ? pickPhotos(1) : { status: cameraPermission };
-  },
-  pickPhotos,
-};
+/** Shows the generated photo that the next capture returns. */
+function PhotoCamera({ ref, onReady, style }: PhotoCameraProps): ReactElement {
+  const [uri, setUri] = useState(generatePhoto);
+  const notifyReady = useEffectEvent(onReady);
+
+  useEffect(() => notifyReady(), []);
+  useImperativeHandle(ref, () => ({
+    async capturePhoto() {
+      setUri(generatePhoto());
+      return uri;
+    },
+  }));
+
+  return <Image aria-hidden source={{ uri }} style={style as StyleProp<ImageStyle>} />;
+}
+
+export const photoPickerStandIn: PhotoPickerService = { PhotoCamera, pickPhotos };
