@@ -12,7 +12,7 @@ import { createOrganisation, getSharedServer } from '@/tests/support/go-server';
 
 import { captureVariant, expectNoAxeViolations } from './capture-variant';
 import type { Scene, SceneContext } from './scene';
-import { type VariantName, VARIANTS } from './variants';
+import { type Variant, type VariantName, VARIANTS } from './variants';
 
 type Options = { area?: string; scene?: string; variant?: string; axe?: boolean };
 
@@ -121,10 +121,15 @@ function defineSceneTests(area: string, scene: Scene): void {
   const variantNames = (scene.variants ?? (Object.keys(VARIANTS) as VariantName[])).filter((name) =>
     matchesFilter(name, options.variant),
   );
-  const frenchNames = scene.lastPress ? variantNames.filter((name) => 'language' in VARIANTS[name]) : [];
-  const otherNames = variantNames.filter((name) => !frenchNames.includes(name));
-  defineSceneTest(area, scene, 'en', otherNames);
-  defineSceneTest(area, scene, 'fr', frenchNames);
+  const getRunLanguage = ({ language = 'en' }: Variant): string => (scene.lastPress ? language : 'en');
+  for (const language of ['en', 'fr', 'es']) {
+    defineSceneTest(
+      area,
+      scene,
+      language,
+      variantNames.filter((name) => getRunLanguage(VARIANTS[name]) === language),
+    );
+  }
 }
 
 const areas = readdirSync(SCENE_DIRECTORY).map((fileName) => path.parse(fileName).name);

@@ -3,7 +3,7 @@ import type { DisplayName } from '@/dev/preview/preview-settings';
 export type Variant = {
   displayName: DisplayName;
   colorScheme?: 'dark';
-  language?: 'fr';
+  language?: 'fr' | 'es';
   textScale?: number;
   hasLongNames?: true;
 };
@@ -15,6 +15,7 @@ export const VARIANTS = {
   'phone-long-names': { displayName: 'phone', hasLongNames: true },
   'phone-large-text': { displayName: 'phone', textScale: 2 },
   'small-french': { displayName: 'small-phone', language: 'fr' },
+  'small-spanish': { displayName: 'small-phone', language: 'es' },
   'tablet-light': { displayName: 'tablet-landscape' },
   'tablet-dark': { displayName: 'tablet-landscape', colorScheme: 'dark' },
   'tablet-portrait': { displayName: 'tablet-portrait' },
