@@ -184,7 +184,14 @@ export const scenes = [
   }),
   // The asset's screen has another layout on tablets, and switching to it closes the sheet.
   createScene('extend', openExtendSheet, {
-    variants: ['phone-light', 'phone-dark', 'phone-long-names', 'phone-large-text', 'small-french'],
+    variants: [
+      'phone-light',
+      'phone-dark',
+      'phone-long-names',
+      'phone-large-text',
+      'small-french',
+      'small-spanish',
+    ],
   }),
   createScene('extend-tablet', openExtendSheet, {
     displayName: 'tablet-landscape',

@@ -13,7 +13,7 @@ export const scenes = [
     name: 'shortcuts',
     role: 'officer',
     displayName: 'small-phone',
-    variants: ['small-french'],
+    variants: ['small-french', 'small-spanish'],
     steps: async ({ page }) => {
       await waitForHome(page);
       await page.getByRole('button', { name: /^Honda EU22i/ }).scrollIntoViewIfNeeded();
