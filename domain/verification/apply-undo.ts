@@ -31,26 +31,22 @@ function splitHistory(movements: readonly Movement[], runId: string, actor: Acto
 }
 
 /**
- * Also undoes the move from the item's registered room to the room of the scan, if the scan's author or `actor` made
- * it, the asset has not moved since and no scan remains.
+ * Also undoes a "Move here": the asset's latest movement, by the scan's author or `actor`, from the item's registered
+ * room to the room of an earlier undone scan. A remaining scan keeps the move.
  */
 function includeMove(history: ScanHistory, asset: Asset, item: VerificationItem, actor: Actor): ScanHistory {
   const { undone, remaining, remainingScans } = history;
-  const move = remaining.find(
-    ({ id, kind, at, from_location_id, to_location_id, by_user_id }) =>
-      id === asset.custody_movement_id &&
-      kind === 'move' &&
-      undone.some((scan) => at >= scan.at) &&
-      from_location_id === item.registered_location_id &&
-      to_location_id === item.found_location_id &&
-      (by_user_id === item.by_user_id || by_user_id === actor.id),
-  );
+  const move = remaining.at(-1);
   if (move === undefined || remainingScans.length > 0) return history;
-  return {
-    undone: [...undone, move],
-    remaining: remaining.filter(({ id }) => id !== move.id),
-    remainingScans,
-  };
+  const isMoveHere =
+    undone.some((scan) => move.at >= scan.at && move.to_location_id === scan.to_location_id) &&
+    move.id === asset.custody_movement_id &&
+    move.kind === 'move' &&
+    move.from_location_id === item.registered_location_id &&
+    (move.by_user_id === item.by_user_id || move.by_user_id === actor.id);
+  return isMoveHere
+    ? { undone: [...undone, move], remaining: remaining.slice(0, -1), remainingScans }
+    : history;
 }
 
 /** Reverts each value that the undone movements set and that nothing has changed since. */

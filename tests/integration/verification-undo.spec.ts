@@ -1,6 +1,6 @@
 import { buildScanChange, buildUndoChange } from '@/domain/verification/build-scan-change';
 import { setUpRunScenario } from '@/tests/integration/support/run-scenario';
-import { buildAssetUpdate } from '@/tests/support/build-changes';
+import { buildAssetUpdate, buildMovementInsert } from '@/tests/support/build-changes';
 import { buildRunStatusUpdate } from '@/tests/support/build-run-changes';
 
 const scenario = setUpRunScenario();
@@ -96,6 +96,23 @@ it('marks the asset missing when a supervisor undoes a scan of a submitted run',
   expect(await supervisor.getAsset(chairId)).toMatchObject({ status: 'missing' });
 });
 
+it('keeps a move that preceded the scan in its room', async () => {
+  const { officer, laptopId, room1Id, room2Id } = scenario;
+  const runId = await scenario.createRun(scenario.id);
+  const move = buildMovementInsert(await officer.getAsset(laptopId), {
+    kind: 'move',
+    to_location_id: room2Id,
+  });
+  await officer.queueEarlier(30, buildScanChange(runId, laptopId, { found_location_id: room1Id }));
+  await officer.queueEarlier(20, move);
+  await officer.queueEarlier(10, buildScanChange(runId, laptopId, { found_location_id: room2Id }));
+
+  await officer.device.queueChanges(buildUndoChange(runId, laptopId));
+  await officer.syncUnchanged();
+
+  expect(await officer.getAsset(laptopId)).toMatchObject({ location_id: room2Id });
+});
+
 describe('a scan in the wrong room that was followed by a move', () => {
   let runId: string;
 
@@ -135,6 +152,22 @@ describe('a scan in the wrong room that was followed by a move', () => {
   it('keeps a move that a colleague made', async () => {
     const { officer, colleague, laptopId, room2Id } = scenario;
     await colleague.queueMovement(laptopId, { kind: 'move', to_location_id: room2Id });
+    await scenario.syncAll(officer, colleague);
+
+    await officer.device.queueChanges(buildUndoChange(runId, laptopId));
+    await officer.syncUnchanged();
+
+    expect(await officer.getAsset(laptopId)).toMatchObject({ location_id: room2Id });
+  });
+
+  it('keeps the move when a colleague has verified the asset since', async () => {
+    const { officer, colleague, laptopId, room2Id } = scenario;
+    const move = buildMovementInsert(await officer.getAsset(laptopId), {
+      kind: 'move',
+      to_location_id: room2Id,
+    });
+    await officer.queueEarlier(5, move);
+    await colleague.queueMovement(laptopId, { kind: 'verify' });
     await scenario.syncAll(officer, colleague);
 
     await officer.device.queueChanges(buildUndoChange(runId, laptopId));

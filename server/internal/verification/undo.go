@@ -95,17 +95,21 @@ func splitHistory(movements []verificationdb.Movement, runID uuid.UUID, actor ac
 	return history
 }
 
-// includeMove also undoes the move from the item's registered room to the room of the scan, if the scan's author or
-// actor made it, the asset has not moved since and no scan remains.
+// includeMove also undoes a "Move here": the asset's latest movement, by the scan's author or actor, from the item's
+// registered room to the room of an earlier undone scan. A remaining scan keeps the move.
 func includeMove(history scanHistory, asset verificationdb.Asset, item verificationdb.VerificationItem, actor access.Actor) scanHistory {
-	index := slices.IndexFunc(history.remaining, func(move verificationdb.Movement) bool {
-		return move.ID == asset.CustodyMovementID && move.Kind == api.MovementKindMove && !move.At.Before(history.undone[0].At) &&
-			isSameID(move.FromLocationID, &item.RegisteredLocationID) && isSameID(move.ToLocationID, item.FoundLocationID) &&
-			(isSameID(move.ByUserID, item.ByUserID) || isSameID(move.ByUserID, &actor.UserID))
+	if len(history.remainingScans) > 0 || len(history.remaining) == 0 {
+		return history
+	}
+	lastIndex := len(history.remaining) - 1
+	move := history.remaining[lastIndex]
+	followsScan := slices.ContainsFunc(history.undone, func(scan verificationdb.Movement) bool {
+		return !move.At.Before(scan.At) && isSameID(move.ToLocationID, scan.ToLocationID)
 	})
-	if index >= 0 && len(history.remainingScans) == 0 {
-		history.undone = append(history.undone, history.remaining[index])
-		history.remaining = slices.Delete(history.remaining, index, index+1)
+	if followsScan && move.ID == asset.CustodyMovementID && move.Kind == api.MovementKindMove &&
+		isSameID(move.FromLocationID, &item.RegisteredLocationID) &&
+		(isSameID(move.ByUserID, item.ByUserID) || isSameID(move.ByUserID, &actor.UserID)) {
+		history.undone, history.remaining = append(history.undone, move), history.remaining[:lastIndex]
 	}
 	return history
 }
