@@ -121,7 +121,7 @@ function defineSceneTests(area: string, scene: Scene): void {
   const variantNames = (scene.variants ?? (Object.keys(VARIANTS) as VariantName[])).filter((name) =>
     matchesFilter(name, options.variant),
   );
-  const getRunLanguage = ({ language = 'en' }: Variant): string => (scene.lastPress ? language : 'en');
+  const getRunLanguage = ({ language }: Variant): string => (scene.lastPress && language ? language : 'en');
   for (const language of ['en', 'fr', 'es']) {
     defineSceneTest(
       area,
