@@ -37,8 +37,12 @@ it.each([
   expect(buildFormatter().formatRelativeTime(CURRENT_TIME - ageMs)).toBe(expected);
 });
 
-it('formats a day in the language', () => {
-  expect(buildFormatter('fr').formatDay('2029-06-30')).toBe('30 juin 2029');
+it.each([
+  ['en', '30 June 2029'],
+  ['fr', '30 juin 2029'],
+  ['es', '30 de junio de 2029'],
+] as const)('formats a day in %s as "%s"', (language, expected) => {
+  expect(buildFormatter(language).formatDay('2029-06-30')).toBe(expected);
 });
 
 it('uses the decimal separator of the language', () => {

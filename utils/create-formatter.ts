@@ -118,7 +118,7 @@ export function createFormatter(language: Language, t: TFunction, getCurrentTime
     formatTime,
     formatDateTime,
     formatRelativeTime,
-    formatDay: (day) => format(parseISO(day), 'd MMMM yyyy', options),
+    formatDay: (day) => format(parseISO(day), 'PPP', options),
     formatDueDate,
     formatDueDay,
     formatDueStatus,

@@ -33,7 +33,7 @@ export function DueDateField({
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const today = getDayInTimeZone(getCurrentTime(), timeZone);
   const presets = [
-    { label: t('common:values.none'), dueAt: null },
+    { label: t('dueDate.none'), dueAt: null },
     ...(hasTodayPreset ? [{ label: t('common:time.today'), dueAt: getDueAt(today, timeZone) }] : []),
     ...(futurePresets ?? [
       { label: t('common:time.tomorrow'), dueAt: getDueAt(today, timeZone, 1) },
