@@ -7,7 +7,13 @@ import { GRADIENTS } from '@/constants/theme';
 
 export function AppLogo(): ReactElement {
   return (
-    <LinearGradient {...GRADIENTS.logo} start={{ x: 0.3, y: 0 }} end={{ x: 0.7, y: 1 }} style={styles.logo}>
+    <LinearGradient
+      testID="app-logo"
+      {...GRADIENTS.logo}
+      start={{ x: 0.3, y: 0 }}
+      end={{ x: 0.7, y: 1 }}
+      style={styles.logo}
+    >
       <Icon name="pricetag" size={36} tone="white" />
     </LinearGradient>
   );

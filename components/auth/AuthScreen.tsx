@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { RADII, SPACING } from '@/constants/layout';
 import { DARK_THEME, FIXED_COLORS } from '@/constants/theme';
 import { ColorSchemeContext } from '@/context/ColorSchemeContext';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 type AuthScreenProps = {
   readonly title: string;
@@ -27,6 +28,7 @@ const KEYBOARD_OFFSET = 110;
 /** The dark, branded frame of the screens that come before Home. */
 export function AuthScreen({ title, subtitle, footer, children }: AuthScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const isShortWindow = useIsShortWindow();
   const padding = { paddingTop: insets.top + SPACING.page, paddingBottom: insets.bottom + SPACING.md };
 
   return (
@@ -50,9 +52,13 @@ export function AuthScreen({ title, subtitle, footer, children }: AuthScreenProp
           contentContainerStyle={[styles.scrollContent, padding]}
         >
           <View style={styles.content}>
-            <AppLogo />
+            {!isShortWindow && <AppLogo />}
             <View style={styles.titles}>
-              <Text role="heading" variant="display" maxFontSizeMultiplier={1.2}>
+              <Text
+                role="heading"
+                variant={isShortWindow ? 'largeTitle' : 'display'}
+                maxFontSizeMultiplier={1.2}
+              >
                 {title}
               </Text>
               <Text tone="secondary">{subtitle}</Text>
@@ -71,5 +77,5 @@ const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1, alignItems: 'center', gap: SPACING.lg, paddingHorizontal: 24 },
   content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg, width: '100%', maxWidth: 420 },
   card: { gap: SPACING.lg, padding: SPACING.page, borderRadius: RADII.sheet },
-  titles: { gap: 2, paddingBottom: SPACING.md },
+  titles: { gap: SPACING.xs, paddingBottom: SPACING.md },
 });

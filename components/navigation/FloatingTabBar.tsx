@@ -6,12 +6,15 @@ import { ScanButton } from '@/components/navigation/ScanButton';
 import { TAB_BAR_PROPS } from '@/components/navigation/tab-accessibility';
 import { TabItem } from '@/components/navigation/TabItem';
 import { LEADING_TABS, TRAILING_TABS, type Tab } from '@/components/navigation/tabs';
+import { ContentFade } from '@/components/ui/ContentFade';
 import { TranslucentSurface } from '@/components/ui/TranslucentSurface';
 import { SIZES, SPACING } from '@/constants/layout';
 import { useTabBarLayout } from '@/hooks/useTabBarLayout';
+import { useTheme } from '@/hooks/useTheme';
 
 export function FloatingTabBar(bar: BottomTabBarProps): ReactElement {
   const { bottomOffset } = useTabBarLayout();
+  const { colors } = useTheme();
 
   // A tablist may contain only tabs, so the Scan button sits between two of them.
   function renderTabs(tabs: readonly Tab[]): ReactElement {
@@ -27,17 +30,24 @@ export function FloatingTabBar(bar: BottomTabBarProps): ReactElement {
   }
 
   return (
-    <View {...TAB_BAR_PROPS} style={[styles.container, { bottom: bottomOffset }]}>
-      <TranslucentSurface borderRadius={SIZES.tabBar / 2} style={styles.bar}>
-        {renderTabs(LEADING_TABS)}
-        <ScanButton />
-        {renderTabs(TRAILING_TABS)}
-      </TranslucentSurface>
-    </View>
+    <>
+      {/* Hides the content below the bar, where it would cross the home indicator. */}
+      <View style={[styles.backdrop, { height: bottomOffset, backgroundColor: colors.background }]}>
+        <ContentFade height={SIZES.tabBar} />
+      </View>
+      <View {...TAB_BAR_PROPS} style={[styles.container, { bottom: bottomOffset }]}>
+        <TranslucentSurface borderRadius={SIZES.tabBar / 2} style={styles.bar}>
+          {renderTabs(LEADING_TABS)}
+          <ScanButton />
+          {renderTabs(TRAILING_TABS)}
+        </TranslucentSurface>
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  backdrop: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   container: {
     position: 'absolute',
     left: SPACING.lg,

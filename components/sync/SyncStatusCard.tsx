@@ -31,6 +31,7 @@ export function SyncStatusCard(): ReactElement {
     <ListGroup>
       <ListRow
         title={label}
+        titleLineCount={3}
         subtitle={lastSyncedAt && t('status.lastSync', { time: formatDateTime(lastSyncedAt) })}
         leading={<IconTile icon={icon} tone={tone} />}
       >

@@ -14,6 +14,9 @@ import { useTheme } from '@/hooks/useTheme';
 
 type CategoryIconFieldProps = { readonly icon: string | null; readonly onChange: (icon: string) => void };
 
+/** Fits six icons, so that every row is full on a tablet. */
+const GRID_MAX_WIDTH = 420;
+
 export function CategoryIconField({ icon, onChange }: CategoryIconFieldProps): ReactElement {
   const { t } = useTranslation('templates');
   const { tones } = useTheme();
@@ -56,6 +59,14 @@ export function CategoryIconField({ icon, onChange }: CategoryIconFieldProps): R
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    alignSelf: 'center',
+    gap: SPACING.sm,
+    width: '100%',
+    maxWidth: GRID_MAX_WIDTH,
+  },
   option: { padding: 2, borderWidth: 2, borderRadius: RADII.card, borderColor: FIXED_COLORS.transparent },
 });

@@ -60,6 +60,7 @@ export function ColumnMapping({ type, report, fields, onChange }: ColumnMappingP
               key={index}
               title={header}
               subtitle={sample === '' ? t('import.columns.empty') : sample}
+              subtitleLineCount={2}
               trailing={!isCompact && pill}
               accessibilityLabel={`${header}: ${label}`}
               hasChevron

@@ -72,5 +72,11 @@ const styles = StyleSheet.create({
   outcomes: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   outcome: { flexGrow: 1, flexBasis: '40%' },
   tabletOutcome: { flexBasis: '20%' },
-  compactOutcome: { flexBasis: '100%' },
+  compactOutcome: {
+    flexBasis: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.md,
+  },
 });

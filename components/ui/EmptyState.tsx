@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { FannedTiles } from '@/components/ui/FannedTiles';
@@ -7,6 +7,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import type { Tone } from '@/constants/theme';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 export type EmptyStateProps = {
   readonly icon: IconName;
@@ -19,9 +20,6 @@ export type EmptyStateProps = {
   readonly secondaryAction?: ButtonProps;
 };
 
-/** In a shorter window, measured at the text's scale, the picture would push the action out of view. */
-const PICTURE_MIN_WINDOW_HEIGHT = 580;
-
 /** Centres itself in the free space. Place it in a `ScreenScrollView`, so that it scrolls with large text. */
 export function EmptyState({
   icon,
@@ -32,11 +30,10 @@ export function EmptyState({
   action,
   secondaryAction,
 }: EmptyStateProps): ReactElement {
-  const { height, fontScale } = useWindowDimensions();
-  const hasPicture = height / fontScale >= PICTURE_MIN_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   return (
     <View style={styles.container}>
-      {hasPicture && <FannedTiles icon={icon} tone={tone} sideIcons={sideIcons} />}
+      {!isShortWindow && <FannedTiles icon={icon} tone={tone} sideIcons={sideIcons} />}
       <View style={styles.text}>
         <Text role="heading" variant="heading" isCentered>
           {title}

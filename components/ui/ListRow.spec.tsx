@@ -29,3 +29,10 @@ it('shows `leading` beside enlarged text with `keepsLeading`', () => {
 
   expect(screen.getByTestId('picture')).toBeOnTheScreen();
 });
+
+it('limits the title to `titleLineCount` lines', () => {
+  setFontScale(1);
+  render(<ListRow title="Drill" titleLineCount={3} />);
+
+  expect(screen.getByText('Drill')).toHaveProp('numberOfLines', 3);
+});

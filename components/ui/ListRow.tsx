@@ -11,6 +11,8 @@ import { useTheme } from '@/hooks/useTheme';
 export type ListRowProps = {
   readonly title: string;
   readonly titleTone?: TextTone;
+  /** Defaults to 2, or 3 beside a control. Enlarged text doubles it. */
+  readonly titleLineCount?: number;
   /** Monospaced, before `subtitle`. */
   readonly code?: string;
   readonly subtitle?: string | null;
@@ -43,6 +45,7 @@ export type ListRowProps = {
 export function ListRow({
   title,
   titleTone,
+  titleLineCount,
   code,
   subtitle,
   subtitleTone = 'secondary',
@@ -66,14 +69,14 @@ export function ListRow({
   const isButtonBelow = isCompact && Boolean(button);
   const endControl = action || (!isButtonBelow && button);
   const lineCountFactor = isCompact ? 2 : 1;
-  const titleLineCount = endControl ? 3 : 2;
+  const maxTitleLineCount = (titleLineCount ?? (endControl ? 3 : 2)) * lineCountFactor;
   const hasSubtitle = Boolean(code || subtitle);
 
   const content = (
     <>
       {(keepsLeading || !isCompact) && leading}
       <View style={styles.text}>
-        <Text variant="headline" tone={titleTone} numberOfLines={titleLineCount * lineCountFactor}>
+        <Text variant="headline" tone={titleTone} numberOfLines={maxTitleLineCount}>
           {title}
         </Text>
         {(hasSubtitle || Boolean(badge)) && (

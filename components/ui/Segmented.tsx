@@ -28,6 +28,8 @@ export function Segmented<Value extends string>({
 }: SegmentedProps<Value>): ReactElement {
   const { colors } = useTheme();
   const { playHaptic } = useServices();
+  // Without a selection, muted labels would make the control look disabled.
+  const unselectedTone = value === null ? 'default' : 'secondary';
 
   return (
     <View
@@ -51,7 +53,7 @@ export function Segmented<Value extends string>({
             style={styles.segment}
           >
             <View style={[styles.thumb, isSelected && { backgroundColor: colors.primary }]}>
-              <Text variant="labelStrong" tone={isSelected ? 'onPrimary' : 'secondary'} isCentered>
+              <Text variant="labelStrong" tone={isSelected ? 'onPrimary' : unselectedTone} isCentered>
                 {option.label}
               </Text>
             </View>

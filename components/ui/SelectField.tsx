@@ -9,6 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SIZES, SPACING } from '@/constants/layout';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useTheme } from '@/hooks/useTheme';
 
 export type SelectFieldProps = FieldProps & {
@@ -34,6 +35,7 @@ export function SelectField({
 }: SelectFieldProps): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
+  const isCompact = useIsCompact();
   const text = value || (placeholder ?? t('form.choose'));
   const isClearable = onClear !== undefined && Boolean(value);
 
@@ -47,7 +49,7 @@ export function SelectField({
           style={styles.button}
         >
           {icon && <Icon name={icon} size={18} tone="secondary" />}
-          <Text tone={value ? 'default' : 'secondary'} numberOfLines={2} style={styles.value}>
+          <Text tone={value ? 'default' : 'secondary'} numberOfLines={isCompact ? 4 : 2} style={styles.value}>
             {text}
           </Text>
           {!isClearable && <Icon name="chevron-down" size={16} />}

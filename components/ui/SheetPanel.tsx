@@ -6,6 +6,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ContentFade } from '@/components/ui/ContentFade';
 import { IconButton } from '@/components/ui/IconButton';
 import { SheetScrollView } from '@/components/ui/SheetScrollView';
 import { Text } from '@/components/ui/Text';
@@ -102,7 +103,12 @@ export function SheetPanel({
             )}
           </BottomClearanceContext>
         </FieldErrorContext>
-        {Boolean(footer) && <View style={[styles.footer, isTablet && styles.centeredFooter]}>{footer}</View>}
+        {Boolean(footer) && (
+          <View style={[styles.footer, isTablet && styles.centeredFooter]}>
+            <ContentFade height={SPACING.lg} />
+            {footer}
+          </View>
+        )}
       </Animated.View>
     </KeyboardAvoidingView>
   );

@@ -38,8 +38,9 @@ textarea {
   text-size-adjust: 100%;
 }
 
-/* The browser ignores maxFontSizeMultiplier, so these two approximate the app's limits. */
-[role='tab'] {
+/* The browser ignores maxFontSizeMultiplier, so these rules approximate the limits of tabs, avatars and titles. */
+[role='tab'],
+:where([aria-hidden='true'] > [dir='auto']) {
   text-size-adjust: min(var(--text-scale), 120%);
 }
 

@@ -61,6 +61,7 @@ export const scenes = [
     steps: async ({ page, logins }) => {
       await interruptDownload(page, 503);
       await submitSignIn(page, logins.officer);
+      await page.getByText('62%').waitFor();
       await page.getByText('Download paused').waitFor();
     },
   },
