@@ -96,6 +96,23 @@ test('a supervisor edits and reassigns a task', async ({ organisation, openDevic
     .toMatchObject([{ title: 'Service both pumps' }]);
 });
 
+test('"Show" scrolls an unread task to its latest note', async ({ organisation, openDevice }) => {
+  const task_id = await assignTask(organisation);
+  const { supervisor } = organisation.api;
+  await supervisor.insertRow('task_notes', { task_id, text: 'Check the seal.\n'.repeat(40) });
+  await supervisor.insertRow('task_notes', { task_id, text: 'The key is at reception' });
+  const { page } = await openDevice('officer');
+  await openTasksTab(page);
+  await openTask(page, TITLE);
+  const latestNote = page.getByText('The key is at reception');
+  await latestNote.waitFor();
+  await expect(latestNote).not.toBeInViewport();
+
+  await page.getByRole('button', { name: 'Show', exact: true }).click();
+
+  await expect(latestNote).toBeInViewport();
+});
+
 test('an unsent note survives a restart with its photo', async ({ organisation, openDevice }) => {
   const taskId = await assignTask(organisation);
   const device = await openDevice('officer');

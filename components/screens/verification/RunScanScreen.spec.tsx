@@ -112,6 +112,19 @@ it('undoes the last scan', async () => {
   expect(await screen.findByText('0 of 1 verified')).toBeOnTheScreen();
 });
 
+it('moves the asset back when a scan is undone after "Move here"', async () => {
+  const { listRows, room1Id, room2Id } = await renderRunScanner();
+  await scanCode(`tagstead:location:${room2Id}`);
+  await scanCode('A-0001');
+  await pressButton('Move here');
+  await screen.findByText('Moved here');
+
+  await pressButton('Undo scan');
+
+  await screen.findByText('0 of 1 verified');
+  expect(await listRows('assets')).toMatchObject([{ location_id: room1Id }]);
+});
+
 it('records an asset with an unreadable label as not scanned', async () => {
   const { listRows, room1Id } = await renderRunScanner();
   await scanCode(`tagstead:location:${room1Id}`);
