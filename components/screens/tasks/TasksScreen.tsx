@@ -148,6 +148,7 @@ export function TasksScreen({ kind }: TasksScreenProps): ReactElement {
     </TabScreen>
   );
 
+  if (isTablet && isEmpty && !isFiltered && selectedId === null) return listScreen;
   return (
     <SplitView
       list={listScreen}
