@@ -19,6 +19,7 @@ import { sumQuantities } from '@/domain/stock/quantity';
 import { getStockLevel } from '@/domain/stock/stock-level';
 import { useQuantityText } from '@/hooks/stock/useQuantityText';
 import { useItemBalances } from '@/hooks/stock/useStockItems';
+import { useUnits } from '@/hooks/stock/useUnits';
 import { useFormat } from '@/hooks/useFormat';
 import { usePermission } from '@/hooks/useProfile';
 
@@ -26,6 +27,7 @@ import { usePermission } from '@/hooks/useProfile';
 export function ItemOverview({ item }: { readonly item: StockItem }): ReactElement {
   const { t } = useTranslation('stock');
   const { formatNumber } = useFormat();
+  const { inflectUnit } = useUnits();
   const getQuantityText = useQuantityText();
   const canManage = usePermission('manageStock');
   const balances = useItemBalances(item.id).data;
@@ -64,7 +66,7 @@ export function ItemOverview({ item }: { readonly item: StockItem }): ReactEleme
           <Text variant="display" maxFontSizeMultiplier={1.4} style={styles.total}>
             {formatNumber(total)}{' '}
             <Text tone="secondary" style={styles.unit}>
-              {item.unit}
+              {inflectUnit(total, item.unit)}
             </Text>
           </Text>
         )}

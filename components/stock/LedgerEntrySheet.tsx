@@ -14,6 +14,7 @@ import { useAccount } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
 import type { LedgerEntry } from '@/db/stock/ledger-entries';
 import { LIMITS } from '@/domain/limits';
+import { useUnits } from '@/hooks/stock/useUnits';
 import { useAction } from '@/hooks/useAction';
 import { useFormat } from '@/hooks/useFormat';
 import { usePermission } from '@/hooks/useProfile';
@@ -36,6 +37,7 @@ export function LedgerEntrySheet({ entry, onClosed }: LedgerEntrySheetProps): Re
   const { t } = useTranslation(['stock', 'common']);
   const account = useAccount();
   const format = useFormat();
+  const { inflectUnit } = useUnits();
   const toast = useToast();
   const canManage = usePermission('manageStock');
   const task = useRow('tasks', entry.task_id).data;
@@ -75,7 +77,7 @@ export function LedgerEntrySheet({ entry, onClosed }: LedgerEntrySheetProps): Re
         onPress={() => setReason('')}
       />
     ) : (
-      // Cancel takes the first button's position, so that a double tap cannot confirm.
+      // Back takes the first button's position, so that a double tap cannot confirm.
       <>
         <OnlineButton
           variant="danger"
@@ -85,7 +87,7 @@ export function LedgerEntrySheet({ entry, onClosed }: LedgerEntrySheetProps): Re
         />
         <Button
           variant="secondary"
-          label={t('common:actions.cancel')}
+          label={t('common:actions.back')}
           isDisabled={reversal.isPending}
           onPress={() => setReason(null)}
         />
@@ -113,7 +115,7 @@ export function LedgerEntrySheet({ entry, onClosed }: LedgerEntrySheetProps): Re
       <ListGroup>
         <KeyValueRow
           label={t('quantity.label')}
-          value={`${format.formatSignedNumber(entry.qty_change)} ${entry.unit ?? ''}`}
+          value={`${format.formatSignedNumber(entry.qty_change)} ${inflectUnit(entry.qty_change, entry.unit)}`}
         />
         <KeyValueRow label={t('ledger.store')} value={entry.location_name ?? ''} />
         {entry.reason !== '' && <KeyValueRow label={t(REASON_LABEL_KEYS[entry.kind])} value={entry.reason} />}

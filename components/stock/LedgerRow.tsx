@@ -40,7 +40,7 @@ export function getLedgerTitle(entry: LedgerEntry, t: TFunction<'stock'>): strin
 
 export function LedgerRow({ entry, onPress }: LedgerRowProps): ReactElement {
   const { t } = useTranslation('stock');
-  const { formatDateTime, formatSignedNumber } = useFormat();
+  const { formatDateTime } = useFormat();
   const changeTone = entry.qty_change > 0 ? 'success' : 'default';
   return (
     <ListRow
@@ -50,7 +50,8 @@ export function LedgerRow({ entry, onPress }: LedgerRowProps): ReactElement {
       leading={<IconTile size="small" {...KIND_STYLES[entry.kind]} />}
       trailing={
         <QuantityLabel
-          value={formatSignedNumber(entry.qty_change)}
+          isSigned
+          quantity={entry.qty_change}
           unit={entry.unit}
           tone={entry.is_reversed ? 'secondary' : changeTone}
         />

@@ -14,6 +14,7 @@ import type { StockItem } from '@/domain/rows';
 import { findGs1Gtin } from '@/domain/scan/match-code';
 import { buildItemChanges, findItemFormErrors, type ItemFormValues } from '@/domain/stock/item-form';
 import { formatQuantityInput } from '@/domain/stock/quantity';
+import { useUnits } from '@/hooks/stock/useUnits';
 import type { Draft } from '@/hooks/useDraft';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -30,8 +31,6 @@ type StockItemFormProps = {
   readonly draftKey: string;
 };
 
-const SUGGESTED_UNITS = ['each', 'boxes', 'pairs', 'litres', 'metres', 'kilograms'] as const;
-
 /** A GS1 string also holds a batch or a date, so only its GTIN identifies the item. */
 function getItemCode(scannedCode: string): string {
   return findGs1Gtin(scannedCode) ?? scannedCode;
@@ -39,6 +38,7 @@ function getItemCode(scannedCode: string): string {
 
 export function StockItemForm({ item, scannedCode, draft, draftKey }: StockItemFormProps): ReactElement {
   const { t } = useTranslation(['stock', 'common']);
+  const { defaultUnit, suggestedUnits } = useUnits();
   const language = useLanguage();
   const { showSuccess } = useToast();
   const [newItemId] = useState(useServices().createUuid);
@@ -57,7 +57,7 @@ export function StockItemForm({ item, scannedCode, draft, draftKey }: StockItemF
       baseItem: item,
       code: item?.code ?? getItemCode(scannedCode ?? ''),
       name: item?.name ?? '',
-      unit: item?.unit ?? t('itemForm.units.each'),
+      unit: item?.unit ?? defaultUnit,
       reorderLevelText: item?.reorder_level ? formatQuantityInput(item.reorder_level, language) : '',
     }),
     findErrors: findItemFormErrors,
@@ -114,7 +114,7 @@ export function StockItemForm({ item, scannedCode, draft, draftKey }: StockItemF
         onChangeText={(unit) => setValues({ unit })}
       />
       <ChipRow>
-        {SUGGESTED_UNITS.map((key) => t(`itemForm.units.${key}`)).map((unit) => (
+        {suggestedUnits.map((unit) => (
           <Chip
             key={unit}
             role="radio"

@@ -7,7 +7,6 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import type { StockItemSummary } from '@/db/stock/stock-items';
 import { getStockLevel } from '@/domain/stock/stock-level';
-import { useFormat } from '@/hooks/useFormat';
 
 type StockItemRowProps = {
   readonly item: StockItemSummary;
@@ -18,7 +17,6 @@ type StockItemRowProps = {
 const TILE_TONES = { in_stock: 'brand', low: 'warning', out: 'danger' } as const;
 
 export function StockItemRow({ item, isSelected, onPress }: StockItemRowProps): ReactElement {
-  const { formatNumber } = useFormat();
   const level = getStockLevel(item.quantity, item.reorder_level);
   return (
     <ListRow
@@ -26,7 +24,7 @@ export function StockItemRow({ item, isSelected, onPress }: StockItemRowProps): 
       code={item.code}
       leading={<IconTile icon="cube-outline" tone={TILE_TONES[level]} />}
       badge={level !== 'in_stock' && <StockLevelPill level={level} />}
-      trailing={<QuantityLabel value={formatNumber(item.quantity)} unit={item.unit} />}
+      trailing={<QuantityLabel quantity={item.quantity} unit={item.unit} />}
       isSelected={isSelected}
       onPress={onPress}
     >

@@ -17,7 +17,6 @@ import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import { listTaskParts } from '@/db/stock/ledger-entries';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { useFormat } from '@/hooks/useFormat';
 
 type TaskPartsProps = {
   readonly taskId: string;
@@ -28,7 +27,6 @@ type TaskPartsProps = {
 /** The "Parts" section of a service job: its heading, its disbursements and "Add part". */
 export function TaskParts({ taskId, isReadOnly = false }: TaskPartsProps): ReactElement {
   const { t } = useTranslation('stock');
-  const { formatNumber } = useFormat();
   const query = useDatabaseQuery(['taskParts', taskId], (reader) => listTaskParts(reader, taskId));
 
   return (
@@ -50,7 +48,7 @@ export function TaskParts({ taskId, isReadOnly = false }: TaskPartsProps): React
                   subtitle={part.location_name}
                   badge={part.is_reversed && <Pill label={t('ledger.reversed')} />}
                   leading={<IconTile icon="cube-outline" />}
-                  trailing={<QuantityLabel value={formatNumber(-part.qty_change)} unit={part.unit} />}
+                  trailing={<QuantityLabel quantity={-part.qty_change} unit={part.unit} />}
                   onPress={() => router.push(`/stock-item/${part.item_id}`)}
                 />
               ))}

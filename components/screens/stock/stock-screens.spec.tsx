@@ -184,3 +184,21 @@ describe('editing an item', () => {
     });
   });
 });
+
+it.each([
+  [1, 'boxes', '1 box'],
+  [2, 'boxes', '2 boxes'],
+  [1, 'drums', '1 drums'],
+])('shows a balance of %d in the unit "%s" as "%s"', async (quantity, unit, expectedText) => {
+  await renderScreen(<StockItemScreen itemId="gasket" />, {
+    async arrange(account) {
+      await storeOpenTake(account);
+      await account.database.write(async (transaction) => {
+        await transaction.execute('UPDATE stock_items SET unit = ?', [unit]);
+        await transaction.execute('UPDATE stock_balances SET quantity = ?', [quantity]);
+      });
+    },
+  });
+
+  expect(await screen.findAllByText(expectedText)).toHaveLength(2);
+});
