@@ -77,6 +77,15 @@ test('a service job runs from assignment to sign-off', async ({ api, openDevice 
   expect(await stock.pullBalance()).toBe(4);
 });
 
+test('a tablet shows no detail pane while there are no tasks', async ({ openDevice }) => {
+  const { page } = await openDevice('supervisor', { displayName: 'tablet-landscape' });
+
+  await openTasksTab(page);
+
+  await page.getByText('No tasks yet').waitFor();
+  await expect(page.getByText('No task selected')).toBeHidden();
+});
+
 test('a supervisor edits and reassigns a task', async ({ organisation, openDevice }) => {
   await assignTask(organisation);
   const { page } = await openDevice('supervisor');
