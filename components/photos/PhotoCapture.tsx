@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,33 +26,41 @@ import { useAction } from '@/hooks/useAction';
 import { useToast } from '@/hooks/useToast';
 import type { PhotoCameraHandle } from '@/services/services';
 
-type CameraScreenProps = PhotoTarget & { readonly onClose: () => void };
+type PhotoCaptureProps = PhotoTarget & { readonly isOpen: boolean; readonly onClose: () => void };
+
+type CameraScreenProps = Omit<PhotoCaptureProps, 'isOpen'> & {
+  readonly onCapturingChange: (isCapturing: boolean) => void;
+};
 
 /**
  * The app's own camera, which adds each photo as it is taken. The system's camera would put the app in the
  * background, where Android can end it and lose the photo.
  */
-export function PhotoCapture({
-  isOpen,
-  ...props
-}: CameraScreenProps & { readonly isOpen: boolean }): ReactElement {
+export function PhotoCapture({ isOpen, ...props }: PhotoCaptureProps): ReactElement {
   const { t } = useTranslation('photos');
+  // Unmounting the native camera aborts a pending capture, so closing waits for the photo.
+  const [isCapturing, setIsCapturing] = useState(false);
   return (
     <Overlay
-      isOpen={isOpen}
+      isOpen={isOpen || isCapturing}
       label={t('camera.title')}
       slideDistance={0}
       onClose={props.onClose}
       foreground={<FeedbackHost toastPosition="top" />}
     >
       <ColorSchemeContext value="dark">
-        <CameraScreen {...props} />
+        <CameraScreen {...props} onCapturingChange={setIsCapturing} />
       </ColorSchemeContext>
     </Overlay>
   );
 }
 
-function CameraScreen({ remainingCount, onAdd, onClose }: CameraScreenProps): ReactElement {
+function CameraScreen({
+  remainingCount,
+  onAdd,
+  onCapturingChange,
+  onClose,
+}: CameraScreenProps): ReactElement {
   const { t } = useTranslation(['photos', 'common']);
   const { PhotoCamera } = useServices().photoPicker;
   const access = useCameraAccess();
@@ -81,6 +89,11 @@ function CameraScreen({ remainingCount, onAdd, onClose }: CameraScreenProps): Re
     if (photos.length >= remainingCount) onClose();
   });
 
+  useEffect(() => {
+    onCapturingChange(capture.isPending);
+    return () => onCapturingChange(false);
+  }, [capture.isPending, onCapturingChange]);
+
   return (
     <View style={[styles.screen, padding]}>
       <StatusBar style="light" />
@@ -92,7 +105,9 @@ function CameraScreen({ remainingCount, onAdd, onClose }: CameraScreenProps): Re
           </Text>
         </LiveRegion>
         <View style={styles.headerSide}>
-          {isReady && <TorchButton isOn={isTorchOn} onPress={() => setIsTorchOn(!isTorchOn)} />}
+          {isReady && (
+            <TorchButton isOn={isTorchOn} offVariant="fill" onPress={() => setIsTorchOn(!isTorchOn)} />
+          )}
         </View>
       </View>
       {isCameraRefused(access) ? (
@@ -116,14 +131,7 @@ function CameraScreen({ remainingCount, onAdd, onClose }: CameraScreenProps): Re
             </View>
             <ShutterButton isDisabled={!isReady} isCapturing={capture.isPending} onPress={capture.run} />
             <View style={styles.control}>
-              {lastPhotoId && (
-                <Button
-                  size="small"
-                  label={t('common:actions.done')}
-                  isDisabled={capture.isPending}
-                  onPress={onClose}
-                />
-              )}
+              {lastPhotoId && <Button size="small" label={t('common:actions.done')} onPress={onClose} />}
             </View>
           </View>
         </View>

@@ -13,7 +13,7 @@ export type AssetPhotos = {
   photos: readonly ListedPhoto[];
   /** The chosen cover, or else the oldest photo. */
   coverId: string | undefined;
-  addPhotos(photos: DraftPhoto[]): Promise<void>;
+  addPhotos(photos: DraftPhoto[]): Promise<boolean>;
   setCover(photoId: string): Promise<void>;
   /** Asks first. */
   removePhoto(photoId: string): Promise<void>;
@@ -29,9 +29,9 @@ export function useAssetPhotos(asset: AssetSummary): AssetPhotos {
     photos,
     coverId: (photos.find(({ id }) => id === asset.cover_photo_id) ?? photos[0])?.id,
     async addPhotos(newPhotos) {
-      if (await queueChanges({ photos: attachPhotos(newPhotos, 'asset', asset.id) })) {
-        toast.showSuccess(t('photos.added', { count: newPhotos.length }));
-      }
+      const isSaved = await queueChanges({ photos: attachPhotos(newPhotos, 'asset', asset.id) });
+      if (isSaved) toast.showSuccess(t('photos.added', { count: newPhotos.length }));
+      return isSaved;
     },
     async setCover(cover_photo_id) {
       await queueChanges({

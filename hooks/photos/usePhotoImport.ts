@@ -8,11 +8,11 @@ import type { DraftPhoto } from '@/domain/photos/draft-photo';
 export type PhotoTarget = {
   /** How many more photos it can take. */
   readonly remainingCount: number;
-  /** Receives at least one photo, already in the document directory. A returned promise is awaited. */
+  /** Receives at least one photo, already in the document directory. Resolves to false when saving fails. */
   readonly onAdd: (photos: DraftPhoto[]) => unknown;
 };
 
-/** Returns a function that stores temporary photo files and passes the photos to `onAdd`. */
+/** Returns a function that stores temporary photo files and resolves to the photos that `onAdd` accepted. */
 export function usePhotoImport(
   onAdd: PhotoTarget['onAdd'],
 ): (uris: readonly string[]) => Promise<DraftPhoto[]> {
@@ -35,7 +35,8 @@ export function usePhotoImport(
         return photo;
       }),
     );
-    if (photos.length > 0) await onAddRef.current(photos);
-    return photos;
+    if (photos.length === 0) return [];
+    const hasFailed = (await onAddRef.current(photos)) === false;
+    return hasFailed ? [] : photos;
   };
 }
