@@ -174,6 +174,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.page,
+    paddingTop: SPACING.sm,
     paddingBottom: SPACING.md,
   },
 });

@@ -85,7 +85,7 @@ export const scenes = [
   createScene('batch-unknown', async ({ page, device }) => {
     await device.restart('/batch/move');
     await device.scan('A-5');
-    await page.getByText('Did you mean').waitFor();
+    await page.getByText('Similar codes').waitFor();
   }),
   createScene('check-out', openCheckOutForm, OWN_DEVICE),
   createScene(
