@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import { MAX_TITLE_FONT_SCALE } from '@/constants/typography';
+import { useIsCompact } from '@/hooks/useIsCompact';
 
 type PageHeadingProps = {
   readonly picture: ReactNode;
@@ -22,11 +23,12 @@ export function PageHeading({
   pills,
   children,
 }: PageHeadingProps): ReactElement {
+  const isCompact = useIsCompact();
   const subtitle = subtitleParts.filter(Boolean).join(' · ');
   return (
     <View style={styles.heading}>
       <View style={styles.row}>
-        {picture}
+        {!isCompact && picture}
         <View style={styles.text}>
           <Text role="heading" variant="title" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
             {title}
