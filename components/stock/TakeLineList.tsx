@@ -14,6 +14,7 @@ import { SPACING } from '@/constants/layout';
 import type { TakeLine, TakeLineGroup, TakeSummary } from '@/db/stock/stock-takes';
 import { getVariance } from '@/domain/stock/stock-count';
 import { useQuantityText } from '@/hooks/stock/useQuantityText';
+import { useUnits } from '@/hooks/stock/useUnits';
 import { useTakeLines } from '@/hooks/stock/useTakes';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -27,6 +28,7 @@ function TakeLineRow({ line, ...rowProps }: TakeLineRowProps): ReactElement {
   const { t } = useTranslation('stock');
   const { formatNumber } = useFormat();
   const getQuantityText = useQuantityText();
+  const { defaultUnit } = useUnits();
 
   if (line.count_id === null) {
     const subtitle = t('count.expected', { quantity: getQuantityText(line.quantity, line.unit) });
@@ -38,7 +40,7 @@ function TakeLineRow({ line, ...rowProps }: TakeLineRowProps): ReactElement {
       title={line.name}
       subtitle={t('count.countedOf', {
         counted: formatNumber(line.counted_qty),
-        system: getQuantityText(line.system_qty, line.unit),
+        system: getQuantityText(line.system_qty, line.unit === defaultUnit ? null : line.unit),
       })}
       trailing={<VariancePill variance={getVariance(line)} />}
     >

@@ -110,6 +110,7 @@ export function RunsScreen(): ReactElement {
     </TabScreen>
   );
 
+  if (isTablet && runCounts && Object.keys(runCounts).length === 0) return list;
   return (
     <SplitView
       list={list}
