@@ -10,7 +10,8 @@ const SMALL_TABLET_PORTRAIT = { width: 744, height: 1133 };
 /** Types a note in the due date sheet of an asset in the detail pane, and turns the tablet upright. */
 async function rotateWithOpenSheet(page: Page): Promise<void> {
   await page.setViewportSize(SMALL_TABLET_LANDSCAPE);
-  await page.getByRole('tablist').waitFor();
+  // Only the rail has this tab.
+  await page.getByRole('tab', { name: 'Verify' }).waitFor();
   await openAsset(page, 'R-1');
   await tapButton(page, 'Set date');
   await page.getByRole('textbox', { name: 'Note' }).fill('The job overran');
